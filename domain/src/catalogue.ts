@@ -1,0 +1,26 @@
+export const ALLERGENS = [
+  'celery',
+  'gluten',
+  'crustaceans',
+  'eggs',
+  'fish',
+  'lupin',
+  'milk',
+  'molluscs',
+  'mustard',
+  'peanuts',
+  'sesame',
+  'soya',
+  'sulphites',
+  'tree nuts',
+] as const;
+export type Allergen = (typeof ALLERGENS)[number];
+
+export const OCCASIONS = ['birthday', 'anniversary', 'wedding', 'other'] as const;
+export type Occasion = (typeof OCCASIONS)[number];
+
+export const SHAPES = ['round', 'square', 'rectangle', 'heart'] as const;
+export type Shape = (typeof SHAPES)[number];
+
+export const SOLD_BY = ['weight', 'unit'] as const;
+export type SoldBy = (typeof SOLD_BY)[number];

@@ -1,0 +1,119 @@
+import { z } from 'zod';
+import { FULFILMENTS, ORDER_ACTIONS, ORDER_STATUSES } from '../lifecycle';
+import { TEXT_LIMITS } from '../limits';
+import { CURRENCIES } from '../market';
+import { REFUND_STATUSES } from '../statuses';
+import {
+  allergens,
+  byId,
+  instant,
+  listOf,
+  minor,
+  pageQuery,
+  picture,
+  point,
+  requiredText,
+  shape,
+  sixDigitCode,
+} from './fields';
+import type { Routes } from './route';
+
+/** The order's own copy of what was bought. Later edits to the catalogue never alter it. */
+export const orderItem = z.object({
+  productId: z.string().nullable(),
+  listingId: z.string().nullable(),
+  name: z.string(),
+  picture,
+  unit: z.string().nullable(),
+  weightGrams: z.number().nullable(),
+  quantity: z.number(),
+  /** One for the whole item, or one for each tier from the bottom up. */
+  flavours: z.array(z.string()),
+  shape: shape.nullable(),
+  tiers: z.number(),
+  eggless: z.boolean(),
+  message: z.string(),
+  /** What a custom design adds in words: frosting, colours, decorations and theme. */
+  notes: z.string(),
+  allergens,
+  priceMinor: z.number(),
+});
+export type OrderItem = z.output<typeof orderItem>;
+
+export const orderAddress = point.extend({ line: z.string(), notes: z.string() });
+export type OrderAddress = z.output<typeof orderAddress>;
+
+export const orderSummary = z.object({
+  id: z.string(),
+  number: z.string(),
+  status: z.enum(ORDER_STATUSES),
+  fulfilment: z.enum(FULFILMENTS),
+  bakerId: z.string(),
+  kitchenName: z.string(),
+  /** The pick-up area, or the district of the delivery address. */
+  area: z.string(),
+  items: z.array(orderItem),
+  slotStart: instant,
+  slotEnd: instant,
+  timeZone: z.string(),
+  totalMinor: z.number(),
+  currency: z.enum(CURRENCIES),
+  /** What the one asking may do now. */
+  actions: z.array(z.enum(ORDER_ACTIONS)),
+  acceptBy: instant.nullable(),
+  createdAt: instant,
+});
+export type OrderSummary = z.output<typeof orderSummary>;
+
+/** What both sides see. The address and phone are null outside the time in which they are shared. */
+export const orderDetail = orderSummary.extend({
+  subtotalMinor: z.number(),
+  deliveryFeeMinor: z.number(),
+  allergyNote: z.string(),
+  giftNote: z.string(),
+  recipientName: z.string(),
+  isSurprise: z.boolean(),
+  address: orderAddress.nullable(),
+  contactPhone: z.string().nullable(),
+  history: z.array(z.object({ status: z.enum(ORDER_STATUSES), at: instant, reason: z.string() })),
+});
+
+export const buyerOrder = orderDetail.extend({
+  pickupCode: z.string().nullable(),
+  holdUntil: instant.nullable(),
+  cancelRefundMinor: z.number().nullable(),
+  paidBy: z.string().nullable(),
+  refunds: z.array(z.object({ id: z.string(), amountMinor: z.number(), status: z.enum(REFUND_STATUSES) })),
+});
+export type BuyerOrder = z.output<typeof buyerOrder>;
+
+export const orderListQuery = pageQuery.extend({ when: z.enum(['active', 'past']).optional() });
+
+export const bakerStep = z.discriminatedUnion('action', [
+  z.object({ action: z.enum(['accept', 'start_baking', 'mark_ready', 'send_out', 'deliver']) }),
+  z.object({ action: z.enum(['decline', 'call_off']), reason: requiredText(TEXT_LIMITS.note) }),
+  z.object({ action: z.literal('hand_over'), code: sixDigitCode }),
+]);
+export type BakerStep = z.input<typeof bakerStep>;
+
+export const orderRoutes = {
+  'GET /orders': {
+    summary: 'The buyer’s orders, newest first',
+    access: 'user',
+    query: orderListQuery,
+    response: listOf(orderSummary),
+  },
+  'GET /orders/:id': {
+    summary: 'One of the buyer’s orders',
+    access: 'user',
+    params: byId,
+    response: buyerOrder,
+  },
+  'POST /orders/:id/cancel': {
+    summary: 'Cancels, if the refund is still the one that the buyer saw',
+    access: 'user',
+    params: byId,
+    body: z.object({ expectedRefundMinor: minor }),
+    response: buyerOrder,
+  },
+} as const satisfies Routes;

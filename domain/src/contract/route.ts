@@ -1,0 +1,22 @@
+import type { z } from 'zod';
+
+/**
+ * Who may call a route. A `public` route ignores any session and an `optional` one uses it when present.
+ * `baker` means anyone with a kitchen, whatever its status; handlers decide what that status allows.
+ */
+export type Access = 'public' | 'optional' | 'user' | 'baker' | 'operator';
+
+export interface Route {
+  summary: string;
+  access: Access;
+  params?: z.ZodType;
+  query?: z.ZodType;
+  body?: z.ZodType;
+  /** Left out where the answer is 204. */
+  response?: z.ZodType;
+  /** The media type of an answer that is not JSON. */
+  produces?: string;
+}
+
+/** Keyed by method and path, so that the app can name a route with types alone. */
+export type Routes = Record<`${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`, Route>;

@@ -1,0 +1,124 @@
+import { scaleMinor } from './money';
+import { after, HOUR_MS, MINUTE_MS } from './time';
+
+export const ORDER_STATUSES = [
+  'pending_payment',
+  'placed',
+  'accepted',
+  'declined',
+  'baking',
+  'ready',
+  'out_for_delivery',
+  'completed',
+  'cancelled',
+  'refunded',
+] as const;
+export type OrderStatus = (typeof ORDER_STATUSES)[number];
+
+export const FULFILMENTS = ['delivery', 'pickup'] as const;
+export type Fulfilment = (typeof FULFILMENTS)[number];
+
+export const ORDER_ACTIONS = [
+  'pay',
+  'lapse',
+  'cancel',
+  'accept',
+  'decline',
+  'time_out',
+  'start_baking',
+  'mark_ready',
+  'send_out',
+  'deliver',
+  'hand_over',
+  'call_off',
+  'close_unclaimed',
+  'refund_all',
+] as const;
+export type OrderAction = (typeof ORDER_ACTIONS)[number];
+
+export type Actor = 'buyer' | 'baker' | 'operator' | 'system';
+
+export const HOLD_MS = 30 * MINUTE_MS;
+export const ANSWER_WITHIN_MS = 30 * MINUTE_MS;
+export const CLOSES_AFTER_MS = 48 * HOUR_MS;
+export const PICKUP_CODE_TRIES = 5;
+export const PICKUP_LOCK_MS = 15 * MINUTE_MS;
+
+/** What the lifecycle needs to know about an order. */
+export interface OrderFacts {
+  status: OrderStatus;
+  fulfilment: Fulfilment;
+  slotStart: Date;
+  slotEnd: Date;
+  leadTimeHours: number;
+  acceptBy: Date | null;
+}
+
+/** Late enough that pressing "Baking" early cannot take away the buyer's right to cancel. */
+export const bakingOpensAt = (order: OrderFacts): Date =>
+  after(order.slotStart, -(order.leadTimeHours + 48) * HOUR_MS);
+
+type Condition = (order: OrderFacts, now: Date) => boolean;
+const inTime: Condition = (order, now) => order.acceptBy !== null && now < order.acceptBy;
+const outOfTime: Condition = (order, now) => !inTime(order, now);
+const bakingIsOpen: Condition = (order, now) => now >= bakingOpensAt(order);
+const slotHasPassed: Condition = (order, now) => now >= order.slotEnd;
+const forDelivery: Condition = order => order.fulfilment === 'delivery';
+const forPickup: Condition = order => order.fulfilment === 'pickup';
+
+export interface Transition {
+  action: OrderAction;
+  from: readonly OrderStatus[];
+  by: readonly Actor[];
+  /** A status that the history records on the way. */
+  via?: OrderStatus;
+  to: OrderStatus;
+  refundPercent?: 50 | 100;
+  when?: Condition;
+}
+
+/** Paid for and not yet ended. */
+export const LIVE_STATUSES = ['placed', 'accepted', 'baking', 'ready', 'out_for_delivery'] as const;
+export const FINAL_STATUSES = ['completed', 'cancelled', 'refunded'] as const;
+
+// prettier-ignore
+export const TRANSITIONS: readonly Transition[] = [
+  { action: 'pay', from: ['pending_payment'], by: ['system'], to: 'placed' },
+  { action: 'lapse', from: ['pending_payment'], by: ['system'], to: 'cancelled' },
+  { action: 'cancel', from: ['pending_payment'], by: ['buyer'], to: 'cancelled' },
+  { action: 'accept', from: ['placed'], by: ['baker'], to: 'accepted', when: inTime },
+  { action: 'decline', from: ['placed'], by: ['baker', 'system'], via: 'declined', to: 'refunded', refundPercent: 100 },
+  { action: 'time_out', from: ['placed'], by: ['system'], via: 'declined', to: 'refunded', refundPercent: 100, when: outOfTime },
+  { action: 'cancel', from: ['placed'], by: ['buyer'], to: 'cancelled', refundPercent: 100 },
+  { action: 'cancel', from: ['accepted'], by: ['buyer'], to: 'cancelled', refundPercent: 50 },
+  { action: 'start_baking', from: ['accepted'], by: ['baker'], to: 'baking', when: bakingIsOpen },
+  { action: 'mark_ready', from: ['baking'], by: ['baker'], to: 'ready' },
+  { action: 'send_out', from: ['ready'], by: ['baker'], to: 'out_for_delivery', when: forDelivery },
+  { action: 'deliver', from: ['out_for_delivery'], by: ['baker'], to: 'completed' },
+  { action: 'hand_over', from: ['ready'], by: ['baker'], to: 'completed', when: forPickup },
+  { action: 'call_off', from: LIVE_STATUSES, by: ['baker', 'operator'], to: 'refunded', refundPercent: 100 },
+  { action: 'close_unclaimed', from: ['ready', 'out_for_delivery'], by: ['operator'], to: 'completed', when: slotHasPassed },
+  { action: 'refund_all', from: ['completed'], by: ['operator'], to: 'refunded', refundPercent: 100 },
+];
+
+export const openTransitions = (order: OrderFacts, actor: Actor, now: Date): Transition[] =>
+  TRANSITIONS.filter(
+    row => row.from.includes(order.status) && row.by.includes(actor) && (row.when?.(order, now) ?? true),
+  );
+
+export const findTransition = (
+  order: OrderFacts,
+  action: OrderAction,
+  actor: Actor,
+  now: Date,
+): Transition | undefined => openTransitions(order, actor, now).find(row => row.action === action);
+
+/** The odd minor unit goes to the buyer. */
+export const refundMinorFor = (transition: Transition, totalMinor: number): number =>
+  scaleMinor(totalMinor, transition.refundPercent ?? 0, 100);
+
+export const isFinal = (status: OrderStatus): boolean => FINAL_STATUSES.some(final => final === status);
+
+/** When an order that reaches its final status now will close, unless it is disputed. */
+export const closesAtFor = (order: OrderFacts, finalStatus: OrderStatus, now: Date): Date =>
+  after(finalStatus === 'completed' && order.slotEnd > now ? order.slotEnd : now, CLOSES_AFTER_MS);

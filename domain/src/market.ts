@@ -1,0 +1,22 @@
+export const CURRENCIES = ['NGN', 'GHS', 'KES', 'ZAR'] as const;
+export type Currency = (typeof CURRENCIES)[number];
+
+export const COUNTRIES = ['NG', 'GH', 'KE', 'ZA'] as const;
+export type Country = (typeof COUNTRIES)[number];
+
+export const PAYMENT_METHODS = ['card', 'bank_transfer', 'ussd', 'mobile_money', 'eft', 'qr'] as const;
+export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
+
+interface Market {
+  country: Country;
+  symbol: string;
+  paymentMethods: readonly PaymentMethod[];
+}
+
+/** One deployment serves one of these. */
+export const MARKETS: Record<Currency, Market> = {
+  NGN: { country: 'NG', symbol: '₦', paymentMethods: ['card', 'bank_transfer', 'ussd'] },
+  GHS: { country: 'GH', symbol: 'GH₵', paymentMethods: ['card', 'mobile_money'] },
+  KES: { country: 'KE', symbol: 'KSh', paymentMethods: ['card', 'mobile_money', 'bank_transfer'] },
+  ZAR: { country: 'ZA', symbol: 'R', paymentMethods: ['card', 'eft', 'qr'] },
+};

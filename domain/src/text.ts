@@ -1,0 +1,39 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { refused, understood, type Reading } from './reading';
+
+/** An emoji or a letter with its accents counts as one. */
+export const countCharacters = (text: string): number => countGraphemes(text);
+
+// PostgreSQL cannot store NUL, and half a surrogate pair would be silently replaced.
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+
+export function readText(typed: string, maxCharacters: number): Reading<string> {
+  const text = typed.trim();
+  if (UNSTORABLE.test(text)) {
+    return refused('This contains a character that cannot be saved. Please type it again.');
+  }
+  if (text.length > maxCharacters && countCharacters(text) > maxCharacters) {
+    return refused(`Keep this to ${maxCharacters} characters.`);
+  }
+  return understood(text);
+}
+
+const EMAIL = /^[\w.!#$%&'*+/=?^`{|}~-]+@[a-z\d-]+(\.[a-z\d-]+)+$/;
+
+export function readEmail(typed: string): Reading<string> {
+  const email = typed.trim().toLowerCase();
+  return email.length <= 254 && EMAIL.test(email)
+    ? understood(email)
+    : refused('Enter an e-mail address like ada@example.com.');
+}
+
+/** Sign-in and pick-up codes. */
+export function readCode(typed: string): Reading<string> {
+  const digits = typed.replace(/[\s-]/g, '');
+  return /^\d{6}$/.test(digits) ? understood(digits) : refused('Enter the six digits of the code.');
+}
+
+export const formatCode = (code: string): string => `${code.slice(0, 3)} ${code.slice(3)}`;
+
+export const plural = (count: number, one: string, many = `${one}s`): string =>
+  `${count} ${count === 1 ? one : many}`;

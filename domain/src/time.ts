@@ -1,0 +1,50 @@
+// The ten-year build: the full zone history would add 700 kB to the phone's bundle.
+import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range.js';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** A Date, an ISO string or milliseconds since 1970. */
+export type Instant = Date | string | number;
+
+export const after = (instant: Date, ms: number): Date => new Date(instant.getTime() + ms);
+
+export const inZone = (instant: Instant, timeZone: string): moment.Moment => moment(instant).tz(timeZone);
+
+/** Reads "2027-02-13" or "2027-02-13 16:00" as a time on the city's clocks. */
+export const fromWallClock = (text: string, timeZone: string): Date => moment.tz(text, timeZone).toDate();
+
+export const isTimeZone = (name: string): boolean => moment.tz.zone(name) !== null;
+
+/** Gives a function that shifts an instant to what the zone's clocks show, counted as if it were UTC. */
+export function wallClockOf(timeZone: string): (ms: number) => number {
+  const zone = moment.tz.zone(timeZone);
+  if (!zone) {
+    throw new Error(`Unknown time zone ${timeZone}`);
+  }
+  return ms => ms - zone.utcOffset(ms) * MINUTE_MS;
+}
+
+/** "2027-02-13" */
+export const localDate = (instant: Instant, timeZone: string): string =>
+  inZone(instant, timeZone).format('YYYY-MM-DD');
+
+export const formatTime = (instant: Instant, timeZone: string): string =>
+  inZone(instant, timeZone).format('HH:mm');
+
+/** "Saturday 13 Feb, 16:00", for text that is read later, such as e-mails and notifications. */
+export const formatDateTime = (instant: Instant, timeZone: string): string =>
+  inZone(instant, timeZone).format('dddd D MMM, HH:mm');
+
+const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+/** "Today", "Tomorrow" or "Saturday 13 Feb". */
+export function formatDay(instant: Instant, timeZone: string, now: Instant): string {
+  const day = inZone(instant, timeZone).startOf('day');
+  const today = inZone(now, timeZone).startOf('day');
+  return (
+    NEAR_DAYS[day.diff(today, 'days')] ??
+    day.format(day.year() === today.year() ? 'dddd D MMM' : 'D MMM YYYY')
+  );
+}
