@@ -1,0 +1,29 @@
+#!/usr/bin/env node
+import { StartupError } from '@homebaker/server';
+
+interface Command {
+  summary: string;
+  run(args: string[]): Promise<void>;
+}
+
+// Each loads on demand, so that a command holds only the code that it needs.
+const COMMANDS: Record<string, Command> = {
+  demo: {
+    summary: 'Runs the app, the API and the sandbox with demo data',
+    run: async args => (await import('./demo')).demo(args),
+  },
+};
+
+const [name = '', ...args] = process.argv.slice(2);
+const command = Object.hasOwn(COMMANDS, name) ? COMMANDS[name] : undefined;
+
+if (command) {
+  await command.run(args).catch((error: unknown) => {
+    console.error(error instanceof StartupError ? error.message : error);
+    process.exit(1);
+  });
+} else {
+  const lines = Object.entries(COMMANDS).map(([key, { summary }]) => `  ${key.padEnd(18)}${summary}`);
+  console.log(['Usage: homebaker COMMAND', '', ...lines].join('\n'));
+  process.exitCode = ['', 'help', '--help', '-h'].includes(name) ? 0 : 1;
+}

@@ -1,0 +1,19 @@
+import type { Context } from '@homebaker/server';
+import { userIdFor } from '@homebaker/server/accounts/index';
+import { loadStarterCatalogue } from '@homebaker/server/catalogue/index';
+import type { Sandbox } from '../sandbox';
+import { seedKitchens } from './kitchens';
+import { DEMO_BUYER } from './people';
+
+/** Fills an empty database, and leaves one that is in use alone. */
+export async function seedDemo(ctx: Context, _sandbox: Sandbox): Promise<void> {
+  if (await ctx.db.selectFrom('users').select('id').limit(1).executeTakeFirst()) {
+    return;
+  }
+  await ctx.db.transaction().execute(async db => {
+    await loadStarterCatalogue(db);
+    await seedKitchens({ ...ctx, db });
+    const buyerId = await userIdFor(db, DEMO_BUYER.email, ctx.clock.now());
+    await db.updateTable('users').set({ name: DEMO_BUYER.name }).where('id', '=', buyerId).execute();
+  });
+}

@@ -1,0 +1,1 @@
+export const DEMO_BUYER = { email: 'buyer@example.com', name: 'Demo Buyer' };

@@ -1,0 +1,54 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+
+export interface Fault {
+  /** The start of a request, such as `POST /paystack/refund` or `GET /mapbox`. */
+  match: string;
+  /** `lost_reply` does the work and then drops the connection. */
+  kind: 'down' | 'slow' | 'lost_reply';
+  /** How many requests it spoils. Without it, all until cleared. */
+  times?: number;
+}
+
+export interface Faults {
+  add(fault: Fault): void;
+  clear(): void;
+}
+
+const SLOW_MS = 1500;
+
+/** Lets any stand-in misbehave on request. */
+export function addFaults(app: FastifyInstance): Faults {
+  let faults: Fault[] = [];
+
+  function strikes(request: FastifyRequest, kind: Fault['kind']): boolean {
+    const line = `${request.method} ${request.url.replace('/sandbox', '')}`;
+    const fault = faults.find(
+      ({ times = 1, ...rest }) => times > 0 && rest.kind === kind && line.startsWith(rest.match),
+    );
+    if (fault?.times) {
+      fault.times -= 1;
+    }
+    return fault !== undefined;
+  }
+
+  app.addHook('onRequest', async (request, reply) => {
+    if (strikes(request, 'slow')) {
+      await sleep(SLOW_MS);
+    }
+    return strikes(request, 'down') ? reply.code(503).send('Service Unavailable') : undefined;
+  });
+  app.addHook('onSend', async request => {
+    if (strikes(request, 'lost_reply')) {
+      request.raw.socket.destroy();
+    }
+  });
+
+  const control: Faults = {
+    add: fault => void faults.push({ ...fault }),
+    clear: () => void (faults = []),
+  };
+  app.post<{ Body: Fault }>('/sandbox/faults', async ({ body }) => control.add(body));
+  app.delete('/sandbox/faults', async () => control.clear());
+  return control;
+}

@@ -1,0 +1,2 @@
+export { seedDemo } from './demo';
+export { startSandbox, type Sandbox } from './sandbox';

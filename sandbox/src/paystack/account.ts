@@ -1,0 +1,86 @@
+import { createHmac } from 'node:crypto';
+import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { Host } from '../host';
+
+export const SECRET_KEY = 'sk_test_sandbox';
+
+export type WebhookMode = 'once' | 'twice' | 'late' | 'never';
+
+/** What every part of the Paystack stand-in shares. */
+export interface PaystackAccount {
+  /** Adds routes under the API's base URL, behind the secret key. */
+  api(register: (api: FastifyInstance) => void): void;
+  /** `late` keeps events until `releaseWebhooks`. */
+  webhooks: { mode: WebhookMode };
+  sendWebhook(event: string, data: object): Promise<void>;
+  releaseWebhooks(): Promise<void>;
+}
+
+export const refuse = (
+  reply: FastifyReply,
+  httpStatus: number,
+  message: string,
+  code = 'invalid_params',
+): FastifyReply => reply.code(httpStatus).send({ status: false, message, type: 'validation_error', code });
+
+export interface PageQuery {
+  page?: string;
+  perPage?: string;
+}
+
+export function listReply(message: string, rows: object[], query: PageQuery): object {
+  const [page, perPage] = [Number(query.page ?? 1), Number(query.perPage ?? 50)];
+  const skipped = (page - 1) * perPage;
+  const meta = { total: rows.length, skipped, perPage, page, pageCount: Math.ceil(rows.length / perPage) };
+  return { status: true, message, data: rows.slice(skipped, skipped + perPage), meta };
+}
+
+export function openAccount(host: Host): PaystackAccount {
+  const webhooks: PaystackAccount['webhooks'] = { mode: 'once' };
+  const waiting: string[] = [];
+
+  async function deliver(body: string): Promise<void> {
+    const headers = {
+      'content-type': 'application/json',
+      'x-paystack-signature': createHmac('sha512', SECRET_KEY).update(body).digest('hex'),
+    };
+    const response = await fetch(`${host.server().url}/api/v1/webhooks/paystack`, {
+      method: 'POST',
+      headers,
+      body,
+    }).catch(() => null);
+    await response?.arrayBuffer().catch(() => null);
+    if (!response?.ok) {
+      waiting.push(body);
+    }
+  }
+
+  return {
+    webhooks,
+    api(register) {
+      void host.app.register(
+        async api => {
+          api.addHook('onRequest', async (request, reply) =>
+            request.headers.authorization === `Bearer ${SECRET_KEY}`
+              ? undefined
+              : refuse(reply, 401, 'Invalid key', 'invalid_Key'),
+          );
+          register(api);
+        },
+        { prefix: '/sandbox/paystack' },
+      );
+    },
+    async sendWebhook(event, data) {
+      const body = JSON.stringify({ event, data });
+      if (webhooks.mode === 'late') {
+        waiting.push(body);
+      }
+      await Promise.all(
+        { once: [body], twice: [body, body], late: [], never: [] }[webhooks.mode].map(deliver),
+      );
+    },
+    async releaseWebhooks() {
+      await Promise.all(waiting.splice(0).map(deliver));
+    },
+  };
+}

@@ -1,0 +1,89 @@
+import { randomBytes } from 'node:crypto';
+import formbody from '@fastify/formbody';
+import { html, type Clock, type Context } from '@homebaker/server';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { addFaults, type Faults } from './faults';
+import type { Host, StandIn } from './host';
+import { sendPage } from './page';
+import { savedIn } from './saved';
+import { startStandIns } from './standIns';
+
+interface SandboxOptions {
+  publicUrl: string;
+  /** Where the stand-ins keep their state. Without it they keep it in memory. */
+  folder?: string;
+  /** The time before any jumps. */
+  baseClock: Clock;
+}
+
+export type Sandbox = Awaited<ReturnType<typeof startStandIns>> & {
+  app: FastifyInstance;
+  url: string;
+  clock: Clock;
+  faults: Faults;
+  /** Everything that the server needs to run against the stand-ins. */
+  env: Record<string, string>;
+  attach(ctx: Context, url: string): void;
+  tick(): Promise<void>;
+  close(): Promise<void>;
+};
+
+export async function startSandbox({ publicUrl, folder, baseClock }: SandboxOptions): Promise<Sandbox> {
+  const app = Fastify({ forceCloseConnections: true, routerOptions: { maxParamLength: 2000 } });
+  await app.register(formbody);
+  const faults = addFaults(app);
+  const own = savedIn(folder, 'sandbox', { aheadMs: 0, secret: randomBytes(32).toString('hex') });
+  own.save();
+
+  let attached: ReturnType<Host['server']> | undefined;
+  const host: Host = {
+    app,
+    publicUrl,
+    clock: { now: () => new Date(baseClock.now().getTime() + own.state.aheadMs) },
+    url: () => `${app.listeningOrigin}/sandbox`,
+    saved: (name, initial) => savedIn(folder, name, initial),
+    server() {
+      if (!attached) {
+        throw new Error('The server has not started yet');
+      }
+      return attached;
+    },
+  };
+  const standIns = await startStandIns(host, ms => {
+    own.state.aheadMs += ms;
+    own.save();
+  });
+  const all: StandIn[] = Object.values(standIns);
+
+  app.get('/sandbox', async (_request, reply) => {
+    const panels = await Promise.all(all.map(standIn => standIn.panel?.()));
+    return sendPage(
+      reply,
+      'Homebaker sandbox',
+      html`<p>Everything here is demo data, and no money moves. <a href="/">Back to the app</a></p>
+        ${panels.map(panel => panel && html`<section>${panel}</section>`)}`,
+    );
+  });
+  await app.listen({ host: '127.0.0.1', port: 0 });
+
+  return {
+    ...standIns,
+    app,
+    faults,
+    url: host.url(),
+    clock: host.clock,
+    env: Object.assign(
+      { PUBLIC_URL: publicUrl, SESSION_SECRET: own.state.secret },
+      ...all.map(standIn => standIn.env?.()),
+    ),
+    attach: (ctx, url) => void (attached = { ctx, url }),
+    async tick() {
+      for (const standIn of all) {
+        await standIn.tick?.();
+      }
+    },
+    async close() {
+      await Promise.all([app.close(), ...all.map(standIn => standIn.close?.())]);
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import type { Generated } from 'kysely';
+
+interface UserTable {
+  id: Generated<string>;
+  /** Null once the account is deleted. */
+  email: string | null;
+  name: Generated<string>;
+  phone: string | null;
+  isOperator: Generated<boolean>;
+  blockedAt: Date | null;
+  createdAt: Date;
+  deletedAt: Date | null;
+}
+
+interface IdentityTable {
+  provider: 'email' | 'google' | 'apple';
+  subject: string;
+  userId: string;
+}
+
+interface SessionTable {
+  id: Generated<string>;
+  userId: string;
+  createdAt: Date;
+  expiresAt: Date;
+}
+
+export type CodePurpose = 'sign_in' | 'bank_change';
+
+interface EmailCodeTable {
+  id: Generated<string>;
+  email: string;
+  purpose: CodePurpose;
+  codeHash: string;
+  triesLeft: number;
+  createdAt: Date;
+  expiresAt: Date;
+}
+
+declare module '../platform/database' {
+  interface Tables {
+    users: UserTable;
+    identities: IdentityTable;
+    sessions: SessionTable;
+    emailCodes: EmailCodeTable;
+  }
+}

@@ -1,0 +1,36 @@
+import type { Account } from '@homebaker/domain/contract';
+import type { Db } from '../platform/database';
+
+/** Finds or creates the account of an address that has been proved. */
+export async function userIdFor(db: Db, email: string, now: Date): Promise<string> {
+  const { id } = await db
+    .insertInto('users')
+    .values({ email, createdAt: now })
+    .onConflict(clash => clash.column('email').doUpdateSet({ email }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await db
+    .insertInto('identities')
+    .values({ provider: 'email', subject: email, userId: id })
+    .onConflict(clash => clash.doNothing())
+    .execute();
+  return id;
+}
+
+export async function accountOf(db: Db, userId: string): Promise<Account> {
+  const user = await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
+  const kitchen = await db
+    .selectFrom('bakers')
+    .select(['id', 'kitchenName as name', 'status'])
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  const everydayRole = kitchen?.status === 'approved' ? 'baker' : 'buyer';
+  return {
+    id: user.id,
+    email: user.email ?? '',
+    name: user.name,
+    phone: user.phone,
+    role: user.isOperator ? 'operator' : everydayRole,
+    kitchen: kitchen ?? null,
+  };
+}

@@ -1,0 +1,39 @@
+import type { Allergen, Occasion, Shape, SoldBy } from '@homebaker/domain';
+import type { Drawing } from '@homebaker/domain/drawing';
+import type { Generated, Selectable } from 'kysely';
+import type { Json } from '../platform/database';
+
+interface CategoryTable {
+  id: string;
+  name: string;
+  soldBy: SoldBy;
+  position: number;
+  hidden: Generated<boolean>;
+}
+
+interface ProductTable {
+  id: Generated<string>;
+  category: string;
+  name: string;
+  description: string;
+  occasions: Occasion[];
+  flavours: string[];
+  shapes: Shape[];
+  egglessPossible: boolean;
+  /** "box of 6". Null for goods sold by weight. */
+  unit: string | null;
+  allergens: Allergen[];
+  drawing: Json<Drawing>;
+  photoIds: Generated<string[]>;
+  active: Generated<boolean>;
+  /** Grows with each edit, so that two operators cannot overwrite each other. */
+  version: Generated<number>;
+}
+export type ProductRow = Selectable<ProductTable>;
+
+declare module '../platform/database' {
+  interface Tables {
+    categories: CategoryTable;
+    products: ProductTable;
+  }
+}

@@ -1,0 +1,128 @@
+import {
+  formatWeight,
+  isTakingOrders,
+  leadTimeHoursFor,
+  linePriceMinor,
+  orderingWindow,
+  takesWeight,
+  type SlotWindow,
+} from '@homebaker/domain';
+import type { CartLine, OrderItem } from '@homebaker/domain/contract';
+import { pictureOf } from '../catalogue';
+import { loadKitchen, rateMinorOf, type Kitchen } from '../kitchens';
+import type { Db } from '../platform/database';
+import { conflict, forbidden, invalid } from '../platform/errors';
+
+export interface Basket {
+  kitchen: Kitchen;
+  items: OrderItem[];
+  subtotalMinor: number;
+  leadTimeHours: number;
+  window: SlotWindow;
+}
+
+const loadListings = (db: Db, lines: CartLine[]) =>
+  db
+    .selectFrom('listings')
+    .innerJoin('products', 'products.id', 'listings.productId')
+    .innerJoin('categories', 'categories.id', 'products.category')
+    .selectAll('listings')
+    .select([
+      'products.name',
+      'unit',
+      'flavours',
+      'shapes',
+      'egglessPossible',
+      'drawing',
+      'products.photoIds as productPhotoIds',
+    ])
+    .where(
+      'listings.id',
+      'in',
+      lines.map(line => line.listingId),
+    )
+    .where(eb => eb.and({ 'listings.active': true, 'products.active': true, hidden: false }))
+    .execute();
+
+type Listing = Awaited<ReturnType<typeof loadListings>>[number];
+
+const unavailable = (message: string): Error => conflict('item_unavailable', message);
+
+function itemFor(line: CartLine, listing: Listing): OrderItem {
+  const { name, drawing } = listing;
+  const byWeight = listing.pricePerKgMinor !== null;
+  if (byWeight !== (line.weightGrams !== null) || (!byWeight && line.tiers > 1)) {
+    throw invalid('lines', `${name} is sold by ${byWeight ? 'weight' : 'the unit'}.`);
+  }
+  if (line.weightGrams !== null && !takesWeight(listing, line.weightGrams)) {
+    throw unavailable(
+      `This baker makes ${name} from ${formatWeight(listing.minGrams)} to ${formatWeight(listing.maxGrams)}.`,
+    );
+  }
+  if (
+    (line.flavour && !listing.flavours.includes(line.flavour)) ||
+    (line.shape && !listing.shapes.includes(line.shape)) ||
+    (line.eggless && !listing.egglessPossible)
+  ) {
+    throw unavailable(`${name} no longer comes with the options you chose.`);
+  }
+  const shape = line.shape ?? listing.shapes[0] ?? null;
+  return {
+    productId: listing.productId,
+    listingId: listing.id,
+    name,
+    picture: pictureOf({ ...drawing, shape: shape ?? drawing.shape, tiers: line.tiers }, [
+      ...listing.photoIds,
+      ...listing.productPhotoIds,
+    ]),
+    unit: listing.unit,
+    weightGrams: line.weightGrams,
+    quantity: line.quantity,
+    flavours: line.flavour ? [line.flavour] : listing.flavours.slice(0, 1),
+    shape,
+    tiers: line.tiers,
+    eggless: line.eggless,
+    message: line.message,
+    notes: '',
+    allergens: listing.allergens,
+    priceMinor: linePriceMinor(rateMinorOf(listing), line),
+  };
+}
+
+/** Prices a cart from the database, whatever the app believed. */
+export async function priceBasket(
+  db: Db,
+  buyerId: string,
+  lines: CartLine[],
+  now: Date,
+  { lock = false } = {},
+): Promise<Basket> {
+  const listings = await loadListings(db, lines);
+  const items = lines.map(line => {
+    const listing = listings.find(({ id }) => id === line.listingId);
+    if (!listing) {
+      throw unavailable('Something in your cart is no longer sold.');
+    }
+    return itemFor(line, listing);
+  });
+  const [bakerId = '', otherBakerId] = new Set(listings.map(listing => listing.bakerId));
+  if (otherBakerId) {
+    throw invalid('lines', 'An order comes from one baker.');
+  }
+  const kitchen = await loadKitchen(db, bakerId, { lock });
+  if (kitchen.userId === buyerId) {
+    throw forbidden('You cannot order from your own kitchen.');
+  }
+  if (!isTakingOrders(kitchen) || !kitchen.cityIsLive) {
+    throw conflict('baker_unavailable', `${kitchen.kitchenName} is not taking orders right now.`);
+  }
+  const leadTimeHours = leadTimeHoursFor(kitchen, listings);
+  const subtotalMinor = items.reduce((sum, item) => sum + item.priceMinor, 0);
+  return {
+    kitchen,
+    items,
+    subtotalMinor,
+    leadTimeHours,
+    window: orderingWindow(now.getTime(), leadTimeHours),
+  };
+}

@@ -1,0 +1,10 @@
+export { buildApp, checkAllSettings, type App } from './app';
+export { migrate } from './migrations';
+export { systemClock, type Clock } from './platform/clock';
+export type { Env } from './platform/config';
+export type { Context } from './platform/context';
+export type { Database, Db } from './platform/database';
+export { StartupError } from './platform/errors';
+export { html, type Html } from './platform/html';
+export { connectPostgres } from './platform/postgres';
+export { catchUp, startWorkers } from './platform/workers';

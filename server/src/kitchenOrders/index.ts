@@ -1,0 +1,56 @@
+import { LIVE_STATUSES } from '@homebaker/domain';
+import { sql } from 'kysely';
+import { actionsFor, findOrder, lockOrder, transition, type OrderRow } from '../orders';
+import type { Api } from '../platform/api';
+import type { Context } from '../platform/context';
+import { ApiError } from '../platform/errors';
+import type { Feature } from '../platform/feature';
+import { pageOf } from '../platform/pages';
+import { checkPickupCode } from './pickupCode';
+import { kitchenViewer } from './views';
+
+function routes(api: Api, ctx: Context): void {
+  const show = async (order: OrderRow) => (await kitchenViewer(ctx, [order]))(order);
+
+  api.route('GET /kitchen/orders', async ({ viewer, query: { when, cursor, limit } }) => {
+    const past = when === 'past';
+    const orders = await ctx.db
+      .selectFrom('orders')
+      .selectAll()
+      .where('bakerId', '=', viewer.kitchenId)
+      .where('paymentId', 'is not', null)
+      .where('status', past ? 'not in' : 'in', LIVE_STATUSES)
+      .$if(cursor !== undefined, query =>
+        query.where(
+          sql`(slot_start, position)`,
+          past ? '<' : '>',
+          sql`(select slot_start, position from orders where id = ${cursor})`,
+        ),
+      )
+      .orderBy('slotStart', past ? 'desc' : 'asc')
+      .orderBy('position', past ? 'desc' : 'asc')
+      .limit(limit + 1)
+      .execute();
+    return pageOf(orders.map(await kitchenViewer(ctx, orders)), limit);
+  });
+
+  api.route('GET /kitchen/orders/:id', async ({ viewer, params }) =>
+    show(await findOrder(ctx.db, { id: params.id, bakerId: viewer.kitchenId })),
+  );
+
+  api.route('POST /kitchen/orders/:id/steps', async ({ viewer, params, body }) => {
+    const outcome = await ctx.db.transaction().execute(async trx => {
+      const now = ctx.clock.now();
+      const order = await lockOrder(trx, { id: params.id, bakerId: viewer.kitchenId });
+      const needsCode = body.action === 'hand_over' && actionsFor(order, 'baker', now).includes('hand_over');
+      const refusal = needsCode ? await checkPickupCode(trx, order, body.code, now) : undefined;
+      return refusal ?? transition(ctx, trx, order, { ...body, actor: 'baker' });
+    });
+    if (outcome instanceof ApiError) {
+      throw outcome;
+    }
+    return show(outcome);
+  });
+}
+
+export const kitchenOrders: Feature = { routes };

@@ -1,0 +1,47 @@
+import { bakingOpensAt, completedSplit } from '@homebaker/domain';
+import type { ResultOf } from '@homebaker/domain/contract';
+import { actionsFor, historyOf, sharesContact, type OrderRow } from '../orders';
+import type { Context } from '../platform/context';
+
+type KitchenView = ResultOf<'GET /kitchen/orders/:id'>;
+
+/** Gives a function that shows any of these orders to their baker, having read what they need in two queries. */
+export async function kitchenViewer(
+  ctx: Context,
+  orders: OrderRow[],
+): Promise<(order: OrderRow) => KitchenView> {
+  const now = ctx.clock.now();
+  const histories = await historyOf(
+    ctx.db,
+    orders.map(order => order.id),
+  );
+  const buyers =
+    orders.length === 0
+      ? []
+      : await ctx.db
+          .selectFrom('users')
+          .select(['id', 'name'])
+          .where(
+            'id',
+            'in',
+            orders.map(order => order.buyerId),
+          )
+          .execute();
+  return order => {
+    const history = histories.filter(entry => entry.orderId === order.id);
+    const shared = sharesContact(order, history);
+    // For a surprise she calls the buyer, never the recipient.
+    const phone = order.isSurprise ? order.buyerPhone : (order.recipientPhone ?? order.buyerPhone);
+    return {
+      ...order,
+      history,
+      actions: actionsFor(order, 'baker', now),
+      address: shared && order.fulfilment === 'delivery' ? order.address : null,
+      contactPhone: shared ? phone : null,
+      recipientName: shared ? order.recipientName : '',
+      buyerName: (shared && buyers.find(buyer => buyer.id === order.buyerId)?.name) || '',
+      earningsMinor: completedSplit(order).earningsMinor,
+      bakingOpensAt: bakingOpensAt(order),
+    };
+  };
+}

@@ -1,0 +1,58 @@
+import type { Allergen, BakerStatus, WeeklyHours } from '@homebaker/domain';
+import type { OrderAddress } from '@homebaker/domain/contract';
+import type { Generated, GeneratedAlways, Selectable } from 'kysely';
+import type { Json } from '../platform/database';
+
+interface BakerTable {
+  id: Generated<string>;
+  userId: string;
+  cityId: string;
+  kitchenName: string;
+  story: Generated<string>;
+  photoIds: Generated<string[]>;
+  phone: string;
+  /** The blurred pin. */
+  lat: number;
+  lng: number;
+  /** Only for her, operators and a pick-up buyer. Null once her account is deleted. */
+  exactAddress: Json<OrderAddress | null>;
+  radiusKm: number;
+  pickupArea: string;
+  offersDelivery: boolean;
+  offersPickup: boolean;
+  hours: Json<WeeklyHours>;
+  leadTimeHours: number;
+  dailyCap: number | null;
+  daysOff: Generated<string[]>;
+  paused: Generated<boolean>;
+  status: BakerStatus;
+  statusReason: Generated<string>;
+  ratingSum: Generated<number>;
+  ratingCount: Generated<number>;
+  ratingAvg: GeneratedAlways<number | null>;
+  payoutRef: string | null;
+  createdAt: Date;
+}
+export type BakerRow = Selectable<BakerTable>;
+
+interface ListingTable {
+  id: Generated<string>;
+  bakerId: string;
+  productId: string;
+  pricePerKgMinor: number | null;
+  pricePerUnitMinor: number | null;
+  minGrams: Generated<number>;
+  maxGrams: Generated<number>;
+  allergens: Allergen[];
+  photoIds: Generated<string[]>;
+  leadTimeHours: number | null;
+  active: Generated<boolean>;
+}
+export type ListingRow = Selectable<ListingTable>;
+
+declare module '../platform/database' {
+  interface Tables {
+    bakers: BakerTable;
+    listings: ListingTable;
+  }
+}

@@ -1,0 +1,52 @@
+import type { Generated } from 'kysely';
+
+export type LedgerAccount =
+  /** Our money at Paystack. */
+  | 'paystack'
+  /** Paid by buyers and not yet earned or returned. */
+  | 'escrow'
+  | 'refunds_due'
+  /** Earned, and waiting for the order to close. */
+  | 'baker_held'
+  | 'baker_payable'
+  | 'payouts_in_transit'
+  | 'commission'
+  | 'provider_fees'
+  /** Refunds and chargebacks that the platform bears. */
+  | 'platform_losses'
+  /** Disputed at the buyer's bank and not yet decided. */
+  | 'chargebacks'
+  /** Balances that an operator settled outside Paystack. */
+  | 'settlements';
+
+export type LedgerKind =
+  | 'charge'
+  | 'earnings'
+  | 'release'
+  | 'refund'
+  | 'refund_paid'
+  | 'chargeback'
+  | 'chargeback_settled'
+  | 'payout'
+  | 'payout_paid'
+  | 'payout_returned'
+  | 'settlement';
+
+interface LedgerEntryTable {
+  id: Generated<number>;
+  kind: LedgerKind;
+  /** The payment, order, refund or payout that the entry is about. */
+  reference: string;
+  account: LedgerAccount;
+  /** Debits are positive, credits negative. */
+  amountMinor: number;
+  orderId: string | null;
+  bakerId: string | null;
+  at: Date;
+}
+
+declare module '../platform/database' {
+  interface Tables {
+    ledgerEntries: LedgerEntryTable;
+  }
+}

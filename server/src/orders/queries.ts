@@ -1,0 +1,36 @@
+import type { Db } from '../platform/database';
+import { notFound } from '../platform/errors';
+import type { OrderRow } from './tables';
+
+/** An id, narrowed to its buyer or baker when they are the one asking. */
+export interface OrderKey {
+  id: string;
+  buyerId?: string;
+  bakerId?: string;
+}
+
+const select = (db: Db, key: OrderKey) =>
+  db
+    .selectFrom('orders')
+    .selectAll()
+    .where(eb => eb.and(key))
+    // A baker never hears of an order that was not paid for.
+    .$if(key.bakerId !== undefined, query => query.where('paymentId', 'is not', null));
+
+export const findOrder = (db: Db, key: OrderKey): Promise<OrderRow> =>
+  select(db, key).executeTakeFirstOrThrow(() => notFound('order'));
+
+/** Take this lock before a payment's or a refund's, and after a kitchen's. */
+export const lockOrder = (trx: Db, key: OrderKey): Promise<OrderRow> =>
+  select(trx, key)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => notFound('order'));
+
+export async function bakerUserIdOf(db: Db, order: Pick<OrderRow, 'bakerId'>): Promise<string> {
+  const { userId } = await db
+    .selectFrom('bakers')
+    .select('userId')
+    .where('id', '=', order.bakerId)
+    .executeTakeFirstOrThrow();
+  return userId;
+}

@@ -1,0 +1,77 @@
+import type { Actor, Currency, Fulfilment, OrderAction, OrderStatus } from '@homebaker/domain';
+import type { OrderAddress, OrderItem } from '@homebaker/domain/contract';
+import type { Generated, Insertable, Selectable } from 'kysely';
+import type { Json } from '../platform/database';
+
+interface OrderTable {
+  id: Generated<string>;
+  position: Generated<number>;
+  /** Six characters that people can read over the phone. */
+  number: string;
+  buyerId: string;
+  bakerId: string;
+  cityId: string;
+  /** Of the first line. */
+  listingId: string | null;
+  designId: string | null;
+  quoteId: string | null;
+  idempotencyKey: string;
+  status: OrderStatus;
+  items: Json<OrderItem[]>;
+  kitchenName: string;
+  fulfilment: Fulfilment;
+  addressId: string | null;
+  /** Where it is delivered, or the kitchen for a pick-up. */
+  address: Json<OrderAddress | null>;
+  area: string;
+  distanceKm: number | null;
+  timeZone: string;
+  slotStart: Date;
+  slotEnd: Date;
+  /** Which of the slot's three places it holds. Null once it has given the place up. */
+  seat: number | null;
+  leadTimeHours: number;
+  allergyNote: Generated<string>;
+  giftNote: Generated<string>;
+  recipientName: Generated<string>;
+  recipientPhone: string | null;
+  buyerPhone: string | null;
+  isSurprise: Generated<boolean>;
+  subtotalMinor: number;
+  deliveryFeeMinor: number;
+  totalMinor: number;
+  currency: Currency;
+  commissionBasisPoints: number;
+  /** The payment that placed it. */
+  paymentId: string | null;
+  pickupCode: string;
+  pickupTries: Generated<number>;
+  pickupLockedUntil: Date | null;
+  holdUntil: Date | null;
+  acceptBy: Date | null;
+  /** A disputed order does not close. */
+  isDisputed: Generated<boolean>;
+  closesAt: Date | null;
+  closedAt: Date | null;
+  createdAt: Date;
+}
+export type OrderRow = Selectable<OrderTable>;
+export type NewOrder = Insertable<OrderTable>;
+
+interface OrderEventTable {
+  id: Generated<number>;
+  orderId: string;
+  status: OrderStatus;
+  /** Null for the order's creation. */
+  action: OrderAction | null;
+  actor: Actor;
+  reason: Generated<string>;
+  at: Date;
+}
+
+declare module '../platform/database' {
+  interface Tables {
+    orders: OrderTable;
+    orderEvents: OrderEventTable;
+  }
+}

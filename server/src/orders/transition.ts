@@ -1,0 +1,92 @@
+import {
+  after,
+  ANSWER_WITHIN_MS,
+  closesAtFor,
+  findTransition,
+  isFinal,
+  refundMinorFor,
+  type Actor,
+  type OrderAction,
+  type OrderStatus,
+} from '@homebaker/domain';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/database';
+import { conflict } from '../platform/errors';
+import type { Event } from '../platform/jobs';
+import { announce } from '../platform/live';
+import { moveMoney } from './money';
+import { tellParties } from './notices';
+import { bakerUserIdOf } from './queries';
+import type { OrderRow } from './tables';
+
+export interface OrderChange {
+  orderId: string;
+  designId: string | null;
+  action: OrderAction;
+  actor: Actor;
+  from: OrderStatus;
+  to: OrderStatus;
+}
+
+export const orderChanged: Event<OrderChange> = { name: 'order changed' };
+
+export interface Move {
+  action: OrderAction;
+  actor: Actor;
+  reason?: string;
+  /** With `pay`. */
+  paymentId?: string;
+}
+
+export const statusChanged = (): Error =>
+  conflict('status_changed', 'This order has changed. Please check it and try again.');
+
+/**
+ * The only way in which an order's status changes. `order` comes from `lockOrder` in the same transaction,
+ * so the first to commit wins and the next sees its result.
+ */
+export async function transition(
+  ctx: Context,
+  trx: Db,
+  order: OrderRow,
+  { action, actor, reason = '', paymentId }: Move,
+): Promise<OrderRow> {
+  const now = ctx.clock.now();
+  const row = findTransition(order, action, actor, now);
+  if (!row) {
+    throw statusChanged();
+  }
+  const changed = await trx
+    .updateTable('orders')
+    .set({
+      status: row.to,
+      holdUntil: null,
+      ...(row.to === 'placed' && { paymentId, acceptBy: after(now, ANSWER_WITHIN_MS) }),
+      ...((row.to === 'cancelled' || row.to === 'refunded') && { seat: null }),
+      ...(isFinal(row.to) && !order.closesAt && { closesAt: closesAtFor(order, row.to, now) }),
+    })
+    .where('id', '=', order.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  const statuses = row.via ? [row.via, row.to] : [row.to];
+  await trx
+    .insertInto('orderEvents')
+    .values(statuses.map(status => ({ orderId: order.id, status, action, actor, reason, at: now })))
+    .execute();
+
+  const refundMinor = refundMinorFor(row, order.totalMinor);
+  await moveMoney(ctx, trx, changed, refundMinor);
+
+  const bakerUserId = await bakerUserIdOf(trx, order);
+  await tellParties(ctx, trx, { order: changed, action, actor, refundMinor, bakerUserId });
+  await announce(trx, [order.buyerId, bakerUserId], ['Order', 'Earnings']);
+  await ctx.jobs.emit(trx, orderChanged, {
+    orderId: order.id,
+    designId: order.designId,
+    action,
+    actor,
+    from: order.status,
+    to: row.to,
+  });
+  return changed;
+}

@@ -1,0 +1,73 @@
+import {
+  findTransition,
+  openTransitions,
+  refundMinorFor,
+  type Actor,
+  type OrderAction,
+  type OrderStatus,
+} from '@homebaker/domain';
+import type { ResultOf } from '@homebaker/domain/contract';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/database';
+import type { OrderRow } from './tables';
+
+export interface HistoryEntry {
+  orderId: string;
+  status: OrderStatus;
+  reason: string;
+  at: Date;
+}
+
+export const historyOf = async (db: Db, orderIds: string[]): Promise<HistoryEntry[]> =>
+  orderIds.length === 0
+    ? []
+    : db
+        .selectFrom('orderEvents')
+        .select(['orderId', 'status', 'reason', 'at'])
+        .where('orderId', 'in', orderIds)
+        .orderBy('id')
+        .execute();
+
+export const actionsFor = (order: OrderRow, actor: Actor, now: Date): OrderAction[] =>
+  openTransitions(order, actor, now).map(row => row.action);
+
+/** Exact addresses and phone numbers are shared from acceptance until the order closes. */
+export const sharesContact = (order: OrderRow, history: HistoryEntry[]): boolean =>
+  !order.closedAt && history.some(entry => entry.status === 'accepted');
+
+export function cancelRefundMinor(order: OrderRow, now: Date): number | null {
+  const cancellation = findTransition(order, 'cancel', 'buyer', now);
+  return cancellation ? refundMinorFor(cancellation, order.totalMinor) : null;
+}
+
+export async function buyerView(ctx: Context, order: OrderRow): Promise<ResultOf<'GET /orders/:id'>> {
+  const { db } = ctx;
+  const now = ctx.clock.now();
+  const history = await historyOf(db, [order.id]);
+  const refunds = await db
+    .selectFrom('refunds')
+    .selectAll()
+    .where('orderId', '=', order.id)
+    .orderBy('createdAt')
+    .execute();
+  const payment = await db
+    .selectFrom('payments')
+    .select('method')
+    .where('id', '=', order.paymentId)
+    .executeTakeFirst();
+  const shared = sharesContact(order, history);
+  const baker = shared
+    ? await db.selectFrom('bakers').select('phone').where('id', '=', order.bakerId).executeTakeFirst()
+    : undefined;
+  return {
+    ...order,
+    history,
+    refunds,
+    actions: actionsFor(order, 'buyer', now),
+    address: shared || order.fulfilment === 'delivery' ? order.address : null,
+    contactPhone: baker?.phone || null,
+    pickupCode: order.fulfilment === 'pickup' ? order.pickupCode : null,
+    cancelRefundMinor: cancelRefundMinor(order, now),
+    paidBy: payment?.method ?? null,
+  };
+}

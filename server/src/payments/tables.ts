@@ -1,0 +1,48 @@
+import type { PaymentStatus, RefundStatus } from '@homebaker/domain';
+import type { Generated, Selectable } from 'kysely';
+
+/** One attempt to pay. Its id is the reference that Paystack knows. */
+interface PaymentTable {
+  id: Generated<string>;
+  orderId: string;
+  /** Paystack's transaction id. */
+  providerRef: string | null;
+  method: string;
+  amountMinor: number;
+  /** What Paystack took, which is the most that can go back. */
+  paidMinor: Generated<number>;
+  chargedBackMinor: Generated<number>;
+  /** While a chargeback is open, no refund is started or sent. */
+  isFrozen: Generated<boolean>;
+  status: PaymentStatus;
+  authorizationUrl: string | null;
+  nextPollAt: Date | null;
+  createdAt: Date;
+  updatedAt: Date;
+}
+export type PaymentRow = Selectable<PaymentTable>;
+
+/** `order` follows the lifecycle, `surplus` returns a payment that placed nothing, `operator` is a decision. */
+export type RefundCause = 'order' | 'surplus' | 'operator';
+
+interface RefundTable {
+  id: Generated<string>;
+  paymentId: string;
+  orderId: string;
+  amountMinor: number;
+  cause: RefundCause;
+  status: RefundStatus;
+  providerRef: string | null;
+  /** Set before calling Paystack, so that a later try knows to look first. */
+  sentAt: Date | null;
+  createdAt: Date;
+  updatedAt: Date;
+}
+export type RefundRow = Selectable<RefundTable>;
+
+declare module '../platform/database' {
+  interface Tables {
+    payments: PaymentTable;
+    refunds: RefundTable;
+  }
+}

@@ -1,0 +1,112 @@
+import { CompiledQuery } from 'kysely';
+import PgBoss from 'pg-boss';
+import type { Context } from './context';
+import type { Db } from './database';
+
+/** News that a lower feature gives to those above it. Carry ids, never personal data. */
+export interface Event<Payload> {
+  name: string;
+  /** Never set: it only ties the payload's type to the event. */
+  payload?: Payload;
+}
+
+/** Runs at least once, so it must be safe to repeat. Throwing retries it with growing waits. */
+export interface Job<Payload> {
+  name: string;
+  on?: Event<Payload>;
+  when?(payload: Payload): boolean;
+  run(ctx: Context, payload: Payload): Promise<void>;
+}
+
+export type AnyJob = Job<unknown>;
+
+export interface JobData {
+  job: string;
+  payload: unknown;
+}
+
+export interface Jobs {
+  /** Commits with the caller's transaction. */
+  enqueue<Payload>(trx: Db, job: Job<Payload>, payload: Payload, delaySeconds?: number): Promise<void>;
+  /** Enqueues each job that listens for the event. */
+  emit<Payload>(trx: Db, event: Event<Payload>, payload: Payload): Promise<void>;
+  /** Runs one job, if there is one. `early` ignores delays, for tests. */
+  runNext(ctx: Context, early?: boolean): Promise<boolean>;
+  stop(): Promise<void>;
+}
+
+export const WORK_QUEUE = 'work';
+/** Where a job goes after its last try, to wait for an operator. */
+export const DEAD_QUEUE = 'dead';
+
+// Without the camel-case plugin: pg-boss reads its own column names.
+const through = (db: Db): PgBoss.Db => ({
+  async executeSql(text, values = []) {
+    return { rows: (await db.withoutPlugins().executeQuery(CompiledQuery.raw(text, values))).rows };
+  },
+});
+
+/** Part of migrating, so that a starting server has nothing to create. */
+export async function installJobTables(db: Db): Promise<void> {
+  const boss = await new PgBoss({ db: through(db), supervise: false, schedule: false }).start();
+  await boss.createQueue(DEAD_QUEUE);
+  await boss.createQueue(WORK_QUEUE);
+  await boss.stop({ graceful: false });
+}
+
+const POLICY = {
+  retryLimit: 10,
+  retryDelay: 5,
+  retryBackoff: true,
+  expireInSeconds: 120,
+  retentionDays: 365,
+  deadLetter: DEAD_QUEUE,
+};
+
+export async function startJobs(
+  db: Db,
+  jobs: readonly AnyJob[],
+  onError: (error: unknown) => void,
+): Promise<Jobs> {
+  const boss = new PgBoss({
+    db: through(db),
+    migrate: false,
+    schedule: false,
+    maintenanceIntervalSeconds: 30,
+  });
+  await boss.on('error', onError).start();
+  const byName = new Map(jobs.map(job => [job.name, job]));
+
+  const enqueue: Jobs['enqueue'] = async (trx, job, payload, delaySeconds = 0) => {
+    const data: JobData = { job: job.name, payload };
+    await boss.send(WORK_QUEUE, data, { ...POLICY, startAfter: delaySeconds, db: through(trx) });
+  };
+
+  return {
+    enqueue,
+    async emit(trx, event, payload) {
+      for (const job of jobs.filter(({ on, when }) => on === event && (when?.(payload) ?? true))) {
+        await enqueue(trx, job, payload);
+      }
+    },
+    async runNext(ctx, early = false) {
+      const [next] = await boss.fetch<JobData>(WORK_QUEUE, { ignoreStartAfter: early });
+      if (!next) {
+        return false;
+      }
+      try {
+        const job = byName.get(next.data.job);
+        if (!job) {
+          throw new Error(`No feature lists the job ${next.data.job}`);
+        }
+        await job.run(ctx, next.data.payload);
+        await boss.deleteJob(WORK_QUEUE, next.id);
+      } catch (err) {
+        ctx.log.warn({ err, job: next.data.job }, 'job failed');
+        await boss.fail(WORK_QUEUE, next.id);
+      }
+      return true;
+    },
+    stop: () => boss.stop({ graceful: false }),
+  };
+}

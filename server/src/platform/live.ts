@@ -1,0 +1,69 @@
+import websocket, { type WebSocket } from '@fastify/websocket';
+import type { LiveUpdate, Topic } from '@homebaker/domain';
+import { API_PREFIX, type Api } from './api';
+import type { Context } from './context';
+import { publish, type Db } from './database';
+
+const CHANNEL = 'live';
+const HEARTBEAT_MS = 30_000;
+const SIGN_IN_WITHIN_MS = 10_000;
+const SIGNED_OUT = 4401;
+
+/** Tells these users' open apps to refetch, once the transaction commits. It carries no data. */
+export const announce = (trx: Db, userIds: string[], topics: Topic[]): Promise<void> =>
+  publish(trx, CHANNEL, JSON.stringify({ userIds, topics }));
+
+export async function serveLiveUpdates(api: Api, ctx: Context): Promise<void> {
+  const socketsByUser = new Map<string, Set<WebSocket>>();
+  const silent = new WeakSet<WebSocket>();
+  await api.app.register(websocket, { options: { maxPayload: 2048 } });
+  const everySocket = (): Set<WebSocket> => api.app.websocketServer.clients;
+
+  async function signIn(socket: WebSocket, token: string): Promise<void> {
+    const viewer = await api.authenticate(token);
+    if (!viewer || socket.readyState !== socket.OPEN) {
+      return socket.close(SIGNED_OUT);
+    }
+    const sockets = socketsByUser.get(viewer.id) ?? new Set();
+    socketsByUser.set(viewer.id, sockets.add(socket));
+    socket.once(
+      'close',
+      () => sockets.delete(socket) && sockets.size === 0 && socketsByUser.delete(viewer.id),
+    );
+    socket.send(JSON.stringify({ topics: [] } satisfies LiveUpdate));
+  }
+
+  // The token is the first message, because a URL would end up in proxies' logs.
+  api.app.get(`${API_PREFIX}/live`, { websocket: true, schema: { hide: true } }, socket => {
+    const timer = setTimeout(() => socket.close(SIGNED_OUT), SIGN_IN_WITHIN_MS).unref();
+    socket.on('pong', () => silent.delete(socket));
+    socket.once('message', (token: Buffer) => {
+      clearTimeout(timer);
+      signIn(socket, token.toString()).catch(() => socket.terminate());
+    });
+  });
+
+  await ctx.bus.listen(
+    CHANNEL,
+    payload => {
+      const { userIds, topics } = JSON.parse(payload) as LiveUpdate & { userIds: string[] };
+      userIds.forEach(userId =>
+        socketsByUser.get(userId)?.forEach(socket => socket.send(JSON.stringify({ topics }))),
+      );
+    },
+    // Apps refetch when they reconnect, which covers whatever was missed.
+    () => everySocket().forEach(socket => socket.close()),
+  );
+
+  const heartbeat = setInterval(() => {
+    for (const socket of everySocket()) {
+      if (silent.has(socket)) {
+        socket.terminate();
+      } else {
+        silent.add(socket);
+        socket.ping();
+      }
+    }
+  }, HEARTBEAT_MS).unref();
+  api.app.addHook('onClose', () => clearInterval(heartbeat));
+}

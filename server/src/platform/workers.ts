@@ -1,0 +1,58 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Context } from './context';
+import { ApiError } from './errors';
+import type { Sweep } from './feature';
+
+const JOB_LANES = 4;
+const JOB_POLL_MS = 1000;
+const SWEEP_EVERY_MS = 3000;
+
+const sweepsOf = (ctx: Context): Sweep[] => ctx.features.flatMap(feature => feature.sweeps ?? []);
+
+/** Starts jobs and sweeps, and gives a function that stops them once their current work is done. */
+export function startWorkers(ctx: Context): () => Promise<void> {
+  const stopping = new AbortController();
+  const rest = (ms: number): Promise<void> =>
+    sleep(ms, undefined, { signal: stopping.signal }).catch(() => {});
+
+  async function repeat(name: string, everyMs: number, work: () => Promise<boolean | void>): Promise<void> {
+    // Spread out, so that lanes do not all poll at the same moment.
+    await rest(Math.random() * everyMs);
+    while (!stopping.signal.aborted) {
+      const hasMore = await work().catch((err: unknown) =>
+        ctx.log.error({ err, worker: name }, 'worker failed'),
+      );
+      await rest(hasMore ? 0 : everyMs);
+    }
+  }
+
+  const loops = [
+    ...Array.from({ length: JOB_LANES }, () => repeat('jobs', JOB_POLL_MS, () => ctx.jobs.runNext(ctx))),
+    ...sweepsOf(ctx).map(sweep => repeat(sweep.name, SWEEP_EVERY_MS, () => sweep.run(ctx))),
+  ];
+  return async () => {
+    stopping.abort();
+    await Promise.all(loops);
+  };
+}
+
+/** Runs every sweep once and then the jobs, without waiting. For tests and the demo's clock. */
+export async function catchUp(ctx: Context, { early = false } = {}): Promise<void> {
+  for (const sweep of sweepsOf(ctx)) {
+    await sweep.run(ctx);
+  }
+  while (await ctx.jobs.runNext(ctx, early)) {}
+}
+
+/** Works through what a sweep found, so that one failure does not hold up the rest. */
+export async function forEachDue<Row>(
+  ctx: Context,
+  rows: Row[],
+  act: (row: Row) => Promise<unknown>,
+): Promise<void> {
+  for (const row of rows) {
+    await act(row).catch((err: unknown) =>
+      ctx.log[err instanceof ApiError ? 'warn' : 'error']({ err }, 'due work failed'),
+    );
+  }
+}
