@@ -1,0 +1,44 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync } from 'node:fs';
+import { createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+export async function freePort() {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address();
+  await new Promise(resolve => probe.close(resolve));
+  return port;
+}
+
+/** Runs the built `homebaker demo`. Rejects with what it printed if it stops instead of starting. */
+export async function startDemo({
+  folder = mkdtempSync(join(tmpdir(), 'homebaker-')),
+  port = undefined,
+  args = [],
+} = {}) {
+  port ??= await freePort();
+  const child = spawn(process.execPath, ['dist/homebaker.mjs', 'demo', ...args], {
+    env: { ...process.env, PORT: String(port), HOMEBAKER_DATA_DIR: folder, DATABASE_URL: '' },
+  });
+  const exited = once(child, 'close');
+  let output = '';
+  await new Promise((resolve, reject) => {
+    for (const stream of [child.stdout, child.stderr]) {
+      stream.on('data', chunk => (output += chunk).includes('Homebaker demo:') && resolve());
+    }
+    exited.then(() => reject(new Error(output)));
+  });
+  return {
+    url: `http://localhost:${port}`,
+    port,
+    folder,
+    output: () => output,
+    async kill() {
+      child.kill('SIGKILL');
+      await exited;
+    },
+  };
+}

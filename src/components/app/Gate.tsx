@@ -1,0 +1,49 @@
+import type { Account } from '@homebaker/domain/contract';
+import Lock from 'lucide-react-native/icons/lock';
+import { lazy, type ReactNode } from 'react';
+import { useAccount } from '../../hooks/useAccount';
+import { useGoBack } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useStore';
+import { EmptyState } from '../ui/EmptyState';
+import { Skeleton } from '../ui/Loaded';
+import { Screen } from '../ui/Screen';
+
+const SignInScreen = lazy(() => import('../signIn/SignInScreen'));
+
+const ADMITS = {
+  user: () => true,
+  baker: account => account.kitchen !== null,
+  operator: account => account.role === 'operator',
+} satisfies Record<string, (account: Account) => boolean>;
+
+export type Audience = keyof typeof ADMITS;
+
+export function LoadingScreen() {
+  return (
+    <Screen title="">
+      <Skeleton />
+    </Screen>
+  );
+}
+
+/** Asks a guest to sign in, and then shows the screen that she was opening. The server checks rights again. */
+export function Gate({ audience, children }: { audience: Audience; children: ReactNode }) {
+  const account = useAccount();
+  const hasToken = useAppSelector(state => state.session.token !== null);
+  const goBack = useGoBack();
+  if (!account) {
+    return hasToken ? <LoadingScreen /> : <SignInScreen />;
+  }
+  if (!ADMITS[audience](account)) {
+    return (
+      <Screen title="">
+        <EmptyState
+          icon={Lock}
+          title={`This page is for ${audience}s`}
+          action={{ label: 'Go back', run: goBack }}
+        />
+      </Screen>
+    );
+  }
+  return children;
+}

@@ -1,0 +1,30 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { createStore } from '../../stores/store';
+import { AlertHost } from '../ui/AlertHost';
+import { DemoBanner } from './DemoBanner';
+
+/** Everything that screens count on. They render once the saved state is back. */
+export function Providers({ children }: { children: ReactNode }) {
+  const [{ store, restored }] = useState(createStore);
+  const [ready, setReady] = useState(false);
+  const isDark = useColorScheme() === 'dark';
+  useEffect(() => void restored.then(() => setReady(true)), [restored]);
+  return (
+    <GestureHandlerRootView>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <Provider store={store}>
+            <DemoBanner>{ready && children}</DemoBanner>
+            <AlertHost />
+          </Provider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,71 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { ActivityIndicator } from 'react-native';
+import { Text } from './Text';
+import { makeStyles, radius, space, TOUCH_TARGET, useTheme } from './theme';
+import { Touchable } from './Touchable';
+
+const INK = { primary: 'onAccent', secondary: 'text', danger: 'danger', link: 'accent' } as const;
+
+interface Props {
+  label: string;
+  onPress(): void;
+  /** One `primary` on a screen. */
+  variant?: keyof typeof INK;
+  icon?: LucideIcon;
+  /** For screen readers, where the label alone does not say what it acts on. */
+  spokenLabel?: string;
+  busy?: boolean;
+  disabled?: boolean;
+  compact?: boolean;
+  grow?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon: Icon,
+  spokenLabel,
+  busy,
+  disabled,
+  compact,
+  grow,
+}: Props) {
+  const styles = useStyles();
+  const ink = useTheme()[INK[variant]];
+  const small = compact || variant === 'link';
+  return (
+    <Touchable
+      aria-label={spokenLabel ?? label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      style={[styles.button, small && styles.compact, styles[variant], grow && styles.grow]}
+    >
+      {busy ? <ActivityIndicator aria-hidden color={ink} /> : Icon && <Icon size={18} color={ink} />}
+      <Text variant={small ? 'label' : 'strong'} colour={INK[variant]} centred>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(theme => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    minHeight: 52,
+    maxWidth: '100%',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+  },
+  compact: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, paddingHorizontal: space.md },
+  grow: { flexGrow: 1, flexShrink: 1 },
+  primary: { backgroundColor: theme.accent },
+  secondary: { backgroundColor: theme.card, borderWidth: 1, borderColor: theme.line },
+  danger: { backgroundColor: theme.dangerSoft },
+  link: { paddingHorizontal: 0 },
+}));

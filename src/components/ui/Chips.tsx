@@ -1,0 +1,85 @@
+import { ScrollView } from 'react-native';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { makeStyles, radius, space, TOUCH_TARGET } from './theme';
+import { Touchable } from './Touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  disabled?: boolean;
+}
+
+interface Props<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly Option<Value>[];
+  /** An array lets several be chosen. */
+  selected: Value | readonly Value[] | null | undefined;
+  onPress: (value: NoInfer<Value>) => void;
+  /** One line that scrolls sideways, instead of wrapping. */
+  scroll?: boolean;
+}
+
+export function Chips<Value extends string | number>({
+  label,
+  options,
+  selected,
+  onPress,
+  scroll,
+}: Props<Value>) {
+  const styles = useStyles();
+  const several = Array.isArray(selected);
+  const chips = (
+    <Row wrap={!scroll} role={several ? 'group' : 'radiogroup'} aria-label={label}>
+      {options.map(option => {
+        const on = several ? selected.includes(option.value) : selected === option.value;
+        return (
+          <Touchable
+            key={option.value}
+            role={several ? 'checkbox' : 'radio'}
+            aria-checked={on}
+            disabled={option.disabled}
+            onPress={() => onPress(option.value)}
+            style={[styles.chip, on && styles.on]}
+          >
+            <Text variant="label" colour={on ? 'page' : 'text'}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+  return scroll ? (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bleed}
+      contentContainerStyle={styles.inset}
+    >
+      {chips}
+    </ScrollView>
+  ) : (
+    chips
+  );
+}
+
+const useStyles = makeStyles(theme => ({
+  chip: {
+    minHeight: TOUCH_TARGET,
+    minWidth: 56,
+    maxWidth: 280,
+    paddingHorizontal: space.lg,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: theme.line,
+    backgroundColor: theme.card,
+  },
+  on: { backgroundColor: theme.text, borderColor: theme.text },
+  bleed: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  inset: { paddingHorizontal: space.lg },
+}));

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+
+export interface FieldProps {
+  label: string;
+  /** The label is still spoken. */
+  hideLabel?: boolean;
+  hint?: string;
+  error?: string;
+}
+
+/** A control with its label above, and its hint or error below. */
+export function Field({
+  label,
+  hideLabel,
+  hint,
+  error,
+  aside,
+  children,
+}: FieldProps & { aside?: ReactNode; children: ReactNode }) {
+  return (
+    <Stack gap="xs">
+      {!hideLabel && (
+        <Row spread>
+          <Text variant="label">{label}</Text>
+          {aside}
+        </Row>
+      )}
+      {children}
+      {error ? (
+        <Text role="alert" variant="small" colour="danger">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="small" colour="quiet">
+          {hint}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}

@@ -1,0 +1,38 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from './Button';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+import { radius, space, toneColours, useTheme, type Tone } from './theme';
+
+interface Props {
+  children: ReactNode;
+  tone?: Tone;
+  icon?: LucideIcon;
+  action?: { label: string; run(): void };
+}
+
+export function Notice({ children, tone = 'neutral', icon, action }: Props) {
+  const { ink, ground } = toneColours(useTheme(), tone);
+  const Icon = icon ?? (tone === 'warning' || tone === 'danger' ? TriangleAlert : Info);
+  return (
+    <Row
+      gap="md"
+      role={tone === 'danger' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: ground }]}
+    >
+      <Icon size={18} color={ink} />
+      <Stack grow>
+        <Text variant="small" style={{ color: ink }}>
+          {children}
+        </Text>
+      </Stack>
+      {action && <Button variant="secondary" compact label={action.label} onPress={action.run} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { padding: space.md, borderRadius: radius.control } });

@@ -1,0 +1,100 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { useContext, type ReactNode } from 'react';
+import { RefreshControl, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAction } from '../../hooks/useAction';
+import { useGoBack } from '../../hooks/useAppNavigation';
+import { IconButton } from './IconButton';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+import { makeStyles, space } from './theme';
+
+interface Props {
+  /** Large on a tab; beside a back arrow anywhere else. Without it the screen draws its own top. */
+  title?: string;
+  /** Across from the title. */
+  actions?: ReactNode;
+  /** The main action, kept within thumb reach and above the keyboard. */
+  footer?: ReactNode;
+  /** False where the child is a list that scrolls by itself. */
+  scroll?: boolean;
+  /** For grids and tables. */
+  wide?: boolean;
+  /** Leaves out the back arrow on a screen that is not a tab but has nothing behind it. */
+  isRoot?: boolean;
+  onRefresh?(): unknown;
+  children: ReactNode;
+}
+
+export function Screen({ title, actions, footer, scroll = true, wide, isRoot, onRefresh, children }: Props) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const goBack = useGoBack();
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const refresh = useAction(async () => onRefresh?.());
+  const column = [styles.column, wide && styles.wide];
+  const homeBar = isTab ? 0 : insets.bottom;
+  const hasBack = !isTab && !isRoot;
+  return (
+    <View
+      style={[
+        styles.page,
+        {
+          paddingTop: insets.top,
+          paddingBottom: homeBar,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      {title !== undefined && (
+        <Row gap="xs" style={[column, styles.header, hasBack && styles.besideArrow]}>
+          {hasBack && <IconButton icon={ArrowLeft} label="Back" onPress={goBack} />}
+          <Stack grow>
+            <Text role="heading" variant={hasBack ? 'strong' : 'display'} numberOfLines={2}>
+              {title}
+            </Text>
+          </Stack>
+          {actions}
+        </Row>
+      )}
+      {scroll ? (
+        <KeyboardAwareScrollView
+          bottomOffset={footer ? 104 : space.xl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[column, styles.content]}
+          refreshControl={onRefresh && <RefreshControl refreshing={refresh.busy} onRefresh={refresh.run} />}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={[column, styles.fill]}>{children}</View>
+      )}
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: homeBar }} style={styles.footer}>
+          <Stack gap="sm" style={styles.column}>
+            {footer}
+          </Stack>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(theme => ({
+  page: { flex: 1, backgroundColor: theme.page },
+  column: { alignSelf: 'center', width: '100%', maxWidth: 680, paddingHorizontal: space.lg },
+  wide: { maxWidth: 1200 },
+  header: { minHeight: 60, paddingVertical: space.sm },
+  besideArrow: { paddingLeft: space.xs },
+  content: { flexGrow: 1, gap: space.lg, paddingTop: space.xs, paddingBottom: space.xl },
+  fill: { flex: 1, gap: space.md },
+  footer: {
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: theme.line,
+    backgroundColor: theme.card,
+  },
+}));

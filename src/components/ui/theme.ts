@@ -1,0 +1,71 @@
+import { StyleSheet, useColorScheme } from 'react-native';
+
+const light = {
+  page: '#FFF9F2',
+  card: '#FFFFFF',
+  text: '#2E1B14',
+  quiet: '#73594D',
+  accent: '#B02A4A',
+  onAccent: '#FFFFFF',
+  good: '#256B45',
+  warning: '#8A4B00',
+  danger: '#B3261E',
+  line: '#EADBCE',
+  fieldLine: '#A58D7E',
+  accentSoft: '#FCE6EA',
+  goodSoft: '#E3F3E8',
+  warningSoft: '#FFF0D1',
+  dangerSoft: '#FCE6E4',
+  neutralSoft: '#FBEBDD',
+  scrim: '#1B131099',
+  backdrops: ['#FBEBDD', '#FCE6EA', '#FFF0D1', '#E3F3E8', '#E4F1F4'],
+};
+
+export type Theme = typeof light;
+
+const dark: Theme = {
+  page: '#1B1310',
+  card: '#281D18',
+  text: '#F8EEE6',
+  quiet: '#C2ACA0',
+  accent: '#FF93A8',
+  onAccent: '#2E1B14',
+  good: '#86D6A5',
+  warning: '#F5C06B',
+  danger: '#FFB4AB',
+  line: '#44332B',
+  fieldLine: '#85705F',
+  accentSoft: '#47242B',
+  goodSoft: '#1E3528',
+  warningSoft: '#3E2E13',
+  dangerSoft: '#47211D',
+  neutralSoft: '#382920',
+  scrim: '#000000AA',
+  backdrops: ['#4A372B', '#4D3037', '#4B3D22', '#2D4235', '#2D4046'],
+};
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export type Space = keyof typeof space;
+
+export const radius = { control: 14, card: 18, picture: 20, pill: 999 } as const;
+export const TOUCH_TARGET = 44;
+export const HEADING_FONT = 'Fraunces-SemiBold';
+
+export type Tone = 'neutral' | 'accent' | 'good' | 'warning' | 'danger';
+
+export const toneColours = (theme: Theme, tone: Tone): { ink: string; ground: string } => ({
+  ink: tone === 'neutral' ? theme.text : theme[tone],
+  ground: theme[`${tone}Soft`],
+});
+
+export const useTheme = (): Theme => (useColorScheme() === 'dark' ? dark : light);
+
+/** Gives a hook for styles that follow light and dark mode. */
+export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (theme: Theme) => Styles,
+): () => Styles {
+  const [forLight, forDark] = [StyleSheet.create(build(light)), StyleSheet.create(build(dark))];
+  return function useStyles() {
+    return useTheme() === dark ? forDark : forLight;
+  };
+}

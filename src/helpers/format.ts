@@ -1,0 +1,61 @@
+import {
+  formatDay,
+  formatTime,
+  formatWeight,
+  plural,
+  type Instant,
+  type OrderStatus,
+} from '@homebaker/domain';
+import type { OrderItem } from '@homebaker/domain/contract';
+
+export const capitalise = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** Joins the parts that are there with a middle dot. */
+export const dotted = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
+/** "Tomorrow 10:00" */
+export const formatWhen = (instant: Instant, timeZone: string, now: Instant): string =>
+  `${formatDay(instant, timeZone, now)} ${formatTime(instant, timeZone)}`;
+
+/** "Today, 16:00–17:00" */
+export const formatSlot = (
+  slot: { slotStart: Instant; slotEnd: Instant; timeZone: string },
+  now: Instant,
+): string =>
+  `${formatDay(slot.slotStart, slot.timeZone, now)}, ${formatTime(slot.slotStart, slot.timeZone)}–${formatTime(slot.slotEnd, slot.timeZone)}`;
+
+/** "24:18" */
+export function formatCountdown(leftMs: number): string {
+  const seconds = Math.max(0, Math.floor(leftMs / 1000));
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+export const formatRating = (average: number | null, count: number): string =>
+  average === null ? 'New' : `★ ${average.toFixed(1)} (${count})`;
+
+/** "Chocolate fudge, 2.5 kg" or "2 × Truffles, box of 12" */
+export const itemTitle = (item: Pick<OrderItem, 'name' | 'quantity' | 'weightGrams' | 'unit'>): string =>
+  `${item.quantity > 1 ? `${item.quantity} × ` : ''}${item.name}, ${item.weightGrams === null ? item.unit : formatWeight(item.weightGrams)}`;
+
+/** "Vanilla · Round · 2 tiers · eggless" */
+export const itemOptions = (item: Pick<OrderItem, 'flavours' | 'shape' | 'tiers' | 'eggless'>): string =>
+  dotted(
+    item.flavours.join(', '),
+    item.shape && capitalise(item.shape),
+    item.shape && plural(item.tiers, 'tier'),
+    item.eggless && 'eggless',
+  );
+
+export const ORDER_STATUS_LABELS: Record<OrderStatus, string> = {
+  pending_payment: 'Awaiting payment',
+  placed: 'Placed',
+  accepted: 'Accepted',
+  declined: 'Declined',
+  baking: 'Baking',
+  ready: 'Ready',
+  out_for_delivery: 'Out for delivery',
+  completed: 'Completed',
+  cancelled: 'Cancelled',
+  refunded: 'Refunded',
+};

@@ -1,0 +1,32 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { StyleSheet } from 'react-native';
+import { useTheme } from '../components/ui/theme';
+import type { RootParamList } from '../helpers/routes';
+import { useServerSync } from '../hooks/useServerSync';
+import { linking } from './linking';
+import { ROUTES } from './routes';
+
+const Stack = createStackNavigator<RootParamList>();
+
+export function RootNavigator() {
+  useServerSync();
+  const { accent, page, card, text, line } = useTheme();
+  const colors = { primary: accent, background: page, card, text, border: line, notification: accent };
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={{ ...DefaultTheme, colors }}
+      documentTitle={{ formatter: options => `${options?.title ?? 'Cakes'} · Homebaker` }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
+        {ROUTES.map(({ name, title, component }) => (
+          <Stack.Screen key={name} name={name} component={component} options={{ title }} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+// On the web a card is otherwise as tall as its content, and nothing inside it scrolls.
+const styles = StyleSheet.create({ card: { flex: 1 } });

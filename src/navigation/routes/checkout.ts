@@ -1,0 +1,16 @@
+import { lazyScreen, type ScreenRoute } from '../screens';
+
+declare module '../../helpers/routes' {
+  interface RootParams {
+    Checkout: undefined;
+  }
+}
+
+export const checkoutRoutes: ScreenRoute[] = [
+  {
+    name: 'Checkout',
+    path: 'checkout',
+    title: 'Checkout',
+    component: lazyScreen(() => import('../../components/checkout/CheckoutScreen'), 'user'),
+  },
+];

@@ -1,0 +1,16 @@
+import { lazyScreen, type ScreenRoute } from '../screens';
+
+declare module '../../helpers/routes' {
+  interface RootParams {
+    Product: { id: string };
+  }
+}
+
+export const discoveryRoutes: ScreenRoute[] = [
+  {
+    name: 'Product',
+    path: 'products/:id',
+    title: 'Product',
+    component: lazyScreen(() => import('../../components/product/ProductScreen')),
+  },
+];

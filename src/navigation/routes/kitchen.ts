@@ -1,0 +1,16 @@
+import { lazyScreen, type ScreenRoute } from '../screens';
+
+declare module '../../helpers/routes' {
+  interface RootParams {
+    Kitchen: undefined;
+  }
+}
+
+export const kitchenRoutes: ScreenRoute[] = [
+  {
+    name: 'Kitchen',
+    path: 'kitchen',
+    title: 'Today',
+    component: lazyScreen(() => import('../../components/kitchen/TodayScreen'), 'baker'),
+  },
+];

@@ -1,0 +1,16 @@
+import { lazyScreen, type ScreenRoute } from '../screens';
+
+declare module '../../helpers/routes' {
+  interface RootParams {
+    Order: { id: string };
+  }
+}
+
+export const orderRoutes: ScreenRoute[] = [
+  {
+    name: 'Order',
+    path: 'orders/:id',
+    title: 'Order',
+    component: lazyScreen(() => import('../../components/orders/OrderScreen'), 'user'),
+  },
+];

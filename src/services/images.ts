@@ -1,0 +1,8 @@
+import type { Picture } from '@homebaker/domain/contract';
+import { API_URL } from './http';
+
+export const publicPhotoUrl = (photoId: string, size: 'card' | 'full'): string =>
+  `${API_URL}/media/${photoId}/${size}`;
+
+export const pictureUrl = ({ photoId, drawingCode }: Picture): string =>
+  photoId ? publicPhotoUrl(photoId, 'card') : `${API_URL}/drawings/${drawingCode}`;

@@ -1,0 +1,2 @@
+/** The server's address. */
+export const serverOrigin: string = 'http://localhost:3000';

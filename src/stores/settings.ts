@@ -1,0 +1,20 @@
+import type { ResponseOf } from '@homebaker/domain/contract';
+import { createSlice } from '@reduxjs/toolkit';
+import { api, query } from './api';
+
+const settingsApi = api.injectEndpoints({
+  endpoints: build => ({ settings: query(build, 'GET /settings', ['Settings']) }),
+});
+
+export const { useSettingsQuery } = settingsApi;
+
+const initialState: ResponseOf<'GET /settings'> = { currency: 'NGN', isDemo: false };
+
+/** Kept on the device, so that prices show offline. */
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState,
+  reducers: {},
+  extraReducers: builder =>
+    builder.addMatcher(settingsApi.endpoints.settings.matchFulfilled, (_state, { payload }) => payload),
+});

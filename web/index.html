@@ -1,0 +1,39 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Homebaker</title>
+    <link rel="icon" href="/api/v1/drawings/cake_round_1_drip_blush-red_berries_0" />
+    <style>
+      @font-face {
+        font-family: Fraunces-SemiBold;
+        src: url(../assets/fonts/Fraunces-SemiBold.ttf);
+        font-display: swap;
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      html {
+        color-scheme: light dark;
+        background: #fff9f2;
+      }
+      @media (prefers-color-scheme: dark) {
+        html {
+          background: #1b1310;
+        }
+      }
+      #root {
+        display: flex;
+        flex-direction: column;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="./main.ts"></script>
+  </body>
+</html>
