@@ -12,6 +12,10 @@ const COMMANDS: Record<string, Command> = {
     summary: 'Runs the app, the API and the sandbox with demo data',
     run: async args => (await import('./demo')).demo(args),
   },
+  'create-operator': {
+    summary: 'Makes the account with this e-mail address an operator',
+    run: async args => (await import('./createOperator')).createOperator(args),
+  },
 };
 
 const [name = '', ...args] = process.argv.slice(2);

@@ -14,3 +14,8 @@ export * from './text';
 export * from './time';
 export * from './topics';
 export * from './weights';
+export * from './accounts';
+export * from './designs';
+export * from './kitchens';
+export * from './payments';
+export * from './orders';

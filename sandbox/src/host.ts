@@ -16,6 +16,8 @@ export interface Host {
   /** Where browsers and phones reach the server, which passes `/sandbox` on. */
   publicUrl: string;
   saved<State extends object>(name: string, initial: State): Saved<State>;
+  /** `bakersAnswer` makes the demo's bakers accept, bake and quote by themselves. */
+  switches: Saved<{ bakersAnswer: boolean }>;
   /** The running server. */
   server(): { ctx: Context; url: string };
 }

@@ -21,6 +21,7 @@ export type Sandbox = Awaited<ReturnType<typeof startStandIns>> & {
   url: string;
   clock: Clock;
   faults: Faults;
+  switches: Host['switches'];
   /** Everything that the server needs to run against the stand-ins. */
   env: Record<string, string>;
   attach(ctx: Context, url: string): void;
@@ -42,6 +43,7 @@ export async function startSandbox({ publicUrl, folder, baseClock }: SandboxOpti
     clock: { now: () => new Date(baseClock.now().getTime() + own.state.aheadMs) },
     url: () => `${app.listeningOrigin}/sandbox`,
     saved: (name, initial) => savedIn(folder, name, initial),
+    switches: savedIn(folder, 'switches', { bakersAnswer: false }),
     server() {
       if (!attached) {
         throw new Error('The server has not started yet');
@@ -70,6 +72,7 @@ export async function startSandbox({ publicUrl, folder, baseClock }: SandboxOpti
     ...standIns,
     app,
     faults,
+    switches: host.switches,
     url: host.url(),
     clock: host.clock,
     env: Object.assign(

@@ -1,7 +1,13 @@
+import { addAutoBakers } from './autoBakers';
+import { addAutoQuotes } from './autoQuotes';
 import { addClockControl } from './clock';
+import { startFcm } from './fcm';
 import type { Host } from './host';
+import { startIdentity } from './identity';
 import { startMail } from './mail';
+import { startMapbox } from './mapbox';
 import { startPaystack } from './paystack';
+import { startTransfers } from './paystack/transfers';
 import { addPeople } from './people';
 
 /** In the order of their panels on the `/sandbox` page. */
@@ -9,8 +15,14 @@ export async function startStandIns(host: Host, advance: (ms: number) => void) {
   const paystack = startPaystack(host);
   return {
     people: addPeople(host),
+    autoBakers: await addAutoBakers(host),
+    autoQuotes: await addAutoQuotes(host),
     time: addClockControl(host, advance),
     mail: await startMail(host),
+    fcm: await startFcm(host),
     paystack,
+    transfers: await startTransfers(host, paystack),
+    mapbox: await startMapbox(host),
+    identity: await startIdentity(host),
   };
 }

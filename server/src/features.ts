@@ -1,19 +1,29 @@
 import { accounts } from './accounts';
 import { catalogue } from './catalogue';
 import { checkout } from './checkout';
+import { designs } from './designs';
 import { discovery } from './discovery';
+import { disputes } from './disputes';
 import { kitchenOrders } from './kitchenOrders';
 import { kitchens } from './kitchens';
+import { media } from './media';
+import { messages } from './messages';
 import { notifications } from './notifications';
+import { operator } from './operator';
 import { orders } from './orders';
 import { payments } from './payments';
+import { payouts } from './payouts';
 import { places } from './places';
-import type { Feature } from './platform/feature';
+import { privacy } from './privacy';
+import { reminders } from './reminders';
+import { reviews } from './reviews';
 import { system } from './system';
+import type { Feature } from './platform/feature';
 
 /** From the bottom up. A feature imports only those before it. */
 export const FEATURES: readonly Feature[] = [
   system,
+  media,
   notifications,
   accounts,
   places,
@@ -21,7 +31,15 @@ export const FEATURES: readonly Feature[] = [
   kitchens,
   payments,
   orders,
+  designs,
   checkout,
   kitchenOrders,
   discovery,
+  reviews,
+  messages,
+  reminders,
+  disputes,
+  payouts,
+  privacy,
+  operator,
 ];

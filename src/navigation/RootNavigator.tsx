@@ -3,7 +3,9 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../components/ui/theme';
 import type { RootParamList } from '../helpers/routes';
+import { usePush } from '../hooks/usePush';
 import { useServerSync } from '../hooks/useServerSync';
+import { navigationRef, openLink } from './container';
 import { linking } from './linking';
 import { ROUTES } from './routes';
 
@@ -11,10 +13,12 @@ const Stack = createStackNavigator<RootParamList>();
 
 export function RootNavigator() {
   useServerSync();
+  usePush(openLink);
   const { accent, page, card, text, line } = useTheme();
   const colors = { primary: accent, background: page, card, text, border: line, notification: accent };
   return (
     <NavigationContainer
+      ref={navigationRef}
       linking={linking}
       theme={{ ...DefaultTheme, colors }}
       documentTitle={{ formatter: options => `${options?.title ?? 'Cakes'} · Homebaker` }}

@@ -1,2 +1,3 @@
-/** The server's address. */
-export const serverOrigin: string = 'http://localhost:3000';
+import { publicConfig } from './publicConfig';
+
+export const serverOrigin: string = publicConfig.serverUrl;

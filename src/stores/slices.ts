@@ -1,11 +1,25 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { api } from './api';
 import { cartSlice } from './cart';
+import { catalogueSlice } from './catalogue';
+import { checkoutSlice } from './checkout';
+import { designDraftSlice } from './designDraft';
+import { kitchenSlice } from './kitchen';
 import { placeSlice } from './place';
 import { sessionSlice } from './session';
 import { settingsSlice } from './settings';
 
 /** Everything but the server's data and the token is saved on the device. */
-export const slices = combineSlices(api, settingsSlice, sessionSlice, placeSlice, cartSlice);
+export const slices = combineSlices(
+  api,
+  settingsSlice,
+  sessionSlice,
+  placeSlice,
+  catalogueSlice,
+  cartSlice,
+  checkoutSlice,
+  designDraftSlice,
+  kitchenSlice,
+);
 
 export type AppState = ReturnType<typeof slices>;

@@ -1,29 +1,60 @@
 import type { z } from 'zod';
 import { accountRoutes } from './accounts';
 import { checkoutRoutes } from './checkout';
+import { designRoutes } from './designs';
 import { discoveryRoutes } from './discovery';
+import { disputeRoutes } from './disputes';
 import { kitchenOrderRoutes } from './kitchenOrders';
+import { kitchenRoutes } from './kitchens';
+import { mediaRoutes } from './media';
+import { messageRoutes } from './messages';
+import { notificationRoutes } from './notifications';
+import { operatorRoutes } from './operator';
 import { orderRoutes } from './orders';
+import { payoutRoutes } from './payouts';
 import { placeRoutes } from './places';
+import { reminderRoutes } from './reminders';
+import { reviewRoutes } from './reviews';
 import { systemRoutes } from './system';
 
 export * from './accounts';
 export * from './checkout';
+export * from './designs';
 export * from './discovery';
+export * from './disputes';
 export * from './fields';
 export * from './kitchenOrders';
+export * from './kitchens';
+export * from './media';
+export * from './messages';
+export * from './notifications';
+export * from './operator';
 export * from './orders';
+export * from './payouts';
 export * from './places';
+export * from './reminders';
+export * from './reviews';
 export * from './route';
+export * from './system';
 
 export const contract = {
-  ...systemRoutes,
   ...accountRoutes,
-  ...placeRoutes,
-  ...discoveryRoutes,
   ...checkoutRoutes,
-  ...orderRoutes,
+  ...designRoutes,
+  ...discoveryRoutes,
+  ...disputeRoutes,
   ...kitchenOrderRoutes,
+  ...kitchenRoutes,
+  ...mediaRoutes,
+  ...messageRoutes,
+  ...notificationRoutes,
+  ...operatorRoutes,
+  ...orderRoutes,
+  ...payoutRoutes,
+  ...placeRoutes,
+  ...reminderRoutes,
+  ...reviewRoutes,
+  ...systemRoutes,
 };
 
 export type Contract = typeof contract;

@@ -2,11 +2,13 @@ import type { Context } from '@homebaker/server';
 import { userIdFor } from '@homebaker/server/accounts/index';
 import { loadStarterCatalogue } from '@homebaker/server/catalogue/index';
 import type { Sandbox } from '../sandbox';
+import { seedHistory } from './history';
 import { seedKitchens } from './kitchens';
+import { seedOperator } from './operator';
 import { DEMO_BUYER } from './people';
 
 /** Fills an empty database, and leaves one that is in use alone. */
-export async function seedDemo(ctx: Context, _sandbox: Sandbox): Promise<void> {
+export async function seedDemo(ctx: Context, sandbox: Sandbox): Promise<void> {
   if (await ctx.db.selectFrom('users').select('id').limit(1).executeTakeFirst()) {
     return;
   }
@@ -15,5 +17,7 @@ export async function seedDemo(ctx: Context, _sandbox: Sandbox): Promise<void> {
     await seedKitchens({ ...ctx, db });
     const buyerId = await userIdFor(db, DEMO_BUYER.email, ctx.clock.now());
     await db.updateTable('users').set({ name: DEMO_BUYER.name }).where('id', '=', buyerId).execute();
+    await seedHistory({ ...ctx, db }, sandbox);
+    await seedOperator({ ...ctx, db }, sandbox);
   });
 }

@@ -1,6 +1,14 @@
 import { Migrator, sql, type Migration } from 'kysely';
 import type { Db } from '../platform/database';
 import { installJobTables } from '../platform/jobs';
+import { accounts } from './accounts';
+import { conversations } from './conversations';
+import { kitchens } from './kitchens';
+import { designs } from './designs';
+import { payments } from './payments';
+import { disputes } from './disputes';
+import { discovery } from './discovery';
+import { operator } from './operator';
 import { market } from './market';
 import { orders } from './orders';
 import { people } from './people';
@@ -10,6 +18,14 @@ const MIGRATIONS: Record<string, string> = {
   '001_people': people,
   '002_market': market,
   '003_orders': orders,
+  '004_accounts': accounts,
+  '005_conversations': conversations,
+  '006_kitchens': kitchens,
+  '007_designs': designs,
+  '008_payments': payments,
+  '009_disputes': disputes,
+  '010_discovery': discovery,
+  '011_operator': operator,
 };
 
 const asMigration = (statements: string): Migration => ({

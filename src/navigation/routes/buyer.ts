@@ -1,5 +1,7 @@
 import House from 'lucide-react-native/icons/house';
+import Palette from 'lucide-react-native/icons/palette';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Search from 'lucide-react-native/icons/search';
 import User from 'lucide-react-native/icons/user';
 import type { BuyerTabParams } from '../../helpers/routes';
 import { lazyScreen, pathsOf, type ScreenRoute } from '../screens';
@@ -12,6 +14,20 @@ const tabs: TabRoute<keyof BuyerTabParams>[] = [
     title: 'Home',
     icon: House,
     component: lazyScreen(() => import('../../components/home/HomeScreen')),
+  },
+  {
+    name: 'Search',
+    path: 'search',
+    title: 'Search',
+    icon: Search,
+    component: lazyScreen(() => import('../../components/search/SearchScreen')),
+  },
+  {
+    name: 'Design',
+    path: 'design',
+    title: 'Design',
+    icon: Palette,
+    component: lazyScreen(() => import('../../components/designs/DesignScreen')),
   },
   {
     name: 'Orders',

@@ -2,7 +2,8 @@ import { lazyScreen, type ScreenRoute } from '../screens';
 
 declare module '../../helpers/routes' {
   interface RootParams {
-    Checkout: undefined;
+    /** The cart, or an accepted quote. */
+    Checkout: { quoteId?: string } | undefined;
   }
 }
 

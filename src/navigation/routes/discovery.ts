@@ -3,6 +3,9 @@ import { lazyScreen, type ScreenRoute } from '../screens';
 declare module '../../helpers/routes' {
   interface RootParams {
     Product: { id: string };
+    Baker: { id: string };
+    Cart: undefined;
+    Favourites: undefined;
   }
 }
 

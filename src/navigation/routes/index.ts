@@ -1,4 +1,8 @@
 import type { ScreenRoute } from '../screens';
+import { accountRoutes } from './account';
+import { inboxRoutes } from './inbox';
+import { designRoutes } from './design';
+import { operatorRoutes } from './operator';
 import { buyerRoutes } from './buyer';
 import { checkoutRoutes } from './checkout';
 import { discoveryRoutes } from './discovery';
@@ -11,4 +15,8 @@ export const ROUTES: ScreenRoute[] = [
   ...checkoutRoutes,
   ...orderRoutes,
   ...kitchenRoutes,
+  ...operatorRoutes,
+  ...designRoutes,
+  ...inboxRoutes,
+  ...accountRoutes,
 ];

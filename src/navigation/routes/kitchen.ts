@@ -3,6 +3,8 @@ import { lazyScreen, type ScreenRoute } from '../screens';
 declare module '../../helpers/routes' {
   interface RootParams {
     Kitchen: undefined;
+    KitchenOrder: { id: string };
+    KitchenApplication: undefined;
   }
 }
 

@@ -1,0 +1,1 @@
+export async function createOperator(_args: string[]): Promise<void> {}

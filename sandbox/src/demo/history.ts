@@ -1,0 +1,4 @@
+import type { Context } from '@homebaker/server';
+import type { Sandbox } from '../sandbox';
+
+export async function seedHistory(_ctx: Context, _sandbox: Sandbox): Promise<void> {}

@@ -1,0 +1,1 @@
+export const designs = `select 1`;

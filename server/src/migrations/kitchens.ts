@@ -1,0 +1,1 @@
+export const kitchens = `select 1`;

@@ -1,0 +1,5 @@
+import { Screen } from '../ui/Screen';
+
+export default function SearchScreen() {
+  return <Screen title="Search">{null}</Screen>;
+}

@@ -1,0 +1,1 @@
+export function usePush(_openLink: (path: string) => void): void {}

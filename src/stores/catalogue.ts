@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const catalogueSlice = createSlice({ name: 'catalogue', initialState: {}, reducers: {} });
