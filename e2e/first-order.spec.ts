@@ -1,7 +1,6 @@
 import { button, expect, newEmail, snap, test, words } from './support/fixtures';
 
 test('a 2.5 kg cake goes from sign-in to completed', async ({ page, openAs }) => {
-  page.on('pageerror', error => console.log(error));
   await page.goto('/');
   await button(page, 'Use Yaba, Lagos').click();
   await expect(button(page, /Chocolate fudge/)).toBeVisible();
