@@ -3,12 +3,23 @@ import { createSlice } from '@reduxjs/toolkit';
 import { api, query } from './api';
 
 const settingsApi = api.injectEndpoints({
-  endpoints: build => ({ settings: query(build, 'GET /settings', ['Settings']) }),
+  endpoints: build => ({
+    settings: query(build, 'GET /settings', ['Settings']),
+    help: query(build, 'GET /help', ['Settings']),
+  }),
 });
 
-export const { useSettingsQuery } = settingsApi;
+export const { useSettingsQuery, useHelpQuery } = settingsApi;
 
-const initialState: ResponseOf<'GET /settings'> = { currency: 'NGN', isDemo: false };
+const initialState: ResponseOf<'GET /settings'> = {
+  currency: 'NGN',
+  isDemo: false,
+  minAppVersion: '1.0.0',
+  mapboxToken: null,
+  mapTileUrl: null,
+  googleSignIn: null,
+  appleSignIn: null,
+};
 
 /** Kept on the device, so that prices show offline. */
 export const settingsSlice = createSlice({

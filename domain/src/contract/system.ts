@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { CURRENCIES } from '../market';
 import type { Routes } from './route';
 
+/** Null where the deployment does not offer it. `webClientId` is null where only the phone app does. */
+const signInProvider = z.object({ webClientId: z.string().nullable(), authorizeUrl: z.string() }).nullable();
+
 export const systemRoutes = {
   'GET /health': {
     summary: '200 when ready',
@@ -11,7 +14,25 @@ export const systemRoutes = {
   'GET /settings': {
     summary: 'What the app needs to know about this deployment',
     access: 'public',
-    response: z.object({ currency: z.enum(CURRENCIES), isDemo: z.boolean() }),
+    response: z.object({
+      currency: z.enum(CURRENCIES),
+      isDemo: z.boolean(),
+      minAppVersion: z.string(),
+      mapboxToken: z.string().nullable(),
+      mapTileUrl: z.string().nullable(),
+      googleSignIn: signInProvider,
+      appleSignIn: signInProvider,
+    }),
+  },
+  'GET /help': {
+    summary: 'The operator’s help contact, terms and privacy notice; each is empty until set',
+    access: 'public',
+    response: z.object({
+      helpEmail: z.string(),
+      helpPhone: z.string(),
+      terms: z.string(),
+      privacy: z.string(),
+    }),
   },
   'GET /drawings/:code': {
     summary: 'A drawing as a card image',

@@ -1,5 +1,68 @@
+import { distanceKm, type Point } from '@homebaker/domain';
+import type { FastifyInstance } from 'fastify';
 import type { Host, StandIn } from '../host';
+import { featuresAround, featuresNamed } from './gazetteer';
+import { drawTile } from './tiles';
 
-export async function startMapbox(_host: Host): Promise<StandIn> {
-  return {};
+const SECRET_TOKEN = 'sk.demo';
+const PUBLIC_TOKEN = 'pk.demo';
+const ROAD_TO_STRAIGHT = 1.35;
+const METRES_A_SECOND = 7;
+
+export interface MapboxStandIn extends StandIn {
+  /** Set `metres` to fix every route's length, or to null for "no route". */
+  roads: { metres?: number | null };
+}
+
+function pointOf(lngLat = ''): Point | undefined {
+  const [, lng, lat] = /^(-?[\d.]+),(-?[\d.]+)$/.exec(lngLat) ?? [];
+  return lng ? { lat: Number(lat), lng: Number(lng) } : undefined;
+}
+
+function addRoutes(app: FastifyInstance, roads: MapboxStandIn['roads']): void {
+  app.addHook<{ Querystring: { access_token?: string } }>('onRequest', async ({ query }, reply) =>
+    query.access_token === SECRET_TOKEN || query.access_token === PUBLIC_TOKEN
+      ? undefined
+      : reply.code(401).send({ message: 'Not Authorized - Invalid Token' }),
+  );
+
+  app.get<{ Params: { file: string } }>('/geocoding/v5/:geocoder/:file', ({ params }, reply) => {
+    const typed = params.file.replace(/\.json$/, '');
+    if (typed.includes(';') || typed.length > 256 || typed.split(' ').length > 20) {
+      return reply.code(422).send({ message: 'Query too long or not valid' });
+    }
+    const point = pointOf(typed);
+    return { type: 'FeatureCollection', features: point ? featuresAround(point) : featuresNamed(typed) };
+  });
+
+  app.get<{ Params: { stops: string } }>('/directions/v5/mapbox/driving/:stops', ({ params }, reply) => {
+    const [from, to] = params.stops.split(';').map(pointOf);
+    if (!from || !to) {
+      return reply.code(422).send({ code: 'InvalidInput', message: 'Not enough input coordinates given' });
+    }
+    const { metres = Math.round(distanceKm(from, to) * ROAD_TO_STRAIGHT * 10_000) / 10 } = roads;
+    return metres === null
+      ? { code: 'NoRoute', message: 'No route found', routes: [] }
+      : { code: 'Ok', routes: [{ distance: metres, duration: metres / METRES_A_SECOND }] };
+  });
+
+  app.get<{ Params: Record<'z' | 'x' | 'y', string> }>(
+    '/styles/v1/mapbox/streets-v12/tiles/512/:z/:x/:y',
+    ({ params: { z, x, y } }, reply) =>
+      reply.type('image/svg+xml').send(drawTile(Number(z), Number(x), Number(y))),
+  );
+}
+
+export async function startMapbox(host: Host): Promise<MapboxStandIn> {
+  const roads: MapboxStandIn['roads'] = {};
+  void host.app.register(async app => addRoutes(app, roads), { prefix: '/sandbox/mapbox' });
+  return {
+    roads,
+    env: () => ({
+      MAPBOX_URL: `${host.url()}/mapbox`,
+      MAPBOX_TILES_URL: `${host.publicUrl}/sandbox/mapbox`,
+      MAPBOX_TOKEN: SECRET_TOKEN,
+      MAPBOX_PUBLIC_TOKEN: PUBLIC_TOKEN,
+    }),
+  };
 }

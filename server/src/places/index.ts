@@ -1,11 +1,19 @@
 import type { Feature } from '../platform/feature';
+import { mapboxSettings } from '../providers/mapbox';
+import { addressRoutes, personalData } from './addresses';
+import { areaRoutes } from './areas';
 import { liveCities } from './cities';
 
+export { districtAt } from './areas';
 export { liveCities };
 export type { CityRow } from './tables';
 
 export const places: Feature = {
+  settings: [mapboxSettings],
+  personalData,
   routes(api, ctx) {
     api.route('GET /cities', async () => ({ items: await liveCities(ctx.db) }));
+    areaRoutes(api, ctx);
+    addressRoutes(api, ctx);
   },
 };

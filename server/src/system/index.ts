@@ -1,14 +1,37 @@
 import { sql } from 'kysely';
+import { z } from 'zod';
 import type { Feature } from '../platform/feature';
 import { serveLiveUpdates } from '../platform/live';
+import { publicMapSettings } from '../providers/mapbox';
+import { forgetOldCounts } from './rateLimits';
+
+export { countAgainst, type RateLimit } from './rateLimits';
+
+const versionSettings = z.object({
+  MIN_APP_VERSION: z
+    .string()
+    .regex(/^\d+\.\d+\.\d+$/, 'must look like 1.0.0')
+    .default('1.0.0'),
+});
 
 export const system: Feature = {
+  settings: [versionSettings],
+  sweeps: [forgetOldCounts],
   async routes(api, ctx) {
     api.route('GET /health', async () => {
       await sql`select 1`.execute(ctx.db);
       return { status: 'ok' as const };
     });
-    api.route('GET /settings', () => ({ currency: ctx.config.CURRENCY, isDemo: ctx.config.isDemo }));
+    const settings = {
+      currency: ctx.config.CURRENCY,
+      isDemo: ctx.config.isDemo,
+      minAppVersion: versionSettings.parse(ctx.env).MIN_APP_VERSION,
+      ...publicMapSettings(ctx),
+      googleSignIn: null,
+      appleSignIn: null,
+    };
+    api.route('GET /settings', () => settings);
+    api.route('GET /help', () => ctx.db.selectFrom('siteSettings').selectAll().executeTakeFirstOrThrow());
     await serveLiveUpdates(api, ctx);
   },
 };

@@ -1,0 +1,77 @@
+import { distanceKm, type Point } from '@homebaker/domain';
+import { CITIES, DISTRICTS } from '../demo/places';
+
+interface Entry extends Point {
+  type: 'place' | 'locality';
+  /** From its own name outwards. */
+  names: string[];
+}
+
+/** Towns that the demo does not serve, for trying "Not in your city yet". */
+const OTHER_TOWNS = [
+  { name: 'Ibadan', lat: 7.3775, lng: 3.947 },
+  { name: 'Kano', lat: 12.0022, lng: 8.592 },
+  { name: 'Port Harcourt', lat: 4.8156, lng: 7.0498 },
+];
+
+export const ENTRIES: Entry[] = [
+  ...Object.entries(DISTRICTS).map(([name, { city, lat, lng }]): Entry => ({
+    type: 'locality',
+    names: [name, city],
+    lat,
+    lng,
+  })),
+  ...[...Object.values(CITIES), ...OTHER_TOWNS].map(({ name, lat, lng }): Entry => ({
+    type: 'place',
+    names: [name],
+    lat,
+    lng,
+  })),
+];
+
+const REACH_KM = { locality: 6, place: 40 };
+
+function featureOf({ type, names, lat, lng }: Entry): object {
+  const [text, town] = names;
+  return {
+    id: `${type}.${text}`,
+    type: 'Feature',
+    place_type: [type],
+    text,
+    place_name: [...names, 'Nigeria'].join(', '),
+    center: [lng, lat],
+    geometry: { type: 'Point', coordinates: [lng, lat] },
+    context: [
+      ...(town ? [{ id: `place.${town}`, text: town }] : []),
+      { id: 'country.1', text: 'Nigeria', short_code: 'ng' },
+    ],
+  };
+}
+
+/** The nearest district and then the nearest town. */
+export const featuresAround = (point: Point): object[] =>
+  (['locality', 'place'] as const)
+    .flatMap(type =>
+      ENTRIES.filter(entry => entry.type === type && distanceKm(entry, point) <= REACH_KM[type])
+        .sort((a, b) => distanceKm(a, point) - distanceKm(b, point))
+        .slice(0, 1),
+    )
+    .map(featureOf);
+
+/** Like the real geocoder with most Lagos addresses, it knows the district in a typed line but not the street. */
+export function featuresNamed(typed: string): object[] {
+  const words = typed
+    .toLowerCase()
+    .split(/\W+/)
+    .filter(word => word.length > 1);
+  const isNamed = (name: string): boolean =>
+    name
+      .toLowerCase()
+      .split(' ')
+      .some(own =>
+        words.some((word, index) => (index === words.length - 1 ? own.startsWith(word) : own === word)),
+      );
+  return ENTRIES.filter(({ names: [name = ''] }) => isNamed(name))
+    .slice(0, 5)
+    .map(featureOf);
+}

@@ -1,0 +1,90 @@
+import { LIMITS } from '@homebaker/domain';
+import type { ParsedRequestOf } from '@homebaker/domain/contract';
+import type { Api } from '../platform/api';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/database';
+import { conflict, notFound } from '../platform/errors';
+import type { PersonalData } from '../platform/feature';
+import { announce } from '../platform/live';
+import { areaAt } from './areas';
+
+type AddressInput = ParsedRequestOf<'POST /addresses'>['body'];
+
+const OWN_FIELDS = ['label', 'line', 'notes', 'lat', 'lng'] as const;
+
+const addressesOf = (db: Db, userId: string) =>
+  db
+    .selectFrom('addresses')
+    .select(['id', 'city', 'district', ...OWN_FIELDS])
+    .where('userId', '=', userId)
+    .orderBy('createdAt')
+    .orderBy('label')
+    .execute();
+
+/** The pin decides the area, whatever the words say. */
+async function withArea(
+  ctx: Context,
+  input: AddressInput,
+): Promise<AddressInput & { city: string; district: string }> {
+  const { lat, lng } = input;
+  return {
+    ...input,
+    ...(lat === null || lng === null ? { city: '', district: '' } : await areaAt(ctx, { lat, lng })),
+  };
+}
+
+export function addressRoutes(api: Api, ctx: Context): void {
+  api.route('GET /addresses', async ({ viewer }) => ({ items: await addressesOf(ctx.db, viewer.id) }));
+
+  api.route('POST /addresses', async ({ viewer, body }) => {
+    const address = await withArea(ctx, body);
+    return ctx.db.transaction().execute(async trx => {
+      await trx.selectFrom('users').select('id').where('id', '=', viewer.id).forNoKeyUpdate().execute();
+      const saved = await addressesOf(trx, viewer.id);
+      // A retry after a lost reply.
+      const same = saved.find(row => OWN_FIELDS.every(field => row[field] === body[field]));
+      if (same) {
+        return same;
+      }
+      if (saved.length >= LIMITS.addresses) {
+        throw conflict(
+          'too_many_addresses',
+          `You can save ${LIMITS.addresses} addresses. Delete one to add another.`,
+        );
+      }
+      await announce(trx, [viewer.id], ['Address']);
+      return trx
+        .insertInto('addresses')
+        .values({ ...address, userId: viewer.id, createdAt: ctx.clock.now() })
+        .returningAll()
+        .executeTakeFirstOrThrow();
+    });
+  });
+
+  api.route('PUT /addresses/:id', async ({ viewer, params, body }) => {
+    const address = await ctx.db
+      .updateTable('addresses')
+      .set(await withArea(ctx, body))
+      .where(eb => eb.and({ id: params.id, userId: viewer.id }))
+      .returningAll()
+      .executeTakeFirstOrThrow(() => notFound('address'));
+    await announce(ctx.db, [viewer.id], ['Address']);
+    return address;
+  });
+
+  api.route('DELETE /addresses/:id', async ({ viewer, params }) => {
+    await ctx.db
+      .deleteFrom('addresses')
+      .where(eb => eb.and({ id: params.id, userId: viewer.id }))
+      .returning('id')
+      .executeTakeFirstOrThrow(() => notFound('address'));
+    await announce(ctx.db, [viewer.id], ['Address']);
+  });
+}
+
+export const personalData: PersonalData = {
+  download: async (ctx, userId) => ({ addresses: await addressesOf(ctx.db, userId) }),
+  async erase(_ctx, trx, userId) {
+    await trx.deleteFrom('addresses').where('userId', '=', userId).execute();
+  },
+};
