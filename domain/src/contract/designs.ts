@@ -1,3 +1,247 @@
+import { z } from 'zod';
+import { checkAboveZero } from '../designs';
+import { LIMITS, TEXT_LIMITS } from '../limits';
+import { DESIGN_STATUSES, QUOTE_STATUSES } from '../statuses';
+import { MAX_DESIGN_GRAMS } from '../weights';
+import {
+  allergens,
+  byId,
+  drawing,
+  id,
+  instant,
+  instantInput,
+  listOf,
+  minor,
+  occasion,
+  pageQuery,
+  photo,
+  picture,
+  point,
+  pointQuery,
+  requiredText,
+  text,
+  through,
+  weightGrams,
+} from './fields';
 import type { Routes } from './route';
 
-export const designRoutes = {} as const satisfies Routes;
+const amount = minor.transform(through(checkAboveZero));
+const distinct = <Item>(items: Item[]): Item[] => [...new Set(items)];
+
+const newDesign = drawing
+  .omit({ kind: true })
+  .extend({
+    idempotencyKey: text(TEXT_LIMITS.name).refine(key => key.length >= 16),
+    baseProductId: id.nullable().default(null),
+    occasion,
+    weightGrams: weightGrams(MAX_DESIGN_GRAMS),
+    colours: drawing.shape.colours.transform(distinct),
+    decorations: drawing.shape.decorations.transform(distinct).default([]),
+    backdrop: drawing.shape.backdrop.default(0),
+    /** From the bottom up. */
+    tierFlavours: z.array(requiredText(TEXT_LIMITS.name)).max(LIMITS.tiers),
+    message: text(TEXT_LIMITS.cakeMessage).default(''),
+    eggless: z.boolean().default(false),
+    notes: text(TEXT_LIMITS.note).default(''),
+    photoIds: z
+      .array(id)
+      .max(LIMITS.designPhotos, `A design takes up to ${LIMITS.designPhotos} photos.`)
+      .transform(distinct)
+      .default([]),
+    destination: point,
+    requiredAt: instantInput,
+    budgetMinor: amount.nullable().default(null),
+  })
+  .refine(design => design.tierFlavours.length === design.tiers, {
+    path: ['tierFlavours'],
+    message: 'Choose a flavour for each tier.',
+  });
+
+const designCard = z.object({
+  id: z.string(),
+  name: z.string(),
+  status: z.enum(DESIGN_STATUSES),
+  picture,
+  weightGrams: z.number(),
+  district: z.string(),
+  budgetMinor: z.number().nullable(),
+  requiredAt: instant,
+  expiresAt: instant,
+  timeZone: z.string(),
+});
+export type DesignCard = z.output<typeof designCard>;
+
+/** Never changes once it is sent, so every quote and the order are for the same cake. */
+const designBrief = designCard.extend({
+  drawing,
+  tierFlavours: z.array(z.string()),
+  message: z.string(),
+  eggless: z.boolean(),
+  notes: z.string(),
+  photos: z.array(photo),
+  /** The catalogue cake that it started from. */
+  basedOn: z.string().nullable(),
+});
+export type DesignBrief = z.output<typeof designBrief>;
+
+const quote = z.object({
+  id: z.string(),
+  status: z.enum(QUOTE_STATUSES),
+  priceMinor: z.number(),
+  earliestAt: instant,
+  allergens,
+  notes: z.string(),
+  revision: z.number(),
+});
+export type Quote = z.output<typeof quote>;
+
+const thread = z.array(
+  z.object({ id: z.number(), author: z.enum(['buyer', 'baker']), text: z.string(), at: instant }),
+);
+export type DesignThread = z.output<typeof thread>;
+
+const askedBaker = z.object({
+  bakerId: z.string(),
+  kitchenName: z.string(),
+  ratingAvg: z.number().nullable(),
+  ratingCount: z.number(),
+  distanceKm: z.number(),
+  offersDelivery: z.boolean(),
+  offersPickup: z.boolean(),
+  declined: z.boolean(),
+  quote: quote.nullable(),
+  thread,
+});
+export type AskedBaker = z.output<typeof askedBaker>;
+
+const buyerDesign = designBrief.extend({
+  bakers: z.array(askedBaker),
+  /** When an accepted quote lapses without an order. */
+  payBy: instant.nullable(),
+  /** Its order, paid or not, unless that ended uncompleted. */
+  orderId: z.string().nullable(),
+});
+export type BuyerDesign = z.output<typeof buyerDesign>;
+
+const requestCard = designCard.extend({
+  distanceKm: z.number(),
+  /** Her own. A rival's quote never leaves the server. */
+  quote: quote.nullable(),
+});
+export type KitchenRequestCard = z.output<typeof requestCard>;
+
+const kitchenRequest = designBrief.extend({
+  ...requestCard.shape,
+  thread,
+  /** An open slot of hers shortly before the cake is needed. Null when she has none. */
+  suggestedAt: instant.nullable(),
+  /** What her own cakes would cost at this size. */
+  usualPriceMinor: z.number().nullable(),
+  orderId: z.string().nullable(),
+});
+export type KitchenRequest = z.output<typeof kitchenRequest>;
+
+const note = z.object({
+  text: requiredText(TEXT_LIMITS.message),
+  idempotencyKey: requiredText(TEXT_LIMITS.name),
+});
+
+export const designRoutes = {
+  'GET /designs/guide': {
+    summary: 'How many bakers a design would go to, and what their cakes cost a kilogram',
+    access: 'optional',
+    query: pointQuery,
+    response: z.object({
+      /** Null outside every city. */
+      timeZone: z.string().nullable(),
+      bakerCount: z.number(),
+      perKgMinor: z.object({ low: z.number(), high: z.number() }).nullable(),
+    }),
+  },
+  'POST /designs': {
+    summary: 'Sends a design to the nearest bakers. The same key gives the same design',
+    access: 'user',
+    body: newDesign,
+    response: buyerDesign,
+  },
+  'GET /designs': {
+    summary: 'The buyer’s design requests, newest first',
+    access: 'user',
+    query: pageQuery,
+    response: listOf(designCard.extend({ quoteCount: z.number(), lowestMinor: z.number().nullable() })),
+  },
+  'GET /designs/:id': {
+    summary: 'One of the buyer’s designs, with its bakers and quotes',
+    access: 'user',
+    params: byId,
+    response: buyerDesign,
+  },
+  'POST /designs/:id/cancel': {
+    summary: 'Cancels a request that has no order',
+    access: 'user',
+    params: byId,
+  },
+  'POST /designs/:id/reopen': {
+    summary: 'Takes back an acceptance that has no order, so that bakers can quote again',
+    access: 'user',
+    params: byId,
+  },
+  'POST /designs/:id/messages': {
+    summary: 'Writes to one of the bakers who were asked',
+    access: 'user',
+    params: byId,
+    body: note.extend({ bakerId: id }),
+  },
+  'POST /quotes/:id/accept': {
+    summary: 'Accepts a quote, if it is still the revision that the buyer saw, and rejects the others',
+    access: 'user',
+    params: byId,
+    body: z.object({ revision: z.int32() }),
+  },
+  'GET /orders/:id/design': {
+    summary: 'The design behind an order, for its buyer and baker',
+    access: 'user',
+    params: byId,
+    response: designBrief,
+  },
+  'GET /kitchen/requests': {
+    summary: 'The designs that the baker was asked to quote for, newest first',
+    access: 'baker',
+    query: pageQuery.extend({ when: z.enum(['active', 'past']).default('active') }),
+    response: listOf(requestCard),
+  },
+  'GET /kitchen/requests/:id': {
+    summary: 'One design that the baker was asked to quote for',
+    access: 'baker',
+    params: byId,
+    response: kitchenRequest,
+  },
+  'PUT /kitchen/requests/:id/quote': {
+    summary: 'Sends, revises or renews the baker’s quote',
+    access: 'baker',
+    params: byId,
+    body: z.object({
+      priceMinor: amount,
+      earliestAt: instantInput,
+      allergens: allergens.transform(distinct),
+      notes: text(TEXT_LIMITS.note).default(''),
+    }),
+    response: quote,
+  },
+  'DELETE /kitchen/requests/:id/quote': {
+    summary: 'Withdraws a quote that has not been accepted',
+    access: 'baker',
+    params: byId,
+  },
+  'POST /kitchen/requests/:id/decline': {
+    summary: 'Passes the request on to the next nearest baker',
+    access: 'baker',
+    params: byId,
+  },
+  'POST /kitchen/requests/:id/messages': {
+    summary: 'Asks the buyer a question',
+    access: 'baker',
+    params: byId,
+    body: note,
+  },
+} as const satisfies Routes;

@@ -1,3 +1,5 @@
 import type { Feature } from '../platform/feature';
 
+export { quotedBasket } from './basket';
+
 export const designs: Feature = {};

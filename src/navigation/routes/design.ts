@@ -16,6 +16,7 @@ declare module '../../helpers/routes' {
       | undefined;
     DesignRequests: undefined;
     DesignRequest: { id: string };
+    KitchenRequest: { id: string };
   }
 }
 

@@ -1,0 +1,49 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, plural, TAKING_QUOTES } from '@homebaker/domain';
+import type { DesignCard, KitchenRequestCard } from '@homebaker/domain/contract';
+
+export interface Standing {
+  label: string;
+  tone: 'neutral' | 'accent' | 'good' | 'warning';
+}
+
+export const takesQuotes = (design: Pick<DesignCard, 'status'>): boolean =>
+  TAKING_QUOTES.some(status => status === design.status);
+
+/** "3 days left" */
+export function timeLeft(until: string, nowMs: number): string {
+  const leftMs = Math.max(0, Date.parse(until) - nowMs);
+  if (leftMs >= 2 * DAY_MS) {
+    return `${Math.floor(leftMs / DAY_MS)} days left`;
+  }
+  return leftMs >= HOUR_MS
+    ? `${plural(Math.floor(leftMs / HOUR_MS), 'hour')} left`
+    : `${plural(Math.ceil(leftMs / MINUTE_MS), 'minute')} left`;
+}
+
+export function buyerStanding({ status }: Pick<DesignCard, 'status'>, quoteCount: number): Standing {
+  const standings: Record<DesignCard['status'], Standing> = {
+    open: { label: 'Waiting for quotes', tone: 'warning' },
+    quoted: { label: plural(quoteCount, 'quote'), tone: 'accent' },
+    accepted: { label: 'Quote accepted', tone: 'good' },
+    expired: { label: 'Expired', tone: 'neutral' },
+    cancelled: { label: 'Cancelled', tone: 'neutral' },
+  };
+  return standings[status];
+}
+
+export function bakerStanding({ status, quote }: KitchenRequestCard): Standing {
+  if (status === 'accepted') {
+    return quote?.status === 'accepted'
+      ? { label: 'Your quote was accepted', tone: 'good' }
+      : { label: 'Another baker was chosen', tone: 'neutral' };
+  }
+  if (!takesQuotes({ status })) {
+    return buyerStanding({ status }, 0);
+  }
+  const standings: Partial<Record<string, Standing>> = {
+    sent: { label: 'Quote sent', tone: 'good' },
+    rejected: { label: 'Open again', tone: 'accent' },
+    withdrawn: { label: 'Quote withdrawn', tone: 'neutral' },
+  };
+  return standings[quote?.status ?? ''] ?? { label: 'Needs a quote', tone: 'accent' };
+}
