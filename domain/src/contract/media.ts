@@ -1,3 +1,29 @@
+import { z } from 'zod';
+import { byId, id, photo } from './fields';
 import type { Routes } from './route';
 
-export const mediaRoutes = {} as const satisfies Routes;
+export const PHOTO_SIZES = ['card', 'full'] as const;
+export type PhotoSize = (typeof PHOTO_SIZES)[number];
+
+/** Ids from `POST /media`. */
+export const photoIds = (max: number) =>
+  z
+    .array(id)
+    .max(max, `Add at most ${max} photos.`)
+    .transform(ids => [...new Set(ids.map(each => each.toLowerCase()))]);
+
+export const mediaRoutes = {
+  'POST /media': {
+    summary:
+      'Takes one JPEG or PNG of up to 10 MB as multipart/form-data. Unused, it is deleted after a week',
+    access: 'user',
+    response: photo.extend({ photoId: z.string() }),
+  },
+  'GET /media/:id/:size': {
+    summary: 'A photo. A private one needs the signature that came with its path',
+    access: 'public',
+    params: byId.extend({ size: z.enum(PHOTO_SIZES) }),
+    query: z.object({ until: z.string().max(20).optional(), signature: z.string().max(100).optional() }),
+    produces: 'image/webp',
+  },
+} as const satisfies Routes;

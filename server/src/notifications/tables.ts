@@ -19,11 +19,28 @@ interface DeviceTokenTable {
   userId: string;
   sessionId: string;
   platform: 'ios' | 'android';
+  registeredAt: Date;
+}
+
+interface NotificationSettingsTable {
+  userId: string;
+  /** Kinds that reach the inbox without a push or a banner. */
+  muted: NotificationKind[];
+}
+
+/** Waits here rather than in its job, so that deleting the account deletes it too. */
+interface OutgoingMailTable {
+  id: Generated<string>;
+  userId: string;
+  subject: string;
+  text: string;
 }
 
 declare module '../platform/database' {
   interface Tables {
     notifications: NotificationTable;
     deviceTokens: DeviceTokenTable;
+    notificationSettings: NotificationSettingsTable;
+    outgoingMail: OutgoingMailTable;
   }
 }

@@ -1,0 +1,38 @@
+import { PHOTO_SIZES, type PhotoSize } from '@homebaker/domain/contract';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/database';
+import type { Sweep } from '../platform/feature';
+import type { Job } from '../platform/jobs';
+import { storageOf } from '../providers/storage';
+
+/** Spread over 256 folders, since one huge folder slows a disk down. */
+export const keyOf = (id: string, size: PhotoSize): string => `photos/${id.slice(0, 2)}/${id}-${size}.webp`;
+
+export const removeFiles: Job<{ photoId: string }> = {
+  name: 'remove photo files',
+  async run(ctx, { photoId }) {
+    await Promise.all(PHOTO_SIZES.map(size => storageOf(ctx).remove(keyOf(photoId, size))));
+  },
+};
+
+export async function queueRemoval(ctx: Context, trx: Db, deleted: { id: string }[]): Promise<void> {
+  for (const { id } of deleted) {
+    await ctx.jobs.enqueue(trx, removeFiles, { photoId: id });
+  }
+}
+
+export const discardUnclaimed: Sweep = {
+  name: 'discard unclaimed photos',
+  run: ctx =>
+    ctx.db.transaction().execute(async trx => {
+      const due = trx
+        .selectFrom('photos')
+        .select('id')
+        .where('discardAt', '<=', ctx.clock.now())
+        .limit(100)
+        .forUpdate()
+        .skipLocked();
+      const deleted = await trx.deleteFrom('photos').where('id', 'in', due).returning('id').execute();
+      await queueRemoval(ctx, trx, deleted);
+    }),
+};

@@ -1,0 +1,26 @@
+import { sql } from 'kysely';
+import type { PersonalData } from '../platform/feature';
+import { queueRemoval } from './files';
+import { photosOf } from './paths';
+
+export const personalData: PersonalData = {
+  async download(ctx, userId) {
+    const rows = await ctx.db.selectFrom('photos').select('id').where('ownerId', '=', userId).execute();
+    const photos = photosOf(
+      ctx,
+      rows.map(row => row.id),
+    );
+    return { photos: photos.map(photo => `${ctx.config.PUBLIC_URL}${photo.fullUrl}`) };
+  },
+  async erase(ctx, trx, userId) {
+    // The catalogue's photos belong to the marketplace, whichever operator added them.
+    await trx
+      .updateTable('photos')
+      .set({ ownerId: null })
+      .where('ownerId', '=', userId)
+      .where(sql<boolean>`id::text in (select unnest(photo_ids) from products)`)
+      .execute();
+    const deleted = await trx.deleteFrom('photos').where('ownerId', '=', userId).returning('id').execute();
+    await queueRemoval(ctx, trx, deleted);
+  },
+};

@@ -1,0 +1,57 @@
+import { LIMITS } from '@homebaker/domain';
+import type { PhotoSize } from '@homebaker/domain/contract';
+import { ApiError } from '../platform/errors';
+
+const SIGNATURES = ['ffd8ff', '89504e470d0a1a0a'];
+const FULL_SIDE = 1600;
+const CARD_BYTES = 25_000;
+/** Tried in turn until the card fits. At the last, even noise does. */
+const CARD_STEPS = [
+  { side: 480, quality: 72 },
+  { side: 480, quality: 45 },
+  { side: 360, quality: 40 },
+  { side: 160, quality: 40 },
+];
+
+const within = (side: number) =>
+  ({ width: side, height: side, fit: 'inside', withoutEnlargement: true }) as const;
+
+function refuseDamaged(): never {
+  throw new ApiError(400, 'bad_photo', 'This photo is damaged and cannot be opened. Choose another.');
+}
+
+/** Upright, resized and without metadata. The upload itself is never kept. */
+export async function renditionsOf(upload: Buffer): Promise<Record<PhotoSize, Buffer>> {
+  // Before sharp sees it, because sharp would also render SVG.
+  if (!SIGNATURES.some(signature => upload.toString('hex', 0, 8).startsWith(signature))) {
+    throw new ApiError(415, 'bad_photo', 'Choose a JPEG or PNG photo.');
+  }
+  // Loaded on first use, to keep it out of the server's start.
+  const { default: sharp } = await import('sharp');
+  const { width, height } = await sharp(upload, { limitInputPixels: false }).metadata().catch(refuseDamaged);
+  if (width * height > LIMITS.photoPixels) {
+    throw new ApiError(413, 'too_large', `A photo may have at most ${LIMITS.photoPixels / 1e6} megapixels.`);
+  }
+  // Some phones write JPEGs that raise harmless warnings, on which sharp fails by default.
+  const { data, info } = await sharp(upload, { limitInputPixels: LIMITS.photoPixels, failOn: 'truncated' })
+    .autoOrient()
+    .resize(within(FULL_SIDE))
+    .flatten({ background: 'white' })
+    .raw()
+    .toBuffer({ resolveWithObject: true })
+    .catch(refuseDamaged);
+  const encode = (side: number, quality: number): Promise<Buffer> =>
+    sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } })
+      .resize(within(side))
+      .webp({ quality })
+      .toBuffer();
+
+  let card: Buffer = Buffer.alloc(0);
+  for (const { side, quality } of CARD_STEPS) {
+    card = await encode(side, quality);
+    if (card.length <= CARD_BYTES) {
+      break;
+    }
+  }
+  return { card, full: await encode(FULL_SIDE, 78) };
+}

@@ -1,0 +1,86 @@
+import multipart from '@fastify/multipart';
+import { after, DAY_MS, LIMITS } from '@homebaker/domain';
+import { PHOTO_SIZES } from '@homebaker/domain/contract';
+import type { FastifyError, FastifyRequest } from 'fastify';
+import type { Api, Viewer } from '../platform/api';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/database';
+import { ApiError, notFound, tooMany } from '../platform/errors';
+import { storageOf } from '../providers/storage';
+import { keyOf } from './files';
+import { isSigned, signedPhoto } from './paths';
+import { renditionsOf } from './renditions';
+
+/** Long enough for a design that waits as a draft on the phone. */
+const UNCLAIMED_MS = 7 * DAY_MS;
+const UPLOADS_A_DAY = { user: 100, operator: 1000 };
+
+async function checkQuota(db: Db, viewer: Viewer, now: Date): Promise<void> {
+  const quota = UPLOADS_A_DAY[viewer.isOperator ? 'operator' : 'user'];
+  const { count } = await db
+    .selectFrom('photos')
+    .select(eb => eb.fn.countAll<number>().as('count'))
+    .where('ownerId', '=', viewer.id)
+    .where('createdAt', '>', after(now, -DAY_MS))
+    .executeTakeFirstOrThrow();
+  if (count >= quota) {
+    throw tooMany(`You can add ${quota} photos a day. Please try again tomorrow.`);
+  }
+}
+
+async function readUpload(request: FastifyRequest): Promise<Buffer> {
+  const bytes = await request
+    .file()
+    .then(part => part?.toBuffer())
+    .catch((error: FastifyError) => {
+      if (error.code === 'FST_REQ_FILE_TOO_LARGE') {
+        throw new ApiError(413, 'too_large', `A photo may be at most ${LIMITS.photoBytes / 1e6} MB.`);
+      }
+    });
+  if (!bytes) {
+    throw new ApiError(400, 'bad_photo', 'No whole photo arrived. Send one file as multipart/form-data.');
+  }
+  return bytes;
+}
+
+export async function routes(api: Api, ctx: Context): Promise<void> {
+  await api.scoped(async uploads => {
+    await uploads.app.register(multipart, {
+      limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 10, fieldSize: 1000 },
+    });
+    uploads.route('POST /media', async ({ viewer, request }) => {
+      const createdAt = ctx.clock.now();
+      const discardAt = after(createdAt, UNCLAIMED_MS);
+      await checkQuota(ctx.db, viewer, createdAt);
+      const renditions = await renditionsOf(await readUpload(request));
+      // The row comes first, so that the sweep finds the files of an upload that fails halfway.
+      const { id } = await ctx.db.transaction().execute(async trx => {
+        // Counted again under a lock, for uploads that were sent together.
+        await trx.selectFrom('users').select('id').where('id', '=', viewer.id).forNoKeyUpdate().execute();
+        await checkQuota(trx, viewer, createdAt);
+        return trx
+          .insertInto('photos')
+          .values({ ownerId: viewer.id, createdAt, discardAt })
+          .returning('id')
+          .executeTakeFirstOrThrow();
+      });
+      await Promise.all(PHOTO_SIZES.map(size => storageOf(ctx).put(keyOf(id, size), renditions[size])));
+      return { photoId: id, ...signedPhoto(ctx, id, discardAt.getTime()) };
+    });
+  });
+
+  api.route('GET /media/:id/:size', async ({ params, query, reply }) => {
+    const photo = await ctx.db
+      .selectFrom('photos')
+      .select(['id', 'isPublic'])
+      .where('id', '=', params.id)
+      .executeTakeFirst();
+    const mayBeSeen = photo && (photo.isPublic || isSigned(ctx, photo.id, query));
+    const bytes = mayBeSeen && (await storageOf(ctx).get(keyOf(photo.id, params.size)));
+    if (!bytes) {
+      throw notFound('photo');
+    }
+    reply.header('cache-control', photo.isPublic ? 'public, max-age=604800' : 'private, max-age=43200');
+    return bytes;
+  });
+}

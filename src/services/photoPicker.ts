@@ -1,0 +1,26 @@
+import { launchCamera, launchImageLibrary, type ImageLibraryOptions } from 'react-native-image-picker';
+import type { PhotoChoice, PhotoSource } from './photoTypes';
+
+export const PHOTO_SOURCES: PhotoSource[] = ['library', 'camera'];
+
+// Resizing spares the buyer's data, and turns an iPhone's HEIC into JPEG.
+const OPTIONS: ImageLibraryOptions = {
+  mediaType: 'photo',
+  maxWidth: 2048,
+  maxHeight: 2048,
+  quality: 0.8,
+  assetRepresentationMode: 'compatible',
+  restrictMimeTypes: ['image/jpeg', 'image/png', 'image/heic', 'image/heif'],
+};
+
+export async function pickPhotos(source: PhotoSource, selectionLimit: number): Promise<PhotoChoice> {
+  const { assets = [], errorCode } = await (source === 'camera'
+    ? launchCamera(OPTIONS)
+    : launchImageLibrary({ ...OPTIONS, selectionLimit }));
+  return {
+    refusal: errorCode,
+    photos: assets.flatMap(({ uri, fileSize = 0 }) =>
+      uri ? [{ uri, bytes: fileSize, file: { uri, name: 'photo.jpg', type: 'image/jpeg' } }] : [],
+    ),
+  };
+}

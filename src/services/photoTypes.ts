@@ -1,0 +1,15 @@
+export type PhotoSource = 'library' | 'camera';
+
+export interface PickedPhoto {
+  /** For the preview. */
+  uri: string;
+  bytes: number;
+  /** What this platform's FormData takes as a file. */
+  file: Blob | { uri: string; name: string; type: string };
+}
+
+/** Cancelling gives no photos and no refusal. */
+export interface PhotoChoice {
+  photos: PickedPhoto[];
+  refusal?: 'permission' | 'camera_unavailable' | 'others';
+}
