@@ -24,7 +24,20 @@ export const COLOUR_HEX = {
 export type Colour = keyof typeof COLOUR_HEX;
 export const COLOURS = Object.keys(COLOUR_HEX) as [Colour, ...Colour[]];
 
-export const DRAWING_KINDS = ['cake', 'cookies', 'brownies', 'chocolates', 'jar', 'dessert'] as const;
+export const DRAWING_KINDS = [
+  'cake',
+  'cookies',
+  'brownies',
+  'chocolates',
+  'jar',
+  'dessert',
+  'cupcakes',
+  'pot',
+  'slice',
+  'loaf',
+  'bites',
+  'tart',
+] as const;
 export type DrawingKind = (typeof DRAWING_KINDS)[number];
 
 export const FROSTINGS = ['smooth', 'drip', 'naked', 'fondant'] as const;

@@ -26,6 +26,8 @@ interface ProductTable {
   drawing: Json<Drawing>;
   photoIds: Generated<string[]>;
   active: Generated<boolean>;
+  /** The order in which products were added, which is their order on Home. */
+  shelfPosition: Generated<number>;
   /** Grows with each edit, so that two operators cannot overwrite each other. */
   version: Generated<number>;
 }

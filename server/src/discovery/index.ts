@@ -7,6 +7,7 @@ import type { Context } from '../platform/context';
 import { notFound } from '../platform/errors';
 import type { Feature } from '../platform/feature';
 import { candidatesNear } from './offers';
+import './tables';
 
 function routes(api: Api, ctx: Context): void {
   api.route('GET /home', async ({ query }) => {
@@ -22,7 +23,7 @@ function routes(api: Api, ctx: Context): void {
       .selectFrom('products')
       .selectAll()
       .where('active', '=', true)
-      .orderBy('name')
+      .orderBy('shelfPosition')
       .execute();
     const cards = products.flatMap(product => {
       const offers = candidates.filter(({ listing }) => listing.productId === product.id);
