@@ -1,5 +1,8 @@
 import { Providers } from './src/components/app/Providers';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { startCrashReports } from './src/services/crashes';
+
+startCrashReports();
 
 export default function App() {
   return (

@@ -1,4 +1,5 @@
 export * from './catalogue';
+export * from './crashes';
 export * from './eligibility';
 export * from './geo';
 export * from './hours';

@@ -6,6 +6,7 @@ import { createApi } from './platform/api';
 import type { Clock } from './platform/clock';
 import { checkSettings, coreSettings, type Env } from './platform/config';
 import type { Context } from './platform/context';
+import { crashSettings, startCrashReports } from './platform/crashes';
 import type { Database } from './platform/database';
 import { createHttpServer } from './platform/http';
 import { startJobs } from './platform/jobs';
@@ -29,7 +30,7 @@ export interface App {
 }
 
 export const checkAllSettings = (env: Env): void =>
-  checkSettings(env, [coreSettings, ...FEATURES.flatMap(feature => feature.settings ?? [])]);
+  checkSettings(env, [coreSettings, crashSettings, ...FEATURES.flatMap(feature => feature.settings ?? [])]);
 
 /** Assembles the server without listening or starting its workers. */
 export async function buildApp({
@@ -42,7 +43,7 @@ export async function buildApp({
 }: AppParts): Promise<App> {
   checkAllSettings(env);
   const config = { ...coreSettings.parse(env), isDemo };
-  const log = createLogger(config.LOG_LEVEL, logDestination);
+  const log = createLogger(config.LOG_LEVEL, await startCrashReports(env), logDestination);
   const bus = database.openBus();
   const jobs = await startJobs(
     database.db,

@@ -1,4 +1,5 @@
 import { accounts } from './accounts';
+import { appLinks } from './appLinks';
 import { catalogue } from './catalogue';
 import { checkout } from './checkout';
 import { designs } from './designs';
@@ -23,6 +24,7 @@ import type { Feature } from './platform/feature';
 /** From the bottom up. A feature imports only those before it. */
 export const FEATURES: readonly Feature[] = [
   system,
+  appLinks,
   media,
   notifications,
   accounts,

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { asFailure, isRetryable, type Failure } from '../helpers/failure';
 import { showAlert } from '../services/alerts';
+import { reportError } from '../services/crashes';
 
 interface Action<Args extends unknown[]> {
   run(...args: Args): Promise<void>;
@@ -28,6 +29,9 @@ export function useAction<Args extends unknown[]>(
       await work(...args);
     } catch (error) {
       const failure = asFailure(error);
+      if (error instanceof Error) {
+        reportError(error);
+      }
       if (!onFailure?.(failure)) {
         showAlert({
           tone: 'danger',

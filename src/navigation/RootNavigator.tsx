@@ -1,10 +1,13 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../components/ui/theme';
 import type { RootParamList } from '../helpers/routes';
+import { useAccount } from '../hooks/useAccount';
 import { usePush } from '../hooks/usePush';
 import { useServerSync } from '../hooks/useServerSync';
+import { noteScreen, setCrashUser } from '../services/crashes';
 import { navigationRef, openLink } from './container';
 import { linking } from './linking';
 import { ROUTES } from './routes';
@@ -14,12 +17,15 @@ const Stack = createStackNavigator<RootParamList>();
 export function RootNavigator() {
   useServerSync();
   usePush(openLink);
+  const userId = useAccount()?.id;
+  useEffect(() => setCrashUser(userId), [userId]);
   const { accent, page, card, text, line } = useTheme();
   const colors = { primary: accent, background: page, card, text, border: line, notification: accent };
   return (
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
+      onStateChange={() => noteScreen(navigationRef.getCurrentRoute()?.name ?? '')}
       theme={{ ...DefaultTheme, colors }}
       documentTitle={{ formatter: options => `${options?.title ?? 'Cakes'} · Homebaker` }}
     >

@@ -1,4 +1,5 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { levels, pino, type DestinationStream, type Logger } from 'pino';
+import type { ReportCrash } from './crashes';
 
 interface LoggedError {
   type: string;
@@ -27,5 +28,22 @@ function describeError(error: unknown): LoggedError {
   };
 }
 
-export const createLogger = (level: string, destination?: DestinationStream): Logger =>
-  pino({ level, base: undefined, serializers: { err: describeError } }, destination);
+/** Whatever is logged as an error, with `err`, is also a crash report. */
+export const createLogger = (level: string, report: ReportCrash, destination?: DestinationStream): Logger =>
+  pino(
+    {
+      level,
+      base: undefined,
+      serializers: { err: describeError },
+      hooks: {
+        logMethod(args, write, severity) {
+          const { err, userId, route } = args[0] as { err?: unknown; userId?: string; route?: string };
+          if (levels.labels[severity] === 'error' && err instanceof Error) {
+            report(err, userId, route);
+          }
+          write.apply(this, args);
+        },
+      },
+    },
+    destination,
+  );

@@ -7,6 +7,7 @@ import { Provider } from 'react-redux';
 import { createStore } from '../../stores/store';
 import { AlertHost } from '../ui/AlertHost';
 import { DemoBanner } from './DemoBanner';
+import { ErrorBoundary } from './ErrorBoundary';
 
 /** Everything that screens count on. They render once the saved state is back. */
 export function Providers({ children }: { children: ReactNode }) {
@@ -20,7 +21,9 @@ export function Providers({ children }: { children: ReactNode }) {
       <SafeAreaProvider>
         <KeyboardProvider>
           <Provider store={store}>
-            <DemoBanner>{ready && children}</DemoBanner>
+            <DemoBanner>
+              <ErrorBoundary>{ready && children}</ErrorBoundary>
+            </DemoBanner>
             <AlertHost />
           </Provider>
         </KeyboardProvider>

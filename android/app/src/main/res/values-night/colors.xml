@@ -1,0 +1,3 @@
+<resources>
+    <color name="page">#1B1310</color>
+</resources>
