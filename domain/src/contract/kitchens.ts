@@ -1,3 +1,207 @@
+import { z } from 'zod';
+import { SOLD_BY } from '../catalogue';
+import { BAKER_STATUSES } from '../eligibility';
+import { KITCHEN_LIMITS, PRICE_CHANGE, readAccountNumber, WEIGHT_RANGE_MESSAGE } from '../kitchens';
+import { TEXT_LIMITS } from '../limits';
+import { MAX_CATALOGUE_GRAMS, WEIGHT_STEP_GRAMS } from '../weights';
+import {
+  allergens,
+  byId,
+  id,
+  instant,
+  listOf,
+  minor,
+  photo,
+  picture,
+  point,
+  requiredText,
+  sixDigitCode,
+  text,
+  through,
+  weeklyHours,
+  weightGrams,
+} from './fields';
+import { orderAddress } from './orders';
 import type { Routes } from './route';
 
-export const kitchenRoutes = {} as const satisfies Routes;
+const photoIds = z.array(id).max(KITCHEN_LIMITS.photos).default([]);
+const leadTimeHours = z.int().min(1).max(KITCHEN_LIMITS.leadTimeHours);
+
+/** A day on the city's calendar, "2027-02-13". */
+export const kitchenDate = z.iso.date().regex(/^2[01]/, 'That date is out of range.');
+
+const kitchenDetails = z.object({
+  kitchenName: requiredText(TEXT_LIMITS.name),
+  story: text(TEXT_LIMITS.note).default(''),
+  photoIds,
+  phone: text(TEXT_LIMITS.name),
+  pin: point,
+  addressLine: requiredText(TEXT_LIMITS.line),
+  addressNotes: text(TEXT_LIMITS.line).default(''),
+  pickupArea: requiredText(TEXT_LIMITS.name),
+  radiusKm: z.int().min(1).max(KITCHEN_LIMITS.radiusKm),
+  offersDelivery: z.boolean(),
+  offersPickup: z.boolean(),
+  hours: weeklyHours,
+  leadTimeHours,
+});
+
+const accountAtBank = z.object({
+  bankCode: z.string().regex(/^[\w-]{1,20}$/, 'Choose your bank.'),
+  accountNumber: z.string().transform(through(readAccountNumber)),
+});
+/** Where banks confirm holders' names, theirs is the one that is kept. */
+const heldAccount = accountAtBank.extend({ holderName: requiredText(TEXT_LIMITS.line) });
+
+const bankAccount = z.object({
+  bankName: z.string(),
+  lastDigits: z.string(),
+  holderName: z.string(),
+  isConfirmed: z.boolean(),
+});
+export type BankAccount = z.output<typeof bankAccount>;
+
+const ownKitchen = z.object({
+  id: z.string(),
+  status: z.enum(BAKER_STATUSES),
+  statusReason: z.string(),
+  kitchenName: z.string(),
+  story: z.string(),
+  photos: z.array(photo),
+  phone: z.string(),
+  exactAddress: orderAddress.nullable(),
+  pickupArea: z.string(),
+  radiusKm: z.number(),
+  offersDelivery: z.boolean(),
+  offersPickup: z.boolean(),
+  hours: weeklyHours,
+  leadTimeHours: z.number(),
+  dailyCap: z.number().nullable(),
+  daysOff: z.array(z.string()),
+  paused: z.boolean(),
+  timeZone: z.string(),
+  commissionBasisPoints: z.number(),
+  ratingAvg: z.number().nullable(),
+  ratingCount: z.number(),
+  activeListings: z.number(),
+  bankAccount: bankAccount.nullable(),
+  payoutsHeldUntil: instant.nullable(),
+  shopUrl: z.string(),
+  calendarUrl: z.string().nullable(),
+});
+export type OwnKitchen = z.output<typeof ownKitchen>;
+
+/** Without it, a change that leaves orders outside her hours or days is refused with `orders_affected`. */
+const keepOrders = z.boolean().default(false);
+
+const ownListing = z.object({
+  priceMinor: z.number(),
+  minGrams: z.number(),
+  maxGrams: z.number(),
+  allergens,
+  photos: z.array(photo),
+  leadTimeHours: z.number().nullable(),
+  active: z.boolean(),
+});
+
+const shelfItem = z.object({
+  /** The product's. */
+  id: z.string(),
+  name: z.string(),
+  categoryName: z.string(),
+  soldBy: z.enum(SOLD_BY),
+  unit: z.string().nullable(),
+  picture,
+  allergens,
+  /** False once the operator has taken the product or its category off sale. */
+  isOnSale: z.boolean(),
+  listing: ownListing.nullable(),
+});
+export type ShelfItem = z.output<typeof shelfItem>;
+
+const price = minor.min(1, 'The price must be more than zero.');
+
+export const kitchenRoutes = {
+  'POST /kitchen': {
+    summary: 'Applies to open a kitchen',
+    access: 'user',
+    body: kitchenDetails.extend(heldAccount.shape),
+    response: ownKitchen,
+  },
+  'GET /kitchen': { summary: 'The baker’s own kitchen', access: 'baker', response: ownKitchen },
+  'PATCH /kitchen': {
+    summary: 'Changes details, hours or capacity. Orders already taken stay as they are',
+    access: 'baker',
+    body: kitchenDetails
+      .extend({
+        story: text(TEXT_LIMITS.note),
+        addressNotes: text(TEXT_LIMITS.line),
+        photoIds: photoIds.unwrap(),
+        dailyCap: z.int().min(1).max(KITCHEN_LIMITS.dailyCap).nullable(),
+        daysOff: z.array(kitchenDate).max(KITCHEN_LIMITS.daysOff),
+        paused: z.boolean(),
+      })
+      .partial()
+      .extend({ keepOrders }),
+    response: ownKitchen,
+  },
+  'POST /kitchen/application': {
+    summary: 'Applies again after a refusal',
+    access: 'baker',
+    response: ownKitchen,
+  },
+  'POST /kitchen/bank/lookup': {
+    summary: 'The holder’s name, or null in a country whose banks do not give it',
+    access: 'user',
+    body: accountAtBank,
+    response: z.object({ holderName: z.string().nullable() }),
+  },
+  'POST /kitchen/bank/code': { summary: 'Mails the code for a change of bank account', access: 'baker' },
+  'PUT /kitchen/bank': {
+    summary: 'Changes the bank account, and holds payouts for 48 hours',
+    access: 'baker',
+    body: heldAccount.extend({ code: sixDigitCode }),
+    response: ownKitchen,
+  },
+  'GET /kitchen/listings': {
+    summary: `The catalogue with her listings, hers first; at most ${KITCHEN_LIMITS.listings} products`,
+    access: 'baker',
+    response: listOf(shelfItem),
+  },
+  'PUT /kitchen/listings/:id': {
+    summary: 'Lists a product, or changes its listing',
+    access: 'baker',
+    params: byId,
+    body: z
+      .object({
+        priceMinor: price,
+        minGrams: weightGrams(MAX_CATALOGUE_GRAMS).default(WEIGHT_STEP_GRAMS),
+        maxGrams: weightGrams(MAX_CATALOGUE_GRAMS).default(MAX_CATALOGUE_GRAMS),
+        allergens,
+        photoIds,
+        leadTimeHours: leadTimeHours.nullable().default(null),
+        active: z.boolean().default(true),
+      })
+      .refine(({ minGrams, maxGrams }) => minGrams <= maxGrams, {
+        path: ['maxGrams'],
+        message: WEIGHT_RANGE_MESSAGE,
+      }),
+  },
+  'PATCH /kitchen/listings/:id': {
+    summary: 'Switches a product’s listing on or off',
+    access: 'baker',
+    params: byId,
+    body: z.object({ active: z.boolean() }),
+  },
+  'POST /kitchen/prices': {
+    summary: 'Changes prices by a percentage. It starts from those she saw, so a retry changes nothing more',
+    access: 'baker',
+    body: z.object({
+      basisPoints: z.int().min(PRICE_CHANGE.leastBasisPoints).max(PRICE_CHANGE.mostBasisPoints),
+      seen: z
+        .array(z.object({ productId: id, priceMinor: price }))
+        .min(1)
+        .max(KITCHEN_LIMITS.listings),
+    }),
+  },
+} as const satisfies Routes;

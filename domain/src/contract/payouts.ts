@@ -1,3 +1,88 @@
+import { z } from 'zod';
+import { PAYOUT_STATUSES } from '../kitchens';
+import { instant, listOf, pageQuery } from './fields';
+import { orderItem } from './orders';
 import type { Routes } from './route';
 
-export const payoutRoutes = {} as const satisfies Routes;
+const earnings = z.object({
+  heldMinor: z.number(),
+  payableMinor: z.number(),
+  inTransitMinor: z.number(),
+  paidMinor: z.number(),
+  /** Null while there is too little to pay, or payouts are held with no end in sight. */
+  nextPayoutAt: instant.nullable(),
+  /** Why payouts are held, in words for her. */
+  hold: z.string().nullable(),
+  timeZone: z.string(),
+  /** The last eight weeks, each named by its Monday. */
+  weeks: z.array(z.object({ monday: z.string(), earnedMinor: z.number() })),
+});
+export type Earnings = z.output<typeof earnings>;
+
+const orderEarnings = z.object({
+  id: z.string(),
+  number: z.string(),
+  items: z.array(orderItem),
+  slotStart: instant,
+  timeZone: z.string(),
+  subtotalMinor: z.number(),
+  deliveryFeeMinor: z.number(),
+  /** Returned to the buyer when she cancelled. */
+  cancelledMinor: z.number(),
+  commissionMinor: z.number(),
+  /** Later refunds and chargebacks that the baker bears. */
+  deductedMinor: z.number(),
+  earningsMinor: z.number(),
+  isDisputed: z.boolean(),
+  closesAt: instant.nullable(),
+  closedAt: instant.nullable(),
+});
+export type OrderEarnings = z.output<typeof orderEarnings>;
+
+const ownPayout = z.object({
+  id: z.string(),
+  amountMinor: z.number(),
+  status: z.enum(PAYOUT_STATUSES),
+  destination: z.string(),
+  createdAt: instant,
+});
+export type OwnPayout = z.output<typeof ownPayout>;
+
+export const payoutRoutes = {
+  'GET /kitchen/earnings': { summary: 'What is held, payable and paid', access: 'baker', response: earnings },
+  'GET /kitchen/earnings/orders': {
+    summary: 'What each finished order earned, latest first',
+    access: 'baker',
+    query: pageQuery,
+    response: listOf(orderEarnings),
+  },
+  'GET /kitchen/payouts': {
+    summary: 'Her payouts, latest first',
+    access: 'baker',
+    query: pageQuery,
+    response: listOf(ownPayout),
+  },
+  'GET /kitchen/statement': {
+    summary: 'Every change to her balance, oldest first',
+    access: 'baker',
+    produces: 'text/csv',
+  },
+  'POST /downloads': {
+    summary: 'A link with which a phone’s browser can save one of the caller’s files, for a minute',
+    access: 'user',
+    body: z.object({
+      path: z
+        .string()
+        .max(500)
+        .regex(/^(\/[\w-][\w.-]*)+(\?[\w=&%.+-]*)?$/),
+      fileName: z.string().regex(/^[\w.-]{1,100}$/),
+    }),
+    response: z.object({ url: z.string() }),
+  },
+  'GET /downloads': {
+    summary: 'The file behind a download link',
+    access: 'public',
+    query: z.object({ ticket: z.string().max(4000) }),
+    produces: 'application/octet-stream',
+  },
+} as const satisfies Routes;

@@ -7,3 +7,6 @@ export interface KitchenStatusChange {
 }
 
 export const kitchenStatusChanged: Event<KitchenStatusChange> = { name: 'kitchen status changed' };
+
+/** A first application, or another after a refusal. */
+export const kitchenApplied: Event<{ bakerId: string }> = { name: 'kitchen applied' };

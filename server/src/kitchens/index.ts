@@ -1,6 +1,6 @@
 import type { Feature } from '../platform/feature';
 
-export { kitchenStatusChanged, type KitchenStatusChange } from './events';
+export { kitchenApplied, kitchenStatusChanged, type KitchenStatusChange } from './events';
 export { loadDiary, loadKitchen, rateMinorOf, type Kitchen } from './kitchen';
 export type { BakerRow, ListingRow } from './tables';
 

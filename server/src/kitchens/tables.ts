@@ -1,5 +1,5 @@
 import type { Allergen, BakerStatus, WeeklyHours } from '@homebaker/domain';
-import type { OrderAddress } from '@homebaker/domain/contract';
+import type { BankAccount, OrderAddress } from '@homebaker/domain/contract';
 import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 import type { Json } from '../platform/database';
 
@@ -30,7 +30,12 @@ interface BakerTable {
   ratingSum: Generated<number>;
   ratingCount: Generated<number>;
   ratingAvg: GeneratedAlways<number | null>;
+  /** Paystack's transfer recipient. */
   payoutRef: string | null;
+  /** Enough to recognise the account. Only Paystack keeps the whole number. */
+  bankAccount: Json<BankAccount | null>;
+  payoutsHeldUntil: Date | null;
+  calendarToken: string | null;
   createdAt: Date;
 }
 export type BakerRow = Selectable<BakerTable>;

@@ -1,3 +1,28 @@
+import { serveDownloads } from '../platform/downloads';
 import type { Feature } from '../platform/feature';
+import { checkPayouts, onTransferEvent, sendPayout } from './delivery';
+import { earningsRoutes } from './earnings';
+import { personalData } from './personalData';
+import { payEveryone, startDailyRun } from './runs';
+import { statementRoutes } from './statement';
 
-export const payouts: Feature = {};
+export { finalizePayout, retryPayout, settleBalance } from './interventions';
+export { payoutStuck, recordOutcome } from './outcomes';
+export { runPayouts, startPayout } from './runs';
+export type { PayoutRow } from './tables';
+
+export const payouts: Feature = {
+  routes(api, ctx) {
+    earningsRoutes(api, ctx);
+    statementRoutes(api, ctx);
+    serveDownloads(api, ctx);
+  },
+  jobs: [payEveryone, sendPayout],
+  sweeps: [startDailyRun, checkPayouts],
+  paystackEvents: {
+    'transfer.success': onTransferEvent,
+    'transfer.failed': onTransferEvent,
+    'transfer.reversed': onTransferEvent,
+  },
+  personalData,
+};

@@ -1,0 +1,98 @@
+import { formatMoney, OPEN_PAYOUT_STATUSES, type PayoutStatus } from '@homebaker/domain';
+import { loadKitchen } from '../kitchens';
+import { post } from '../ledger';
+import { notify } from '../notifications';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/database';
+import type { Event } from '../platform/jobs';
+import { announce } from '../platform/live';
+import type { PayoutRow } from './tables';
+
+/** A payout waits for an operator: for Paystack's one-time code, or after a refusal such as too little funds. */
+export const payoutStuck: Event<{ payoutId: string }> = { name: 'payout stuck' };
+
+export interface Outcome {
+  status: PayoutStatus;
+  transferCode?: string;
+  feeMinor?: number;
+  problem?: string;
+}
+
+const isOpen = (status: PayoutStatus): boolean => OPEN_PAYOUT_STATUSES.some(open => open === status);
+
+/** News comes twice and out of order, so an ended payout changes only when the bank sends the money back. */
+const follows = (payout: PayoutRow, { status }: Outcome): boolean =>
+  isOpen(payout.status)
+    ? status !== 'needs_attention' || payout.transferCode === null
+    : payout.status === 'paid' && (status === 'reversed' || status === 'failed');
+
+async function moveMoney(ctx: Context, trx: Db, payout: PayoutRow, outcome: Outcome): Promise<void> {
+  const { amountMinor, bakerId } = payout;
+  const about = { reference: payout.id, bakerId, at: ctx.clock.now() };
+  const feeMinor = outcome.feeMinor ?? 0;
+  const holder = payout.status === 'paid' ? 'paystack' : 'payouts_in_transit';
+  await post(
+    trx,
+    outcome.status === 'paid'
+      ? {
+          ...about,
+          kind: 'payout_paid',
+          lines: {
+            payouts_in_transit: amountMinor,
+            provider_fees: feeMinor,
+            paystack: -amountMinor - feeMinor,
+          },
+        }
+      : { ...about, kind: 'payout_returned', lines: { [holder]: amountMinor, baker_payable: -amountMinor } },
+  );
+}
+
+async function tellBaker(ctx: Context, trx: Db, payout: PayoutRow, status: PayoutStatus): Promise<void> {
+  const { userId } = await loadKitchen(trx, payout.bakerId);
+  const amount = formatMoney(payout.amountMinor, ctx.config.CURRENCY);
+  const words =
+    status === 'paid'
+      ? { title: 'You have been paid', body: `${amount} was sent to ${payout.destination}.` }
+      : {
+          title: 'A payout did not reach your bank',
+          body: `${amount} is back in your balance and goes out with the next payout. Please check your bank account.`,
+        };
+  await notify(ctx, trx, { ...words, userId, kind: 'kitchen', link: '/kitchen/earnings' });
+  await announce(trx, [userId], ['Earnings']);
+}
+
+/** The only way in which a payout ends, or starts to wait for an operator. */
+export async function recordOutcome(
+  ctx: Context,
+  trx: Db,
+  payoutId: string,
+  outcome: Outcome,
+): Promise<void> {
+  const payout = await trx
+    .selectFrom('payouts')
+    .selectAll()
+    .where('id', '=', payoutId)
+    .forUpdate()
+    .executeTakeFirstOrThrow();
+  if (!follows(payout, outcome)) {
+    return;
+  }
+  const { status, transferCode, problem = '' } = outcome;
+  await trx
+    .updateTable('payouts')
+    .set({
+      status,
+      transferCode,
+      problem,
+      updatedAt: ctx.clock.now(),
+      ...(!isOpen(status) && { nextCheckAt: null }),
+    })
+    .where('id', '=', payoutId)
+    .execute();
+  if (!isOpen(status)) {
+    await moveMoney(ctx, trx, payout, outcome);
+    await tellBaker(ctx, trx, payout, status);
+  } else if (status !== 'pending' && status !== payout.status) {
+    await ctx.jobs.emit(trx, payoutStuck, { payoutId });
+  }
+}

@@ -1,0 +1,58 @@
+import { inZone } from '@homebaker/domain';
+import { loadKitchen, type Kitchen } from '../kitchens';
+import type { LedgerKind } from '../ledger';
+import type { Api } from '../platform/api';
+import type { Context } from '../platform/context';
+import { csvDownload, inBatches, type CsvCell } from '../platform/csv';
+import { isHers } from './earnings';
+
+const COLUMNS = ['Date', 'Entry', 'Order', 'Items', 'Reference', 'Amount', 'Balance', 'Currency'];
+
+const ENTRY_NAMES: Partial<Record<LedgerKind, string>> = {
+  earnings: 'Earnings after commission',
+  refund: 'Refund to the buyer',
+  chargeback: 'Chargeback',
+  chargeback_settled: 'Chargeback settled',
+  payout: 'Payout',
+  payout_returned: 'Payout returned',
+  settlement: 'Settled outside Paystack',
+};
+
+/** The balance is held and payable together, so a release from one to the other is no entry. */
+async function* linesOf(ctx: Context, kitchen: Kitchen): AsyncGenerator<CsvCell[]> {
+  const entries = (afterId: number, limit: number) =>
+    ctx.db
+      .selectFrom('ledgerEntries')
+      .leftJoin('orders', 'orders.id', 'ledgerEntries.orderId')
+      .select(['ledgerEntries.id', 'kind', 'reference', 'amountMinor', 'at', 'number', 'items'])
+      .where('ledgerEntries.bakerId', '=', kitchen.id)
+      .where(isHers)
+      .where('kind', '!=', 'release')
+      .where('ledgerEntries.id', '>', afterId)
+      .orderBy('ledgerEntries.id')
+      .limit(limit)
+      .execute();
+  type Entry = Awaited<ReturnType<typeof entries>>[number];
+
+  let balanceMinor = 0;
+  for await (const entry of inBatches<Entry>((last, limit) => entries(last?.id ?? 0, limit))) {
+    balanceMinor -= entry.amountMinor;
+    yield [
+      inZone(entry.at, kitchen.timeZone).format('YYYY-MM-DD HH:mm'),
+      ENTRY_NAMES[entry.kind] ?? 'Adjustment',
+      entry.number,
+      entry.items?.map(item => item.name).join('; ') ?? null,
+      entry.reference,
+      { minor: -entry.amountMinor },
+      { minor: balanceMinor },
+      ctx.config.CURRENCY,
+    ];
+  }
+}
+
+export function statementRoutes(api: Api, ctx: Context): void {
+  api.route('GET /kitchen/statement', async ({ viewer, reply }) => {
+    const kitchen = await loadKitchen(ctx.db, viewer.kitchenId);
+    return csvDownload(reply, 'homebaker-statement.csv', COLUMNS, linesOf(ctx, kitchen));
+  });
+}
