@@ -1,4 +1,4 @@
-import type { ScreenRoute } from '../screens';
+import { lazyScreen, type ScreenRoute } from '../screens';
 
 declare module '../../helpers/routes' {
   interface RootParams {
@@ -9,4 +9,17 @@ declare module '../../helpers/routes' {
   }
 }
 
-export const accountRoutes: ScreenRoute[] = [];
+export const accountRoutes: ScreenRoute[] = [
+  {
+    name: 'Location',
+    path: 'location',
+    title: 'Location',
+    component: lazyScreen(() => import('../../components/places/LocationScreen')),
+  },
+  {
+    name: 'Addresses',
+    path: 'addresses',
+    title: 'Addresses',
+    component: lazyScreen(() => import('../../components/places/AddressesScreen'), 'user'),
+  },
+];

@@ -1,0 +1,12 @@
+import { lazy, Suspense, type ComponentProps } from 'react';
+
+const AddressSheet = lazy(() => import('./AddressSheet'));
+
+/** The sheet for adding or changing an address. Its form and map load when it first opens. */
+export function AddressEditor(props: ComponentProps<typeof AddressSheet>) {
+  return (
+    <Suspense>
+      <AddressSheet {...props} />
+    </Suspense>
+  );
+}

@@ -1,0 +1,17 @@
+import type { Address } from '@homebaker/domain/contract';
+import { dotted } from '../../helpers/format';
+import { Badge } from '../ui/Badge';
+import { Stack } from '../ui/Layout';
+import { Text } from '../ui/Text';
+
+export function AddressLines({ address: { label, line, notes, district, city, lat } }: { address: Address }) {
+  return (
+    <Stack grow gap="xs">
+      <Text variant="strong">{label}</Text>
+      <Text variant="small" colour="quiet">
+        {dotted(line, district, notes)}
+      </Text>
+      {!city && <Badge tone="warning" label={lat === null ? 'Needs a pin for delivery' : 'Not served yet'} />}
+    </Stack>
+  );
+}

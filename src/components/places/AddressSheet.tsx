@@ -1,0 +1,62 @@
+import type { Address } from '@homebaker/domain/contract';
+import { useState } from 'react';
+import { useAddressForm } from '../../hooks/useAddressForm';
+import { Button } from '../ui/Button';
+import { FormField } from '../ui/FormField';
+import { Stack } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { PlaceField } from './PlaceField';
+
+interface Props {
+  /** Left out for a new one. */
+  address?: Address;
+  isFirst: boolean;
+  onSaved(address: Address): void;
+  onClose(): void;
+}
+
+export default function AddressSheet({ address, isFirst, onSaved, onClose }: Props) {
+  const { control, pin, setPin, hasChanges, busy, submit } = useAddressForm(
+    address,
+    isFirst ? 'Home' : '',
+    onSaved,
+  );
+  const [isLeaving, setLeaving] = useState(false);
+  const title = address ? 'Edit address' : 'New address';
+  return (
+    <Sheet
+      title={isLeaving ? 'Leave without saving?' : title}
+      onClose={hasChanges && !isLeaving ? () => setLeaving(true) : onClose}
+    >
+      {isLeaving ? (
+        <Stack>
+          <Text colour="quiet">What you entered will be lost.</Text>
+          <Button label="Keep editing" onPress={() => setLeaving(false)} />
+          <Button variant="danger" label="Discard" onPress={onClose} />
+        </Stack>
+      ) : (
+        <Stack>
+          <FormField
+            control={control}
+            name="line"
+            label="Street address"
+            placeholder="House number, street, flat"
+            autoComplete="street-address"
+          />
+          <FormField
+            control={control}
+            name="notes"
+            label="Landmark (optional)"
+            placeholder="Blue gate, opposite the bank"
+          />
+          <PlaceField value={pin} onChange={setPin} />
+          {!pin && <Notice>You can save it without a pin, and add one before a delivery.</Notice>}
+          <FormField control={control} name="label" label="Save as" placeholder="Home, Work, Mum’s" />
+          <Button label="Save address" busy={busy} onPress={submit} />
+        </Stack>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,44 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDestination } from '../../hooks/useDestination';
+import { Text } from '../ui/Text';
+import { makeStyles, radius, space, TOUCH_TARGET, useTheme } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
+
+export function DestinationChip() {
+  const styles = useStyles();
+  const theme = useTheme();
+  const navigation = useAppNavigation();
+  const label = useDestination()?.label;
+  return (
+    <Touchable
+      aria-label={label && `${label}. Change location`}
+      onPress={() => navigation.navigate('Location')}
+      style={styles.chip}
+    >
+      <MapPin size={16} color={theme.text} />
+      <Text variant="label" numberOfLines={1}>
+        {label ?? 'Set your location'}
+      </Text>
+      <ChevronDown size={16} color={theme.text} />
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(theme => ({
+  chip: {
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: space.sm,
+    minHeight: TOUCH_TARGET,
+    maxWidth: '100%',
+    paddingHorizontal: space.lg,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: theme.line,
+    backgroundColor: theme.card,
+  },
+}));

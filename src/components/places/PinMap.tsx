@@ -1,0 +1,39 @@
+import { lazy, Suspense } from 'react';
+import { View } from 'react-native';
+import { useAppSelector } from '../../hooks/useStore';
+import { canShowMaps } from '../../services/mapAccess';
+import { Stack } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { makeStyles, radius } from '../ui/theme';
+import { MAP_HEIGHT, type MapProps } from './mapView';
+
+const MapCanvas = lazy(() => import('./MapCanvas'));
+
+/** Shows nothing where no map key is set. */
+export function PinMap(props: MapProps) {
+  const styles = useStyles();
+  const hasMaps = useAppSelector(state => canShowMaps(state.settings));
+  return hasMaps ? (
+    <Stack gap="xs">
+      <View testID="map" style={styles.frame}>
+        <Suspense>
+          <MapCanvas {...props} />
+        </Suspense>
+      </View>
+      {props.onChange && (
+        <Text variant="small" colour="quiet">
+          Tap the map to put the pin on the gate.
+        </Text>
+      )}
+    </Stack>
+  ) : null;
+}
+
+const useStyles = makeStyles(theme => ({
+  frame: {
+    height: MAP_HEIGHT,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+    backgroundColor: theme.neutralSoft,
+  },
+}));

@@ -1,0 +1,59 @@
+import type { Point } from '@homebaker/domain';
+import type { Place } from '@homebaker/domain/contract';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useState } from 'react';
+import { useCurrentPlace } from '../../hooks/useCurrentPlace';
+import { Button } from '../ui/Button';
+import { Row, Stack } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+import { PinMap } from './PinMap';
+import { PlaceSearch } from './PlaceSearch';
+
+interface Props {
+  value: Point | null;
+  /** The label names the place last searched for or found, and is empty if there was none. */
+  onChange(point: Point, label: string): void;
+  label?: string;
+  error?: string;
+  radiusKm?: number;
+}
+
+/** A typed search or the phone's position puts the pin nearby; a tap on the map puts it on the spot. */
+export function PlaceField({ value, onChange, label = 'Find it on the map', error, radiusKm }: Props) {
+  const [found, setFound] = useState<Place>();
+
+  function choose(place: Place): void {
+    setFound(place);
+    onChange({ lat: place.lat, lng: place.lng }, place.label);
+  }
+  const here = useCurrentPlace('exact', choose);
+  return (
+    <Stack gap="sm">
+      <PlaceSearch label={label} error={error} onChoose={choose} />
+      <Row spread wrap>
+        <Button
+          variant="link"
+          icon={LocateFixed}
+          label="Use my location"
+          busy={here.busy}
+          onPress={here.find}
+        />
+        {found && (
+          <Text aria-live="polite" variant="small" colour="quiet">
+            {`Pinned near ${found.label}`}
+          </Text>
+        )}
+      </Row>
+      {here.fault && (
+        <Notice tone="warning" action={here.fault.action}>
+          {here.fault.message}
+        </Notice>
+      )}
+      {found?.isServed === false && <Notice tone="warning">We have no bakers there yet.</Notice>}
+      {value && (
+        <PinMap value={value} radiusKm={radiusKm} onChange={point => onChange(point, found?.label ?? '')} />
+      )}
+    </Stack>
+  );
+}

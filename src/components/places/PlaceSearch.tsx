@@ -1,0 +1,66 @@
+import type { Place } from '@homebaker/domain/contract';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { asFailure } from '../../helpers/failure';
+import { usePlaceSuggestions } from '../../hooks/usePlaceSuggestions';
+import { Card } from '../ui/Card';
+import { Stack } from '../ui/Layout';
+import { LinkRow } from '../ui/LinkRow';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+
+interface Props {
+  label: string;
+  onChoose(place: Place): void;
+  error?: string;
+  autoFocus?: boolean;
+}
+
+/** A typed address with suggestions under it. */
+export function PlaceSearch({ onChoose, ...field }: Props) {
+  const [typed, setTyped] = useState('');
+  const search = usePlaceSuggestions(typed);
+
+  function choose(place: Place): void {
+    Keyboard.dismiss();
+    setTyped('');
+    onChoose(place);
+  }
+  return (
+    <Stack gap="sm">
+      <TextField
+        {...field}
+        placeholder="Street, area or city"
+        value={typed}
+        onChangeText={setTyped}
+        autoCorrect={false}
+        enterKeyHint="search"
+      />
+      {search?.error ? (
+        <Notice tone="warning" action={{ label: 'Retry', run: search.refetch }}>
+          {asFailure(search.error).message}
+        </Notice>
+      ) : null}
+      {search && !search.error && !search.places?.length && (
+        <Text aria-live="polite" variant="small" colour="quiet">
+          {search.places ? 'We do not know that street. Try the area that it is in.' : 'Searching…'}
+        </Text>
+      )}
+      {search?.places?.length ? (
+        <Card>
+          {search.places.map(place => (
+            <LinkRow
+              key={`${place.fullName} ${place.lat}`}
+              icon={MapPin}
+              label={place.label}
+              detail={place.isServed ? place.fullName : 'Not served yet'}
+              onPress={() => choose(place)}
+            />
+          ))}
+        </Card>
+      ) : null}
+    </Stack>
+  );
+}

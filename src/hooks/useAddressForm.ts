@@ -1,0 +1,54 @@
+import { TEXT_LIMITS, type Point } from '@homebaker/domain';
+import type { Address } from '@homebaker/domain/contract';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { object } from 'yup';
+import { showFieldErrors, textField } from '../helpers/forms';
+import { destinationAt } from '../stores/place';
+import { useAddAddressMutation, useChangeAddressMutation } from '../stores/placesApi';
+import { useAction } from './useAction';
+import { useDestination } from './useDestination';
+
+const schema = object({
+  line: textField(TEXT_LIMITS.line, 'Enter the house number and street.'),
+  notes: textField(TEXT_LIMITS.line),
+  label: textField(TEXT_LIMITS.name, 'Give it a name, like Home.'),
+});
+
+/** A new address starts with its pin where she is browsing, unless that is an address already saved. */
+export function useAddressForm(
+  address: Address | undefined,
+  firstLabel: string,
+  onSaved: (address: Address) => void,
+) {
+  const destination = useDestination();
+  const [add] = useAddAddressMutation();
+  const [change] = useChangeAddressMutation();
+  const browsingSpot = destination?.addressId ? null : destination;
+  const [firstPin] = useState<Point | null>(address ? destinationAt(address) : browsingSpot);
+  const [pin, setPin] = useState(firstPin);
+  const form = useForm({
+    resolver: yupResolver(schema),
+    defaultValues: {
+      line: address?.line ?? '',
+      notes: address?.notes ?? '',
+      label: address?.label ?? firstLabel,
+    },
+  });
+  const save = useAction(
+    async (words: Pick<Address, 'line' | 'notes' | 'label'>) => {
+      const body = { ...words, lat: pin?.lat, lng: pin?.lng };
+      onSaved(await (address ? change({ params: { id: address.id }, body }) : add({ body })).unwrap());
+    },
+    failure => showFieldErrors(form, failure),
+  );
+  return {
+    control: form.control,
+    pin,
+    setPin,
+    hasChanges: form.formState.isDirty || pin !== firstPin,
+    busy: save.busy,
+    submit: form.handleSubmit(words => save.run(words)),
+  };
+}

@@ -1,0 +1,3 @@
+import type * as Native from './mapAccess';
+
+export const canShowMaps: typeof Native.canShowMaps = settings => Boolean(settings.mapTileUrl);
