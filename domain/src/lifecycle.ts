@@ -97,8 +97,11 @@ export const TRANSITIONS: readonly Transition[] = [
   { action: 'deliver', from: ['out_for_delivery'], by: ['baker'], to: 'completed' },
   { action: 'hand_over', from: ['ready'], by: ['baker'], to: 'completed', when: forPickup },
   { action: 'call_off', from: LIVE_STATUSES, by: ['baker', 'operator'], to: 'refunded', refundPercent: 100 },
+  // When the buyer's bank has taken the whole payment back.
+  { action: 'call_off', from: ['placed', 'accepted'], by: ['system'], to: 'refunded', refundPercent: 100 },
   { action: 'close_unclaimed', from: ['ready', 'out_for_delivery'], by: ['operator'], to: 'completed', when: slotHasPassed },
-  { action: 'refund_all', from: ['completed'], by: ['operator'], to: 'refunded', refundPercent: 100 },
+  // Escrow is empty by then: this records that an operator's refunds have reached the total.
+  { action: 'refund_all', from: ['completed'], by: ['operator'], to: 'refunded' },
 ];
 
 export const openTransitions = (order: OrderFacts, actor: Actor, now: Date): Transition[] =>

@@ -2,14 +2,18 @@ import { z } from 'zod';
 import { FULFILMENTS, ORDER_ACTIONS, ORDER_STATUSES } from '../lifecycle';
 import { TEXT_LIMITS } from '../limits';
 import { CURRENCIES } from '../market';
+import { MAX_LATE_MINUTES, SIDES } from '../orders';
 import { REFUND_STATUSES } from '../statuses';
 import {
   allergens,
   byId,
+  id,
   instant,
+  instantInput,
   listOf,
   minor,
   pageQuery,
+  photo,
   picture,
   point,
   requiredText,
@@ -61,6 +65,10 @@ export const orderSummary = z.object({
   /** What the one asking may do now. */
   actions: z.array(z.enum(ORDER_ACTIONS)),
   acceptBy: instant.nullable(),
+  /** How long after its slot the baker now expects it. */
+  lateMinutes: z.number().nullable(),
+  /** Who has proposed another slot and awaits an answer. */
+  proposedBy: z.enum(SIDES).nullable(),
   createdAt: instant,
 });
 export type OrderSummary = z.output<typeof orderSummary>;
@@ -75,6 +83,7 @@ export const orderDetail = orderSummary.extend({
   isSurprise: z.boolean(),
   address: orderAddress.nullable(),
   contactPhone: z.string().nullable(),
+  readyPhoto: photo.nullable().default(null),
   history: z.array(z.object({ status: z.enum(ORDER_STATUSES), at: instant, reason: z.string() })),
 });
 
@@ -82,6 +91,8 @@ export const buyerOrder = orderDetail.extend({
   pickupCode: z.string().nullable(),
   holdUntil: instant.nullable(),
   cancelRefundMinor: z.number().nullable(),
+  /** Owed back, and held until a chargeback is settled. */
+  refundWaitingMinor: z.number(),
   paidBy: z.string().nullable(),
   refunds: z.array(z.object({ id: z.string(), amountMinor: z.number(), status: z.enum(REFUND_STATUSES) })),
 });
@@ -90,11 +101,23 @@ export type BuyerOrder = z.output<typeof buyerOrder>;
 export const orderListQuery = pageQuery.extend({ when: z.enum(['active', 'past']).optional() });
 
 export const bakerStep = z.discriminatedUnion('action', [
-  z.object({ action: z.enum(['accept', 'start_baking', 'mark_ready', 'send_out', 'deliver']) }),
+  z.object({ action: z.enum(['accept', 'start_baking', 'send_out', 'deliver']) }),
+  z.object({ action: z.literal('mark_ready'), photoId: id.optional() }),
   z.object({ action: z.enum(['decline', 'call_off']), reason: requiredText(TEXT_LIMITS.note) }),
   z.object({ action: z.literal('hand_over'), code: sixDigitCode }),
 ]);
 export type BakerStep = z.input<typeof bakerStep>;
+
+export const lateMinutes = z.int().min(1).max(MAX_LATE_MINUTES);
+
+const slotChange = z.object({
+  timeZone: z.string(),
+  slotStart: instant,
+  canPropose: z.boolean(),
+  proposal: z
+    .object({ slotStart: instant, slotEnd: instant, by: z.enum(SIDES), isMine: z.boolean() })
+    .nullable(),
+});
 
 export const orderRoutes = {
   'GET /orders': {
@@ -115,5 +138,36 @@ export const orderRoutes = {
     params: byId,
     body: z.object({ expectedRefundMinor: minor }),
     response: buyerOrder,
+  },
+  'POST /orders/:id/receipt': {
+    summary: 'E-mails the receipt again',
+    access: 'user',
+    params: byId,
+  },
+  'GET /orders/:id/slot-change': {
+    summary: 'Whether the slot can change and what has been proposed, for the buyer or the baker',
+    access: 'user',
+    params: byId,
+    response: slotChange,
+  },
+  'GET /orders/:id/slots': {
+    summary: 'The slots that the order could move to, up to two weeks either side of its own',
+    access: 'user',
+    params: byId,
+    response: listOf(z.object({ start: instant, full: z.boolean() })),
+  },
+  'POST /orders/:id/slot-change': {
+    summary: 'Proposes another slot, in place of any earlier proposal',
+    access: 'user',
+    params: byId,
+    body: z.object({ slotStart: instantInput }),
+    response: slotChange,
+  },
+  'POST /orders/:id/slot-change/answer': {
+    summary: 'Agrees to the proposed slot or turns it down. Whoever proposed it can only take it back',
+    access: 'user',
+    params: byId,
+    body: z.object({ slotStart: instantInput, agree: z.boolean() }),
+    response: slotChange,
   },
 } as const satisfies Routes;

@@ -1,3 +1,21 @@
 import type { Feature } from '../platform/feature';
+import { onChargeback } from './chargebacks';
+import { personalData } from './personalData';
+import { routes } from './routes';
+import { flagOverdue, followKitchenStatus, reviewEndedOrder } from './watches';
 
-export const disputes: Feature = {};
+export { disputeView } from './queries';
+export { resolveDispute } from './resolve';
+export type { DisputeRow } from './tables';
+
+export const disputes: Feature = {
+  routes,
+  jobs: [reviewEndedOrder, followKitchenStatus],
+  sweeps: [flagOverdue],
+  paystackEvents: {
+    'charge.dispute.create': onChargeback({ settles: false }),
+    'charge.dispute.remind': onChargeback({ settles: false }),
+    'charge.dispute.resolve': onChargeback({ settles: true }),
+  },
+  personalData,
+};

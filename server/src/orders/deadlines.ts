@@ -1,16 +1,19 @@
+import { after, formatTime, MINUTE_MS } from '@homebaker/domain';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import type { Sweep } from '../platform/feature';
 import { forEachDue } from '../platform/workers';
 import { closeOrder } from './money';
-import { lockOrder } from './queries';
+import { tell } from './tell';
+import { lockOrder, updateOrder } from './queries';
 import type { OrderRow } from './tables';
 import { transition } from './transition';
 
 const BATCH = 200;
+const REMIND_BEFORE_MS = 15 * MINUTE_MS;
 
 /** Each in its own transaction. The order may have moved on since it was found, so `act` looks again. */
-const withEachLocked = (
+export const withEachLocked = (
   ctx: Context,
   keys: { id: string }[],
   act: (trx: Db, order: OrderRow) => Promise<void>,
@@ -32,6 +35,32 @@ export const declineUnanswered: Sweep = {
     await withEachLocked(ctx, due, async (trx, order) => {
       if (order.status === 'placed') {
         await transition(ctx, trx, order, { action: 'time_out', actor: 'system' });
+      }
+    });
+  },
+};
+
+export const remindBakers: Sweep = {
+  name: 'remind bakers of unanswered orders',
+  async run(ctx) {
+    const now = ctx.clock.now();
+    const due = await ctx.db
+      .selectFrom('orders')
+      .select('id')
+      .where('status', '=', 'placed')
+      .where('acceptBy', '>', now)
+      .where('acceptBy', '<=', after(now, REMIND_BEFORE_MS))
+      .where('isReminded', '=', false)
+      .limit(BATCH)
+      .execute();
+    await withEachLocked(ctx, due, async (trx, order) => {
+      if (order.status === 'placed' && order.acceptBy && !order.isReminded) {
+        await updateOrder(trx, order, { isReminded: true });
+        await tell(ctx, trx, order, 'baker', {
+          title: `Order ${order.number} is still waiting`,
+          body: `Accept or decline it by ${formatTime(order.acceptBy, order.timeZone)}, or the buyer is refunded.`,
+          byEmail: true,
+        });
       }
     });
   },

@@ -1,13 +1,28 @@
 import type { Feature } from '../platform/feature';
 import { buyerRoutes } from './buyerRoutes';
-import { closeFinished, declineUnanswered } from './deadlines';
+import { closeFinished, declineUnanswered, remindBakers } from './deadlines';
+import { personalData } from './personalData';
+import { slotChangeRoutes } from './slotChanges';
 
 export { createOrder, type OrderDraft } from './create';
-export { closeOrder } from './money';
-export { bakerUserIdOf, findOrder, lockOrder } from './queries';
+export { withEachLocked } from './deadlines';
+export { closeOrder, refundFromEscrow } from './money';
+export { leftToRefundMinor, refundByOperator, type OperatorRefund } from './operatorRefunds';
+export { ordersOfParty } from './personalData';
+export { markRunningLate, setReadyPhoto } from './progress';
+export { bakerUserIdOf, findAsParty, findOrder, lockOrder, updateOrder } from './queries';
 export { findSeat } from './seats';
+export { slotMoved } from './slotChanges';
 export type { OrderRow } from './tables';
+export { announceOrder, tell } from './tell';
 export { orderChanged, statusChanged, transition, type OrderChange } from './transition';
-export { actionsFor, buyerView, historyOf, sharesContact } from './views';
+export { actionsFor, buyerView, historyOf, readyPhotoOf, sharesContact } from './views';
 
-export const orders: Feature = { routes: buyerRoutes, sweeps: [declineUnanswered, closeFinished] };
+export const orders: Feature = {
+  routes(api, ctx) {
+    buyerRoutes(api, ctx);
+    slotChangeRoutes(api, ctx);
+  },
+  sweeps: [declineUnanswered, remindBakers, closeFinished],
+  personalData,
+};

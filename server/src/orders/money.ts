@@ -3,46 +3,103 @@ import { owedMinor, post } from '../ledger';
 import { startRefund } from '../payments';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
+import { updateOrder } from './queries';
 import type { OrderRow } from './tables';
+import { announceOrder } from './tell';
 
-/** Empties the order's escrow when it ends: back to the buyer, or to the baker and the platform. */
-export async function moveMoney(ctx: Context, trx: Db, order: OrderRow, refundMinor: number): Promise<void> {
-  if (!order.paymentId) {
-    return;
+export interface EscrowRefund {
+  startedMinor: number;
+  /** Held back by an open chargeback. */
+  waitingMinor: number;
+}
+
+export const NO_REFUND: EscrowRefund = { startedMinor: 0, waitingMinor: 0 };
+
+/**
+ * Returns what the lifecycle owes the buyer. What her bank has already taken back counts as returned, so the
+ * cap on refunds can never stop an order from ending.
+ */
+export async function refundFromEscrow(
+  ctx: Context,
+  trx: Db,
+  order: OrderRow,
+  dueMinor: number,
+): Promise<EscrowRefund> {
+  if (dueMinor === 0) {
+    return NO_REFUND;
   }
-  if (refundMinor > 0) {
+  const payment = await trx
+    .selectFrom('payments')
+    .select(['id', 'isFrozen', 'chargedBackMinor'])
+    .where('id', '=', order.paymentId)
+    .executeTakeFirstOrThrow();
+  if (payment.isFrozen) {
+    await updateOrder(trx, order, { refundWaitingMinor: dueMinor });
+    return { startedMinor: 0, waitingMinor: dueMinor };
+  }
+  const byBankMinor = Math.min(dueMinor, payment.chargedBackMinor);
+  await post(trx, {
+    kind: 'refund',
+    reference: order.id,
+    at: ctx.clock.now(),
+    orderId: order.id,
+    lines: { escrow: byBankMinor, platform_losses: -byBankMinor },
+  });
+  const startedMinor = dueMinor - byBankMinor;
+  if (startedMinor > 0) {
     await startRefund(ctx, trx, {
-      paymentId: order.paymentId,
-      amountMinor: refundMinor,
+      paymentId: payment.id,
+      amountMinor: startedMinor,
       cause: 'order',
       from: 'escrow',
     });
   }
-  if (order.status === 'completed' || order.status === 'cancelled') {
-    const keptMinor = order.totalMinor - refundMinor;
-    const split = order.status === 'completed' ? completedSplit(order) : cancelledSplit(order, keptMinor);
-    await post(trx, {
-      kind: 'earnings',
-      reference: order.id,
-      at: ctx.clock.now(),
-      orderId: order.id,
-      bakerId: order.bakerId,
-      lines: { escrow: keptMinor, commission: -split.commissionMinor, baker_held: -split.earningsMinor },
-    });
-  }
+  return { startedMinor, waitingMinor: 0 };
 }
 
-/** Makes the baker's earnings payable. The caller holds the order's lock. */
-export async function closeOrder(ctx: Context, trx: Db, order: OrderRow): Promise<void> {
+/** When the order ends, its money goes back to the buyer, or to the baker and the platform. */
+export async function emptyEscrow(
+  ctx: Context,
+  trx: Db,
+  order: OrderRow,
+  refundMinor: number,
+): Promise<EscrowRefund> {
+  if (!order.paymentId) {
+    return NO_REFUND;
+  }
+  const keptMinor = order.totalMinor - refundMinor;
+  const split = order.status === 'completed' ? completedSplit(order) : cancelledSplit(order, keptMinor);
+  await post(trx, {
+    kind: 'earnings',
+    reference: order.id,
+    at: ctx.clock.now(),
+    orderId: order.id,
+    bakerId: order.bakerId,
+    lines: { escrow: keptMinor, commission: -split.commissionMinor, baker_held: -split.earningsMinor },
+  });
+  return refundFromEscrow(ctx, trx, order, refundMinor);
+}
+
+/**
+ * Makes the baker's earnings payable. The caller holds the order's lock. A chargeback can hold a closed order's
+ * earnings again, so whatever ends it gives a `reference` of its own.
+ */
+export async function closeOrder(
+  ctx: Context,
+  trx: Db,
+  order: OrderRow,
+  reference = order.id,
+): Promise<void> {
   const now = ctx.clock.now();
   const heldMinor = await owedMinor(trx, 'baker_held', { orderId: order.id });
-  await trx.updateTable('orders').set({ closedAt: now }).where('id', '=', order.id).execute();
+  await updateOrder(trx, order, { closedAt: order.closedAt ?? now });
   await post(trx, {
     kind: 'release',
-    reference: order.id,
+    reference,
     at: now,
     orderId: order.id,
     bakerId: order.bakerId,
     lines: { baker_held: heldMinor, baker_payable: -heldMinor },
   });
+  await announceOrder(trx, order);
 }

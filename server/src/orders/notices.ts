@@ -1,81 +1,103 @@
-import { formatDateTime, formatMoney, type Actor, type OrderAction } from '@homebaker/domain';
-import { notify } from '../notifications';
+import {
+  formatDateTime,
+  formatMoney,
+  formatTime,
+  type Actor,
+  type OrderAction,
+  type Side,
+} from '@homebaker/domain';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
+import type { EscrowRefund } from './money';
+import { describeItem, mailReceipt } from './receipt';
 import type { OrderRow } from './tables';
+import { tell, type Words } from './tell';
 
 interface News {
   order: OrderRow;
   action: OrderAction;
   actor: Actor;
-  refundMinor: number;
-  bakerUserId: string;
+  refund: EscrowRefund;
 }
 
-type Words = Partial<Record<OrderAction, [title: string, body: string]>>;
+type WordsByAction = Partial<Record<OrderAction, Words>>;
 
-function wordsFor({ order, refundMinor }: News): { buyer: Words; baker: Words } {
-  const { kitchenName: kitchen, number } = order;
-  const slot = formatDateTime(order.slotStart, order.timeZone);
-  const refund = `${formatMoney(refundMinor, order.currency)} is on its way back to you.`;
-  const enjoy = `How was it? Leave ${kitchen} a review.`;
+function refundWords({ order, refund }: News): string {
+  if (refund.waitingMinor > 0) {
+    return 'Your refund waits until the dispute at your bank is settled.';
+  }
+  return refund.startedMinor > 0
+    ? `${formatMoney(refund.startedMinor, order.currency)} is on its way back to you.`
+    : 'Your bank has already returned the payment.';
+}
+
+function buyerWords(news: News): WordsByAction {
+  const { kitchenName: kitchen, number, area, fulfilment, slotStart, timeZone } = news.order;
+  const slot = formatDateTime(slotStart, timeZone);
+  const review = `How was it? Leave ${kitchen} a review.`;
+  // By e-mail too: she is counting on this cake, and may have no push.
+  const lost = { body: `${refundWords(news)} Open the order to find another baker.`, byEmail: true };
   return {
-    buyer: {
-      pay: ['Order placed', `${kitchen} has 30 minutes to accept.`],
-      lapse: ['Order not paid', `Order ${number} was cancelled and its time released.`],
-      accept: ['Order accepted', `${kitchen} will have it ready for ${slot}.`],
-      decline: [`${kitchen} cannot take your order`, refund],
-      time_out: [`${kitchen} did not answer in time`, refund],
-      start_baking: ['In the oven', `${kitchen} has started on your order.`],
-      mark_ready: [
-        'Your order is ready',
-        order.fulfilment === 'pickup'
-          ? `Collect it in ${order.area}, ${slot}.`
-          : 'It will be on its way soon.',
-      ],
-      send_out: ['On its way', `${kitchen} has set off with your order.`],
-      deliver: ['Delivered', enjoy],
-      hand_over: ['Picked up', enjoy],
-      call_off: [`Order ${number} was called off`, refund],
-      close_unclaimed: [
-        `Order ${number} was closed`,
-        'Nobody came for it. Report a problem if that is wrong.',
-      ],
+    pay: { title: 'Order placed', body: `${kitchen} has 30 minutes to accept.` },
+    lapse: { title: 'Order not paid', body: `Order ${number} was cancelled and its time released.` },
+    accept: { title: 'Order accepted', body: `${kitchen} will have it ready for ${slot}.` },
+    decline: { title: `${kitchen} cannot take your order`, ...lost },
+    time_out: { title: `${kitchen} did not answer in time`, ...lost },
+    call_off: { title: `Order ${number} was called off`, ...lost },
+    start_baking: { title: 'In the oven', body: `${kitchen} has started on your order.` },
+    mark_ready: {
+      title: 'Your order is ready',
+      body: fulfilment === 'pickup' ? `Collect it in ${area}, ${slot}.` : `It will be delivered ${slot}.`,
     },
-    baker: {
-      pay: ['New order', `For ${slot}. Answer within 30 minutes.`],
-      cancel: [`Order ${number} was cancelled`, `The buyer cancelled the order for ${slot}.`],
-      time_out: [
-        `Order ${number} was missed`,
-        'It was not answered in 30 minutes, so the buyer has been refunded.',
-      ],
-      call_off: [`Order ${number} was called off`, `Do not make the order for ${slot}.`],
-      close_unclaimed: [`Order ${number} was closed`, 'Nobody came for it, and you will be paid in full.'],
+    send_out: { title: 'On its way', body: `${kitchen} has set off with your order.` },
+    deliver: { title: 'Delivered', body: review },
+    hand_over: { title: 'Picked up', body: review },
+    close_unclaimed: {
+      title: `Order ${number} was closed`,
+      body: 'Nobody came for it. Report a problem if that is wrong.',
+    },
+  };
+}
+
+function bakerWords({ order }: News): WordsByAction {
+  const { number, timeZone } = order;
+  const slot = formatDateTime(order.slotStart, timeZone);
+  const [first, ...others] = order.items.map(describeItem);
+  const what = others.length > 0 ? `${first} and ${others.length} more` : first;
+  const answerBy = order.acceptBy && formatTime(order.acceptBy, timeZone);
+  const stop = { body: `Do not make the order for ${slot}.`, byEmail: true };
+  return {
+    pay: {
+      title: `New order ${number}`,
+      body: `${what}, for ${slot}. Accept or decline it by ${answerBy}.`,
+      byEmail: true,
+    },
+    cancel: { title: `The buyer cancelled order ${number}`, ...stop },
+    call_off: { title: `Order ${number} was called off`, ...stop },
+    time_out: {
+      title: `Order ${number} was missed`,
+      body: 'It was not answered in 30 minutes, so the buyer has been refunded.',
+    },
+    close_unclaimed: {
+      title: `Order ${number} was closed`,
+      body: 'Nobody came for it, and you will be paid in full.',
     },
   };
 }
 
 /** Nobody is told of what they did themselves. */
 export async function tellParties(ctx: Context, trx: Db, news: News): Promise<void> {
-  const { order, action, actor, bakerUserId } = news;
-  const words = wordsFor(news);
-  const [toBuyer, toBaker] = [words.buyer[action], words.baker[action]];
-  if (toBuyer && actor !== 'buyer') {
-    await notify(ctx, trx, {
-      userId: order.buyerId,
-      kind: 'orders',
-      title: toBuyer[0],
-      body: toBuyer[1],
-      link: `/orders/${order.id}`,
-    });
+  const { order, action, actor } = news;
+  const bySide: [Side, Words | undefined][] = [
+    ['buyer', buyerWords(news)[action]],
+    ['baker', bakerWords(news)[action]],
+  ];
+  for (const [side, words] of bySide) {
+    if (words && side !== actor) {
+      await tell(ctx, trx, order, side, words);
+    }
   }
-  if (toBaker && actor !== 'baker' && order.paymentId) {
-    await notify(ctx, trx, {
-      userId: bakerUserId,
-      kind: 'kitchen',
-      title: toBaker[0],
-      body: toBaker[1],
-      link: `/kitchen/orders/${order.id}`,
-    });
+  if (action === 'pay') {
+    await mailReceipt(ctx, trx, order);
   }
 }

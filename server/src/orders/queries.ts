@@ -1,4 +1,7 @@
-import type { Db } from '../platform/database';
+import type { Side } from '@homebaker/domain';
+import type { Updateable } from 'kysely';
+import type { Viewer } from '../platform/api';
+import type { Db, Tables } from '../platform/database';
 import { notFound } from '../platform/errors';
 import type { OrderRow } from './tables';
 
@@ -25,6 +28,30 @@ export const lockOrder = (trx: Db, key: OrderKey): Promise<OrderRow> =>
   select(trx, key)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => notFound('order'));
+
+/** For routes that serve both sides. Anyone else finds nothing. */
+export async function findAsParty(
+  db: Db,
+  viewer: Viewer,
+  id: string,
+): Promise<{ order: OrderRow; side: Side }> {
+  const order = await findOrder(db, { id });
+  if (order.buyerId === viewer.id) {
+    return { order, side: 'buyer' };
+  }
+  if (order.bakerId === viewer.kitchenId && order.paymentId) {
+    return { order, side: 'baker' };
+  }
+  throw notFound('order');
+}
+
+/** For everything but the status, which only `transition` changes. */
+export const updateOrder = (
+  trx: Db,
+  { id }: Pick<OrderRow, 'id'>,
+  changes: Omit<Updateable<Tables['orders']>, 'status'>,
+): Promise<OrderRow> =>
+  trx.updateTable('orders').set(changes).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
 
 export async function bakerUserIdOf(db: Db, order: Pick<OrderRow, 'bakerId'>): Promise<string> {
   const { userId } = await db

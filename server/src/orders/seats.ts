@@ -1,7 +1,22 @@
-import { ORDERS_PER_SLOT, slotState, type SlotWindow } from '@homebaker/domain';
+import { bookingsOf, ORDERS_PER_SLOT, slotState, type SlotWindow } from '@homebaker/domain';
 import { loadDiary, type Kitchen } from '../kitchens';
 import type { Db } from '../platform/database';
 import { conflict } from '../platform/errors';
+import type { OrderRow } from './tables';
+
+/** An order that is moving must not count against the daily cap that it already fills. */
+export async function diaryWithout(
+  db: Db,
+  kitchen: Kitchen,
+  window: SlotWindow,
+  moving?: OrderRow,
+): ReturnType<typeof loadDiary> {
+  const { schedule, bookings } = await loadDiary(db, kitchen, window);
+  const startsMs = [...bookings.bySlot].flatMap(([startMs, count]) =>
+    Array<number>(startMs === moving?.slotStart.getTime() ? count - 1 : count).fill(startMs),
+  );
+  return { schedule, bookings: bookingsOf(schedule, startsMs) };
+}
 
 /**
  * Gives a free place in the slot. The caller holds the kitchen's lock, which is what guards the daily cap;
@@ -12,9 +27,15 @@ export async function findSeat(
   kitchen: Kitchen,
   window: SlotWindow,
   slotStart: Date,
+  moving?: OrderRow,
 ): Promise<number> {
   const startMs = slotStart.getTime();
-  const { schedule, bookings } = await loadDiary(trx, kitchen, { fromMs: startMs, untilMs: startMs });
+  const { schedule, bookings } = await diaryWithout(
+    trx,
+    kitchen,
+    { fromMs: startMs, untilMs: startMs },
+    moving,
+  );
   const state = slotState(schedule, bookings, window, startMs);
   if (state === 'closed') {
     throw conflict('slot_unavailable', 'That time is no longer available. Please choose another.');

@@ -1,4 +1,4 @@
-import type { Actor, Currency, Fulfilment, OrderAction, OrderStatus } from '@homebaker/domain';
+import type { Actor, Currency, Fulfilment, OrderAction, OrderStatus, Side } from '@homebaker/domain';
 import type { OrderAddress, OrderItem } from '@homebaker/domain/contract';
 import type { Generated, Insertable, Selectable } from 'kysely';
 import type { Json } from '../platform/database';
@@ -49,6 +49,17 @@ interface OrderTable {
   pickupLockedUntil: Date | null;
   holdUntil: Date | null;
   acceptBy: Date | null;
+  /** Whether the baker has had her one reminder to answer. */
+  isReminded: Generated<boolean>;
+  readyPhotoId: string | null;
+  lateMinutes: number | null;
+  /** Whether the operator has been told that it is overdue. */
+  isOverdue: Generated<boolean>;
+  proposedSlotStart: Date | null;
+  proposedBy: Side | null;
+  /** Owed to the buyer, and kept in escrow while a chargeback is open. */
+  refundWaitingMinor: Generated<number>;
+  receiptResentAt: Date | null;
   /** A disputed order does not close. */
   isDisputed: Generated<boolean>;
   closesAt: Date | null;

@@ -1,6 +1,7 @@
 import {
   after,
   ANSWER_WITHIN_MS,
+  canChangeSlot,
   closesAtFor,
   findTransition,
   isFinal,
@@ -13,11 +14,10 @@ import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import { conflict } from '../platform/errors';
 import type { Event } from '../platform/jobs';
-import { announce } from '../platform/live';
-import { moveMoney } from './money';
+import { emptyEscrow, NO_REFUND } from './money';
 import { tellParties } from './notices';
-import { bakerUserIdOf } from './queries';
 import type { OrderRow } from './tables';
+import { announceOrder } from './tell';
 
 export interface OrderChange {
   orderId: string;
@@ -61,6 +61,7 @@ export async function transition(
     .set({
       status: row.to,
       holdUntil: null,
+      ...(!canChangeSlot(row.to) && { proposedSlotStart: null, proposedBy: null }),
       ...(row.to === 'placed' && { paymentId, acceptBy: after(now, ANSWER_WITHIN_MS) }),
       ...((row.to === 'cancelled' || row.to === 'refunded') && { seat: null }),
       ...(isFinal(row.to) && !order.closesAt && { closesAt: closesAtFor(order, row.to, now) }),
@@ -75,11 +76,11 @@ export async function transition(
     .execute();
 
   const refundMinor = refundMinorFor(row, order.totalMinor);
-  await moveMoney(ctx, trx, changed, refundMinor);
+  const endsNow = isFinal(row.to) && !isFinal(order.status);
+  const refund = endsNow ? await emptyEscrow(ctx, trx, changed, refundMinor) : NO_REFUND;
 
-  const bakerUserId = await bakerUserIdOf(trx, order);
-  await tellParties(ctx, trx, { order: changed, action, actor, refundMinor, bakerUserId });
-  await announce(trx, [order.buyerId, bakerUserId], ['Order', 'Earnings']);
+  await tellParties(ctx, trx, { order: changed, action, actor, refund });
+  await announceOrder(trx, order);
   await ctx.jobs.emit(trx, orderChanged, {
     orderId: order.id,
     designId: order.designId,
@@ -88,5 +89,5 @@ export async function transition(
     from: order.status,
     to: row.to,
   });
-  return changed;
+  return { ...changed, refundWaitingMinor: changed.refundWaitingMinor + refund.waitingMinor };
 }

@@ -4,9 +4,11 @@ import {
   refundMinorFor,
   type Actor,
   type OrderAction,
+  type OrderFacts,
   type OrderStatus,
 } from '@homebaker/domain';
-import type { ResultOf } from '@homebaker/domain/contract';
+import type { Photo, ResultOf } from '@homebaker/domain/contract';
+import { photosOf } from '../media';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import type { OrderRow } from './tables';
@@ -28,12 +30,15 @@ export const historyOf = async (db: Db, orderIds: string[]): Promise<HistoryEntr
         .orderBy('id')
         .execute();
 
-export const actionsFor = (order: OrderRow, actor: Actor, now: Date): OrderAction[] =>
+export const actionsFor = (order: OrderFacts, actor: Actor, now: Date): OrderAction[] =>
   openTransitions(order, actor, now).map(row => row.action);
 
 /** Exact addresses and phone numbers are shared from acceptance until the order closes. */
 export const sharesContact = (order: OrderRow, history: HistoryEntry[]): boolean =>
   !order.closedAt && history.some(entry => entry.status === 'accepted');
+
+export const readyPhotoOf = (ctx: Context, { readyPhotoId }: OrderRow): Photo | null =>
+  photosOf(ctx, readyPhotoId ? [readyPhotoId] : [])[0] ?? null;
 
 export function cancelRefundMinor(order: OrderRow, now: Date): number | null {
   const cancellation = findTransition(order, 'cancel', 'buyer', now);
@@ -63,6 +68,7 @@ export async function buyerView(ctx: Context, order: OrderRow): Promise<ResultOf
     ...order,
     history,
     refunds,
+    readyPhoto: readyPhotoOf(ctx, order),
     actions: actionsFor(order, 'buyer', now),
     address: shared || order.fulfilment === 'delivery' ? order.address : null,
     contactPhone: baker?.phone || null,

@@ -1,0 +1,44 @@
+import { refundByOperator, type OperatorRefund } from '../orders';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/database';
+import { conflict } from '../platform/errors';
+import { settleChargeback } from './chargebacks';
+import { endDispute } from './end';
+import { lockOpenDispute } from './queries';
+import type { DisputeRow } from './tables';
+
+interface Decision {
+  operatorId: string;
+  /** Both sides read it. */
+  note: string;
+  refund?: Omit<OperatorRefund, 'reason'>;
+  /** As Paystack's dashboard shows it, for a chargeback whose last webhook never came. */
+  chargeback?: 'won' | 'lost';
+}
+
+export async function resolveDispute(
+  ctx: Context,
+  trx: Db,
+  disputeId: string,
+  { operatorId, note, refund, chargeback }: Decision,
+): Promise<DisputeRow> {
+  const { dispute, order } = await lockOpenDispute(trx, disputeId);
+  const signed = { resolution: note, resolvedBy: operatorId };
+  if (dispute.kind === 'chargeback') {
+    if (refund || !chargeback || (dispute.dueAt && ctx.clock.now() < dispute.dueAt)) {
+      throw conflict(
+        'chargeback_open',
+        'Answer a chargeback in Paystack’s dashboard, and it settles here by itself. After its deadline you can record whether it was won or lost.',
+      );
+    }
+    return settleChargeback(ctx, trx, order, dispute, chargeback === 'lost' ? Infinity : 0, signed);
+  }
+  if (refund) {
+    await refundByOperator(ctx, trx, order, { ...refund, reason: note });
+  }
+  return endDispute(ctx, trx, dispute, {
+    ...signed,
+    outcome: refund ? 'refunded' : 'no_refund',
+    refundedMinor: refund?.amountMinor,
+  });
+}

@@ -1,0 +1,123 @@
+import { after, FINAL_STATUSES, HOUR_MS, isFinal, UNDERWAY_STATUSES } from '@homebaker/domain';
+import { kitchenStatusChanged, type KitchenStatusChange } from '../kitchens';
+import {
+  historyOf,
+  lockOrder,
+  orderChanged,
+  transition,
+  updateOrder,
+  withEachLocked,
+  type OrderChange,
+  type OrderRow,
+} from '../orders';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/database';
+import type { Sweep } from '../platform/feature';
+import type { Job } from '../platform/jobs';
+import { endDispute, isAlert } from './end';
+import { openDispute } from './open';
+import { disputesOf } from './queries';
+import type { DisputeRow } from './tables';
+
+const OVERDUE_AFTER_MS = 2 * HOUR_MS;
+
+async function isSuspended(db: Db, bakerId: string): Promise<boolean> {
+  const { status } = await db
+    .selectFrom('bakers')
+    .select('status')
+    .where('id', '=', bakerId)
+    .executeTakeFirstOrThrow();
+  return status === 'suspended';
+}
+
+async function clear(ctx: Context, trx: Db, disputes: DisputeRow[]): Promise<void> {
+  for (const dispute of disputes.filter(({ status }) => status === 'open')) {
+    await endDispute(ctx, trx, dispute, { outcome: 'passed' });
+  }
+}
+
+export const flagOverdue: Sweep = {
+  name: 'flag overdue orders',
+  async run(ctx) {
+    const endedBy = after(ctx.clock.now(), -OVERDUE_AFTER_MS);
+    const due = await ctx.db
+      .selectFrom('orders')
+      .select('id')
+      .where('status', 'in', UNDERWAY_STATUSES)
+      .where('isOverdue', '=', false)
+      .where('slotEnd', '<=', endedBy)
+      .limit(200)
+      .execute();
+    await withEachLocked(ctx, due, async (trx, order) => {
+      if (!isFinal(order.status) && !order.isOverdue && order.slotEnd <= endedBy) {
+        await updateOrder(trx, order, { isOverdue: true });
+        await openDispute(ctx, trx, order, { kind: 'overdue' });
+      }
+    });
+  },
+};
+
+/** Whether the buyer may have cancelled because of the baker, and so be owed the other half. */
+async function wasLetDown(trx: Db, order: OrderRow): Promise<boolean> {
+  const cancellation = (await historyOf(trx, [order.id])).find(entry => entry.status === 'cancelled');
+  return (
+    (cancellation !== undefined && cancellation.at >= order.slotStart) || isSuspended(trx, order.bakerId)
+  );
+}
+
+export const reviewEndedOrder: Job<OrderChange> = {
+  name: 'review an ended order’s disputes',
+  on: orderChanged,
+  when: ({ from, to }) => isFinal(to) && UNDERWAY_STATUSES.some(status => status === from),
+  run: (ctx, { orderId, action }) =>
+    ctx.db.transaction().execute(async trx => {
+      const order = await lockOrder(trx, { id: orderId });
+      const disputes = await disputesOf(trx, orderId);
+      const isNew = disputes.every(dispute => dispute.kind !== 'late_cancel');
+      if (action === 'cancel' && isNew && (await wasLetDown(trx, order))) {
+        await openDispute(ctx, trx, order, { kind: 'late_cancel' });
+      }
+      await clear(ctx, trx, disputes.filter(isAlert));
+    }),
+};
+
+async function applySuspension(ctx: Context, trx: Db, order: OrderRow): Promise<void> {
+  if (order.status === 'pending_payment' || order.status === 'placed') {
+    const action = order.status === 'placed' ? 'decline' : 'lapse';
+    await transition(ctx, trx, order, {
+      action,
+      actor: 'system',
+      reason: 'This kitchen has stopped taking orders.',
+    });
+  } else if (!isFinal(order.status)) {
+    await openDispute(ctx, trx, order, { kind: 'baker_suspended' });
+  }
+}
+
+/** Goes by her status now rather than the event's, since jobs can run out of order. */
+export const followKitchenStatus: Job<KitchenStatusChange> = {
+  name: 'apply a kitchen’s status to its orders',
+  on: kitchenStatusChanged,
+  async run(ctx, { bakerId }) {
+    const open = await ctx.db
+      .selectFrom('orders')
+      .select('id')
+      .where('bakerId', '=', bakerId)
+      .where('status', 'not in', FINAL_STATUSES)
+      .execute();
+    for (const key of open) {
+      await ctx.db.transaction().execute(async trx => {
+        const order = await lockOrder(trx, key);
+        if (await isSuspended(trx, bakerId)) {
+          return applySuspension(ctx, trx, order);
+        }
+        const disputes = await disputesOf(trx, order.id);
+        await clear(
+          ctx,
+          trx,
+          disputes.filter(dispute => dispute.kind === 'baker_suspended'),
+        );
+      });
+    }
+  },
+};

@@ -1,0 +1,105 @@
+import { formatMoney, isFinal, type RefundBearer } from '@homebaker/domain';
+import { owedMinor, post } from '../ledger';
+import { refundableMinor, startRefund } from '../payments';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/database';
+import { conflict, invalid } from '../platform/errors';
+import type { OrderRow } from './tables';
+import { announceOrder, tell } from './tell';
+import { transition } from './transition';
+
+export interface OperatorRefund {
+  amountMinor: number;
+  borneBy: RefundBearer;
+  reason: string;
+}
+
+const paymentOf = (db: Db, order: OrderRow) =>
+  db
+    .selectFrom('payments')
+    .select(['id', 'paidMinor', 'isFrozen'])
+    .where('id', '=', order.paymentId)
+    .executeTakeFirst();
+
+/** The order's total, less refunds and chargebacks. */
+export async function leftToRefundMinor(db: Db, order: OrderRow): Promise<number> {
+  const payment = await paymentOf(db, order);
+  if (!payment) {
+    return 0;
+  }
+  const providerFeeMinor = payment.paidMinor - order.totalMinor;
+  return Math.max(0, (await refundableMinor(db, payment.id)) - providerFeeMinor - order.refundWaitingMinor);
+}
+
+/** A baker never loses more than the order earned her: past that, the platform gives up its commission. */
+async function refundFromBaker(
+  ctx: Context,
+  trx: Db,
+  order: OrderRow,
+  paymentId: string,
+  amountMinor: number,
+): Promise<void> {
+  const { id: orderId, bakerId } = order;
+  // A closed order's earnings are held again from a chargeback until its last dispute ends.
+  const isHeld = !order.closedAt || (await owedMinor(trx, 'baker_held', { orderId })) > 0;
+  const from = isHeld ? 'baker_held' : 'baker_payable';
+  const beyondMinor = Math.max(0, amountMinor - (await owedMinor(trx, from, { orderId })));
+  const reference = await startRefund(ctx, trx, { paymentId, amountMinor, cause: 'operator', from, bakerId });
+  const lines = { commission: beyondMinor, [from]: -beyondMinor };
+  await post(trx, { kind: 'earnings', reference, at: ctx.clock.now(), orderId, bakerId, lines });
+  await tell(ctx, trx, order, 'baker', {
+    title: `Refund on order ${order.number}`,
+    body: `${formatMoney(amountMinor - beyondMinor, order.currency)} comes out of your earnings.`,
+  });
+}
+
+/** Part or all of an ended order; a live one can only be called off whole. The caller holds the order's lock. */
+export async function refundByOperator(
+  ctx: Context,
+  trx: Db,
+  order: OrderRow,
+  { amountMinor, borneBy, reason }: OperatorRefund,
+): Promise<OrderRow> {
+  if (amountMinor <= 0) {
+    throw invalid('amountMinor', 'Enter an amount above zero.');
+  }
+  const payment = await paymentOf(trx, order);
+  if (payment?.isFrozen) {
+    throw conflict(
+      'refunds_frozen',
+      'A chargeback is open on this order. Nothing can be refunded until it is settled.',
+    );
+  }
+  const leftMinor = await leftToRefundMinor(trx, order);
+  if (!payment || amountMinor > leftMinor) {
+    throw conflict('refund_too_large', `Only ${formatMoney(leftMinor, order.currency)} is left to refund.`);
+  }
+  if (!isFinal(order.status)) {
+    if (amountMinor < leftMinor) {
+      throw conflict(
+        'order_is_live',
+        'This order is still under way. Call it off, or refund part once it has ended.',
+      );
+    }
+    return transition(ctx, trx, order, { action: 'call_off', actor: 'operator', reason });
+  }
+  if (borneBy === 'baker') {
+    await refundFromBaker(ctx, trx, order, payment.id, amountMinor);
+  } else {
+    await startRefund(ctx, trx, {
+      paymentId: payment.id,
+      amountMinor,
+      cause: 'operator',
+      from: 'platform_losses',
+    });
+  }
+  await tell(ctx, trx, order, 'buyer', {
+    kind: 'refunds',
+    title: `Refund on order ${order.number}`,
+    body: `${formatMoney(amountMinor, order.currency)} is on its way back to you.`,
+  });
+  await announceOrder(trx, order);
+  return order.status === 'completed' && amountMinor === leftMinor
+    ? transition(ctx, trx, order, { action: 'refund_all', actor: 'operator', reason })
+    : order;
+}

@@ -1,0 +1,94 @@
+import { FINAL_STATUSES, plural } from '@homebaker/domain';
+import { sql } from 'kysely';
+import type { Db } from '../platform/database';
+import type { PersonalData } from '../platform/feature';
+
+const kitchenOf = (db: Db, userId: string) =>
+  db.selectFrom('bakers').select('id').where('userId', '=', userId);
+
+/** The ids of the orders that someone bought or baked, as a subquery. */
+export const ordersOfParty = (db: Db, userId: string) =>
+  db
+    .selectFrom('orders')
+    .select('id')
+    .where('buyerId', '=', userId)
+    .unionAll(db.selectFrom('orders').select('id').where('bakerId', 'in', kitchenOf(db, userId)));
+
+const itemsWith = (blanks: ReturnType<typeof sql>) =>
+  sql<string>`(select jsonb_agg(item || ${blanks} order by place) from jsonb_array_elements(items) with ordinality as lines (item, place))`;
+const WITHOUT_PHOTO = sql`jsonb_build_object('picture', (item -> 'picture') || '{"photoId":null}')`;
+
+export const personalData: PersonalData = {
+  async blockers(db, userId) {
+    const open = await db
+      .selectFrom('orders')
+      .select('id')
+      .where('id', 'in', ordersOfParty(db, userId))
+      .where('status', 'not in', FINAL_STATUSES)
+      .execute();
+    const owed = await db
+      .selectFrom('orders')
+      .select('number')
+      .where('buyerId', '=', userId)
+      .where('refundWaitingMinor', '>', 0)
+      .execute();
+    return [
+      ...(open.length > 0 ? [`You have ${plural(open.length, 'order')} still open.`] : []),
+      ...owed.map(({ number }) => `Your refund for order ${number} has not reached you yet.`),
+    ];
+  },
+
+  async download({ db }, userId) {
+    // prettier-ignore
+    const shared = [
+      'number', 'status', 'items', 'fulfilment', 'area', 'slotStart', 'subtotalMinor', 'deliveryFeeMinor',
+      'totalMinor', 'currency', 'createdAt',
+    ] as const;
+    const orders = db.selectFrom('orders').select(shared).orderBy('position');
+    return {
+      orders: await orders
+        .select(['kitchenName', 'allergyNote', 'giftNote', 'recipientName', 'recipientPhone', 'buyerPhone'])
+        // A pick-up's address is the baker's home.
+        .select(eb =>
+          eb.case().when('fulfilment', '=', 'delivery').then(eb.ref('address')).end().as('address'),
+        )
+        .where('buyerId', '=', userId)
+        .execute(),
+      kitchenOrders: await orders
+        .where('bakerId', 'in', kitchenOf(db, userId))
+        .where('paymentId', 'is not', null)
+        .execute(),
+    };
+  },
+
+  async erase(_ctx, trx, userId) {
+    await trx
+      .updateTable('orderEvents')
+      .set({ reason: '' })
+      .where('orderId', 'in', ordersOfParty(trx, userId))
+      .where('reason', '!=', '')
+      .execute();
+    const bought = trx.updateTable('orders').where('buyerId', '=', userId);
+    await bought
+      .set({
+        items: itemsWith(sql`${WITHOUT_PHOTO} || '{"message":"","notes":""}'`),
+        allergyNote: '',
+        giftNote: '',
+        recipientName: '',
+        recipientPhone: null,
+        buyerPhone: null,
+        // It may show the name on the cake.
+        readyPhotoId: null,
+      })
+      .execute();
+    await bought
+      .set({ address: null, addressId: null, area: '', distanceKm: null })
+      .where('fulfilment', '=', 'delivery')
+      .execute();
+    const baked = trx.updateTable('orders').where('bakerId', 'in', kitchenOf(trx, userId));
+    await baked
+      .set({ items: itemsWith(WITHOUT_PHOTO), kitchenName: 'A former baker', readyPhotoId: null })
+      .execute();
+    await baked.set({ address: null, area: '' }).where('fulfilment', '=', 'pickup').execute();
+  },
+};

@@ -1,0 +1,44 @@
+import { after, canRunLate, formatTime, MINUTE_MS } from '@homebaker/domain';
+import { claimPhotos } from '../media';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/database';
+import { updateOrder } from './queries';
+import type { OrderRow } from './tables';
+import { announceOrder, tell } from './tell';
+import { statusChanged } from './transition';
+
+/** The slot stays as agreed, so that being late never takes away a right of the buyer's. */
+export async function markRunningLate(
+  ctx: Context,
+  trx: Db,
+  order: OrderRow,
+  lateMinutes: number,
+): Promise<OrderRow> {
+  if (!canRunLate(order.status)) {
+    throw statusChanged();
+  }
+  if (lateMinutes !== order.lateMinutes) {
+    const expectedBy = formatTime(after(order.slotEnd, lateMinutes * MINUTE_MS), order.timeZone);
+    await tell(ctx, trx, order, 'buyer', {
+      title: `${order.kitchenName} is running late`,
+      body: `Expect order ${order.number} by ${expectedBy}.`,
+    });
+    await announceOrder(trx, order);
+  }
+  return updateOrder(trx, order, { lateMinutes });
+}
+
+export async function setReadyPhoto(
+  _ctx: Context,
+  trx: Db,
+  order: OrderRow,
+  bakerUserId: string,
+  photoId: string,
+): Promise<OrderRow> {
+  if (order.status !== 'ready' && order.status !== 'out_for_delivery') {
+    throw statusChanged();
+  }
+  await claimPhotos(trx, bakerUserId, [photoId], 'private');
+  await announceOrder(trx, order);
+  return updateOrder(trx, order, { readyPhotoId: photoId });
+}

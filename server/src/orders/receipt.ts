@@ -1,0 +1,35 @@
+import { formatDateTime, formatMoney, formatWeight } from '@homebaker/domain';
+import type { OrderItem } from '@homebaker/domain/contract';
+import { mailUser } from '../notifications';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/database';
+import type { OrderRow } from './tables';
+
+export const describeItem = (item: OrderItem): string =>
+  `${item.quantity > 1 ? `${item.quantity} × ` : ''}${item.name}, ${item.weightGrams === null ? item.unit : formatWeight(item.weightGrams)}`;
+
+/** Leaves out the pick-up code and the address, since a receipt is often passed on. */
+export async function mailReceipt(ctx: Context, trx: Db, order: OrderRow): Promise<void> {
+  const line = (label: string, amountMinor: number): string =>
+    `${label}: ${formatMoney(amountMinor, order.currency)}`;
+  const refunds = await trx
+    .selectFrom('refunds')
+    .select('amountMinor')
+    .where('paymentId', '=', order.paymentId)
+    .execute();
+  const isDelivery = order.fulfilment === 'delivery';
+  const text = [
+    `Order ${order.number} from ${order.kitchenName}`,
+    `Ordered ${formatDateTime(order.createdAt, order.timeZone)}`,
+    `${isDelivery ? 'Delivery' : 'Pick-up'} ${formatDateTime(order.slotStart, order.timeZone)}, ${order.area}`,
+    '',
+    ...order.items.map(item => line(describeItem(item), item.priceMinor)),
+    isDelivery ? line('Delivery', order.deliveryFeeMinor) : 'Pick-up: free',
+    line('Total paid', order.totalMinor),
+    ...refunds.map(refund => line('Refund', refund.amountMinor)),
+    '',
+    `Payment reference: ${order.paymentId}`,
+    `Follow your order: ${ctx.config.PUBLIC_URL}/orders/${order.id}`,
+  ].join('\n');
+  await mailUser(ctx, trx, order.buyerId, `Your receipt for order ${order.number}`, text);
+}
