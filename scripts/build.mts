@@ -1,28 +1,14 @@
 import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress } from 'node:zlib';
-import { build as bundle } from 'esbuild';
 import { build as buildWeb } from 'vite';
-import manifest from '../package.json' with { type: 'json' };
+import { bundleCommand } from './bundleCommand.mjs';
 
 // Compressing is most of the build's time, and only matters over a real network.
 const isQuick = process.argv.includes('--quick');
 
 await rm('dist', { recursive: true, force: true });
-await Promise.all([
-  bundle({
-    entryPoints: { homebaker: 'cli/src/main.ts' },
-    outdir: 'dist',
-    outExtension: { '.js': '.mjs' },
-    bundle: true,
-    splitting: true,
-    format: 'esm',
-    platform: 'node',
-    target: 'node20',
-    external: Object.keys(manifest.dependencies),
-  }),
-  buildWeb({ configFile: 'web/vite.config.mts', logLevel: 'warn' }),
-]);
+await Promise.all([bundleCommand('dist'), buildWeb({ configFile: 'web/vite.config.mts', logLevel: 'warn' })]);
 
 const assets = isQuick ? [] : (await readdir('dist/web/assets')).filter(name => /\.(js|css|ttf)$/.test(name));
 await Promise.all(

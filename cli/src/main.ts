@@ -12,6 +12,14 @@ const COMMANDS: Record<string, Command> = {
     summary: 'Runs the app, the API and the sandbox with demo data',
     run: async args => (await import('./demo')).demo(args),
   },
+  serve: {
+    summary: 'Runs the app and the API in production, on PostgreSQL',
+    run: async () => (await import('./serve')).serve(),
+  },
+  migrate: {
+    summary: 'Brings the database at DATABASE_URL up to date',
+    run: async () => (await import('./migrate')).migrateCommand(),
+  },
   'create-operator': {
     summary: 'Makes the account with this e-mail address an operator',
     run: async args => (await import('./createOperator')).createOperator(args),

@@ -76,7 +76,12 @@ export async function startSandbox({ publicUrl, folder, baseClock }: SandboxOpti
     url: host.url(),
     clock: host.clock,
     env: Object.assign(
-      { PUBLIC_URL: publicUrl, SESSION_SECRET: own.state.secret },
+      {
+        PUBLIC_URL: publicUrl,
+        SESSION_SECRET: own.state.secret,
+        // The embedded database holds the event loop, which would look like overload.
+        OVERLOAD_DELAY_MS: '0',
+      },
       ...all.map(standIn => standIn.env?.()),
     ),
     attach: (ctx, url) => void (attached = { ctx, url }),

@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { DestinationStream } from 'pino';
+import type { z } from 'zod';
 import { authenticate } from './accounts';
 import { FEATURES } from './features';
 import { createApi } from './platform/api';
@@ -29,8 +30,13 @@ export interface App {
   ctx: Context;
 }
 
-export const checkAllSettings = (env: Env): void =>
-  checkSettings(env, [coreSettings, crashSettings, ...FEATURES.flatMap(feature => feature.settings ?? [])]);
+export const checkAllSettings = (env: Env, extra: z.ZodType[] = []): void =>
+  checkSettings(env, [
+    ...extra,
+    coreSettings,
+    crashSettings,
+    ...FEATURES.flatMap(feature => feature.settings ?? []),
+  ]);
 
 /** Assembles the server without listening or starting its workers. */
 export async function buildApp({

@@ -9,6 +9,7 @@ import { kitchenOrders } from './kitchenOrders';
 import { kitchens } from './kitchens';
 import { media } from './media';
 import { messages } from './messages';
+import { monitoring } from './monitoring';
 import { notifications } from './notifications';
 import { operator } from './operator';
 import { orders } from './orders';
@@ -23,6 +24,7 @@ import type { Feature } from './platform/feature';
 
 /** From the bottom up. A feature imports only those before it. */
 export const FEATURES: readonly Feature[] = [
+  monitoring,
   system,
   appLinks,
   media,

@@ -1,5 +1,6 @@
 import { Migrator, sql, type Migration } from 'kysely';
 import type { Db } from '../platform/database';
+import { StartupError } from '../platform/errors';
 import { installJobTables } from '../platform/jobs';
 import { accounts } from './accounts';
 import { conversations } from './conversations';
@@ -12,6 +13,7 @@ import { operator } from './operator';
 import { market } from './market';
 import { orders } from './orders';
 import { people } from './people';
+import { traffic } from './traffic';
 
 /** Applied in the order of their names, forward only. A released migration is never edited. */
 const MIGRATIONS: Record<string, string> = {
@@ -26,6 +28,7 @@ const MIGRATIONS: Record<string, string> = {
   '009_disputes': disputes,
   '010_discovery': discovery,
   '011_operator': operator,
+  '012_traffic': traffic,
 };
 
 const asMigration = (statements: string): Migration => ({
@@ -34,16 +37,33 @@ const asMigration = (statements: string): Migration => ({
   },
 });
 
-export async function migrate(db: Db): Promise<void> {
+async function applyMigrations(db: Db): Promise<void> {
   const migrations = Object.fromEntries(
     Object.entries(MIGRATIONS).map(([name, statements]) => [name, asMigration(statements)]),
   );
-  const { error } = await new Migrator({
+  const migrator = new Migrator({
     db,
     provider: { getMigrations: async () => migrations },
-  }).migrateToLatest();
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
+    throw new StartupError(
+      'This database was made by a newer Homebaker. Install that version or a later one.',
+    );
+  }
   if (error) {
     throw error;
   }
   await installJobTables(db);
 }
+
+/** Processes that start together take turns. */
+export const migrate = (pool: Db): Promise<void> =>
+  pool.connection().execute(async db => {
+    await sql`select pg_advisory_lock(hashtext('homebaker migrations'))`.execute(db);
+    try {
+      await applyMigrations(db);
+    } finally {
+      await sql`select pg_advisory_unlock_all()`.execute(db);
+    }
+  });

@@ -10,6 +10,9 @@ export const coreSettings = z.object({
   PUBLIC_URL: baseUrl,
   SESSION_SECRET: z.string().min(32, 'must be at least 32 characters'),
   CURRENCY: z.enum(CURRENCIES).default('NGN'),
+  /** Addresses or ranges whose X-Forwarded-For is believed. */
+  TRUSTED_PROXIES: z.string().optional(),
+  REQUESTS_A_MINUTE: z.coerce.number().int().min(1).default(1200),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

@@ -21,6 +21,9 @@ export const notFound = (what: string): ApiError =>
 export const conflict = (code: string, message: string): ApiError => new ApiError(409, code, message);
 export const tooMany = (message: string): ApiError => new ApiError(429, 'too_many', message);
 
+export const busy = (): ApiError =>
+  new ApiError(503, 'server_error', 'We are very busy right now. Please try again in a moment.');
+
 /** A provider did not answer, or answered with a failure of its own. The call may still have taken effect. */
 export class ProviderDown extends ApiError {
   constructor(provider: string, cause?: unknown) {

@@ -1,3 +1,5 @@
+import { constants as zlib } from 'node:zlib';
+import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import { LIMITS } from '@homebaker/domain';
 import type { Problem } from '@homebaker/domain/contract';
@@ -16,9 +18,15 @@ import {
 import type { z } from 'zod';
 import { API_PREFIX } from './api';
 import type { Context } from './context';
-import { ApiError } from './errors';
+import { isDatabaseAway } from './database';
+import { ApiError, busy } from './errors';
+import { addSecurityHeaders } from './headers';
+import { countRequest } from './rateLimit';
 
-function refusalFor(error: FastifyError): [status: number, problem: Problem] | undefined {
+const RETRY_AFTER_SECONDS: Record<number, number> = { 429: 60, 503: 5 };
+
+function refusalFor(thrown: FastifyError): [status: number, problem: Problem] | undefined {
+  const error = isDatabaseAway(thrown) ? busy() : thrown;
   if (error instanceof ApiError) {
     return [error.status, { code: error.code, message: error.message, fields: error.fields }];
   }
@@ -59,6 +67,9 @@ export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
       500,
       { code: 'server_error', message: 'Something went wrong on our side. Please try again.' },
     ];
+    if (status in RETRY_AFTER_SECONDS) {
+      reply.header('retry-after', RETRY_AFTER_SECONDS[status]);
+    }
     void reply.code(status).type('application/json').header('cache-control', 'no-store').send(problem);
   }
 
@@ -67,6 +78,9 @@ export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
     // Fastify's own request log holds the address and query, which name people and places.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.jsonBodyBytes,
+    trustProxy: ctx.config.TRUSTED_PROXIES ?? false,
+    // Long enough for a 10 MB photo on a poor network.
+    requestTimeout: 300_000,
     forceCloseConnections: 'idle',
     routerOptions: { maxParamLength: 500 },
     frameworkErrors: (error, _request, reply) => sendError(error, reply),
@@ -84,6 +98,17 @@ export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
   app.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store').header('x-server-time', ctx.clock.now().getTime());
     done();
+  });
+  addSecurityHeaders(app, ctx.config.PUBLIC_URL);
+  // After the route's own check, which finds the account.
+  app.addHook('preParsing', (request, _reply, payload, done) => {
+    countRequest(ctx, request.viewer?.id, request.ip);
+    done(null, payload);
+  });
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+    brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 4 } },
   });
   app.addHook('onResponse', (request, reply, done) => {
     const { method, routeOptions, viewer } = request;

@@ -1,0 +1,52 @@
+import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
+
+const SIGN_IN = ['https://accounts.google.com', 'https://appleid.cdn-apple.com', 'https://appleid.apple.com'];
+
+export function addSecurityHeaders(app: FastifyInstance, publicUrl: string): void {
+  const isHttps = publicUrl.startsWith('https:');
+  const setHeaders = helmet({
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        scriptSrc: ["'self'", ...SIGN_IN],
+        // react-native-web writes its styles into the page.
+        styleSrc: ["'self'", "'unsafe-inline'", ...SIGN_IN],
+        imgSrc: ["'self'", 'data:', 'blob:', 'https://api.mapbox.com'],
+        connectSrc: [
+          "'self'",
+          publicUrl.replace(/^http/, 'ws'),
+          'data:',
+          'blob:',
+          'https://notify.bugsnag.com',
+          ...SIGN_IN,
+        ],
+        frameSrc: ["'self'", ...SIGN_IN],
+        frameAncestors: ["'none'"],
+        baseUri: ["'none'"],
+        objectSrc: ["'none'"],
+      },
+    },
+    // Google's and Apple's sign-in windows report back to their opener, and check who is asking.
+    crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
+    referrerPolicy: { policy: 'strict-origin' },
+    // Chat apps show our pictures in link previews.
+    crossOriginResourcePolicy: false,
+    strictTransportSecurity: isHttps,
+    xFrameOptions: { action: 'deny' },
+    xDownloadOptions: false,
+    xDnsPrefetchControl: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
+    originAgentCluster: false,
+  });
+  app.addHook('onRequest', (request, reply, done) => {
+    // JSON needs no page policy, and phones on paid data should not download one with every answer.
+    if (request.headers.accept?.startsWith('application/json')) {
+      reply.header('x-content-type-options', 'nosniff');
+      return done();
+    }
+    setHeaders(request.raw, reply.raw, () => done());
+  });
+}
