@@ -1,4 +1,9 @@
-import { createNavigationContainerRef, getActionFromState, getStateFromPath } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  getActionFromState,
+  getPathFromState,
+  getStateFromPath,
+} from '@react-navigation/native';
 import type { RootParamList } from '../helpers/routes';
 import { linking } from './linking';
 
@@ -18,4 +23,9 @@ export function openLink(path: string): void {
   if (action) {
     navigationRef.dispatch(action);
   }
+}
+
+export function isShowing(path: string): boolean {
+  const state = navigationRef.isReady() ? navigationRef.getRootState() : undefined;
+  return state !== undefined && getPathFromState(state, linking.config).split('?')[0] === path;
 }

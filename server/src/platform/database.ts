@@ -17,6 +17,8 @@ export type Json<T> = ColumnType<
 export interface Bus {
   /** `onGap` runs after a lost connection, during which messages may have been missed. */
   listen(channel: string, onMessage: (payload: string) => void, onGap?: () => void): Promise<void>;
+  /** Resolves once every message committed before the call has been handed to its listener. */
+  caughtUp(): Promise<void>;
 }
 
 export interface Database {

@@ -1,8 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import helmet from 'helmet';
 
-const SIGN_IN = ['https://accounts.google.com', 'https://appleid.cdn-apple.com', 'https://appleid.apple.com'];
-
 export function addSecurityHeaders(app: FastifyInstance, publicUrl: string): void {
   const isHttps = publicUrl.startsWith('https:');
   const setHeaders = helmet({
@@ -10,9 +8,9 @@ export function addSecurityHeaders(app: FastifyInstance, publicUrl: string): voi
       useDefaults: false,
       directives: {
         defaultSrc: ["'self'"],
-        scriptSrc: ["'self'", ...SIGN_IN],
+        scriptSrc: ["'self'"],
         // react-native-web writes its styles into the page.
-        styleSrc: ["'self'", "'unsafe-inline'", ...SIGN_IN],
+        styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'data:', 'blob:', 'https://api.mapbox.com'],
         connectSrc: [
           "'self'",
@@ -20,16 +18,14 @@ export function addSecurityHeaders(app: FastifyInstance, publicUrl: string): voi
           'data:',
           'blob:',
           'https://notify.bugsnag.com',
-          ...SIGN_IN,
         ],
-        frameSrc: ["'self'", ...SIGN_IN],
+        frameSrc: ["'self'"],
         frameAncestors: ["'none'"],
         baseUri: ["'none'"],
         objectSrc: ["'none'"],
       },
     },
-    // Google's and Apple's sign-in windows report back to their opener, and check who is asking.
-    crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
+    // Mapbox checks which site is asking for its tiles.
     referrerPolicy: { policy: 'strict-origin' },
     // Chat apps show our pictures in link previews.
     crossOriginResourcePolicy: false,

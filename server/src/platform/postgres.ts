@@ -34,11 +34,23 @@ function openBus(connectionString: string): ReturnType<Database['openBus']> {
   }
 
   let connection: Promise<pg.Client | undefined> | undefined;
+  let lastTrip = Promise.resolve();
+  let nextTrip: Promise<void> | undefined;
   return {
     async listen(...listener) {
       listeners.push(listener);
       connection ??= connect();
       await (await connection)?.query(`listen "${listener[0]}"`);
+    },
+    async caughtUp() {
+      // Callers share the next round trip, but never one that began before they asked.
+      nextTrip ??= lastTrip.then(async () => {
+        nextTrip = undefined;
+        // PostgreSQL sends pending notifications before it answers. A lost connection ends in `onGap`.
+        await (await connection)?.query('select 1').catch(() => {});
+      });
+      lastTrip = nextTrip;
+      await nextTrip;
     },
     async close() {
       closed = true;

@@ -8,6 +8,7 @@ import { createStore } from '../../stores/store';
 import { AlertHost } from '../ui/AlertHost';
 import { DemoBanner } from './DemoBanner';
 import { ErrorBoundary } from './ErrorBoundary';
+import { VersionGate } from './VersionGate';
 
 /** Everything that screens count on. They render once the saved state is back. */
 export function Providers({ children }: { children: ReactNode }) {
@@ -22,7 +23,7 @@ export function Providers({ children }: { children: ReactNode }) {
         <KeyboardProvider>
           <Provider store={store}>
             <DemoBanner>
-              <ErrorBoundary>{ready && children}</ErrorBoundary>
+              <ErrorBoundary>{ready && <VersionGate>{children}</VersionGate>}</ErrorBoundary>
             </DemoBanner>
             <AlertHost />
           </Provider>
