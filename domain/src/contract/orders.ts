@@ -84,7 +84,14 @@ export const orderDetail = orderSummary.extend({
   address: orderAddress.nullable(),
   contactPhone: z.string().nullable(),
   readyPhoto: photo.nullable().default(null),
-  history: z.array(z.object({ status: z.enum(ORDER_STATUSES), at: instant, reason: z.string() })),
+  history: z.array(
+    z.object({
+      status: z.enum(ORDER_STATUSES),
+      action: z.enum(ORDER_ACTIONS).nullable(),
+      at: instant,
+      reason: z.string(),
+    }),
+  ),
 });
 
 export const buyerOrder = orderDetail.extend({

@@ -16,6 +16,7 @@ import type { OrderRow } from './tables';
 export interface HistoryEntry {
   orderId: string;
   status: OrderStatus;
+  action: OrderAction | null;
   reason: string;
   at: Date;
 }
@@ -25,7 +26,7 @@ export const historyOf = async (db: Db, orderIds: string[]): Promise<HistoryEntr
     ? []
     : db
         .selectFrom('orderEvents')
-        .select(['orderId', 'status', 'reason', 'at'])
+        .select(['orderId', 'status', 'action', 'reason', 'at'])
         .where('orderId', 'in', orderIds)
         .orderBy('id')
         .execute();

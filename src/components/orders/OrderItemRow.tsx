@@ -5,15 +5,15 @@ import { PictureTile } from '../ui/PictureTile';
 import { Text } from '../ui/Text';
 
 export function OrderItemRow({ item }: { item: OrderItem }) {
-  const options = itemOptions(item);
+  const details = [itemOptions(item), item.notes].filter(Boolean).join('\n');
   return (
     <Row gap="md">
       <PictureTile picture={item.picture} width={72} />
       <Stack grow gap="none">
         <Text variant="strong">{itemTitle(item)}</Text>
-        {options ? (
+        {details ? (
           <Text variant="small" colour="quiet">
-            {options}
+            {details}
           </Text>
         ) : null}
         {item.message ? <Text variant="small">“{item.message}”</Text> : null}
