@@ -47,3 +47,12 @@ export function bakerStanding({ status, quote }: KitchenRequestCard): Standing {
   };
   return standings[quote?.status ?? ''] ?? { label: 'Needs a quote', tone: 'accent' };
 }
+
+/** Levels count from the bottom, starting at zero. */
+export function tierName(level: number, tiers: number): string {
+  if (tiers === 1) {
+    return 'Flavour';
+  }
+  const ends: Record<number, string> = { 0: 'Bottom tier', [tiers - 1]: 'Top tier' };
+  return ends[level] ?? (tiers === 3 ? 'Middle tier' : `Tier ${level + 1}`);
+}

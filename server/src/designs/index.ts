@@ -1,5 +1,21 @@
 import type { Feature } from '../platform/feature';
+import { buyerRoutes } from './buyerRoutes';
+import { expireDesigns, reopenUnpaid } from './deadlines';
+import { followOrder, followSuspension } from './followers';
+import { kitchenRoutes } from './kitchenRoutes';
+import { personalData } from './personalData';
 
 export { quotedBasket } from './basket';
+export { loadDesign } from './queries';
+export { declineRequest, sendQuote } from './quotes';
+export { bakerView } from './views';
 
-export const designs: Feature = {};
+export const designs: Feature = {
+  routes(api, ctx) {
+    buyerRoutes(api, ctx);
+    kitchenRoutes(api, ctx);
+  },
+  jobs: [followOrder, followSuspension],
+  sweeps: [expireDesigns, reopenUnpaid],
+  personalData,
+};

@@ -1,0 +1,50 @@
+import { after, DESIGN_EXPIRY_MS, TAKING_QUOTES } from '@homebaker/domain';
+import type { Sweep } from '../platform/feature';
+import { forEachDue } from '../platform/workers';
+import { closeDesign, reopenDesign } from './lifecycle';
+import { liveOrderOf, withLockedDesign } from './queries';
+
+const BATCH = 200;
+
+export const expireDesigns: Sweep = {
+  name: 'expire design requests',
+  async run(ctx) {
+    const due = await ctx.db
+      .selectFrom('designs')
+      .select('id')
+      .where('status', 'in', TAKING_QUOTES)
+      .where('requiredAt', '<=', after(ctx.clock.now(), DESIGN_EXPIRY_MS))
+      .limit(BATCH)
+      .execute();
+    await forEachDue(ctx, due, key =>
+      withLockedDesign(ctx.db, key, async (trx, design) => {
+        if (TAKING_QUOTES.some(status => status === design.status)) {
+          await closeDesign(ctx, trx, design, 'expired');
+        }
+      }),
+    );
+  },
+};
+
+export const reopenUnpaid: Sweep = {
+  name: 'reopen unpaid designs',
+  async run(ctx) {
+    const now = ctx.clock.now();
+    const due = await ctx.db
+      .selectFrom('designs')
+      .select('id')
+      .where('payBy', '<=', now)
+      .limit(BATCH)
+      .execute();
+    await forEachDue(ctx, due, key =>
+      withLockedDesign(ctx.db, key, async (trx, design) => {
+        if (design.payBy && design.payBy <= now && !(await liveOrderOf(trx, design.id))) {
+          await reopenDesign(ctx, trx, design, {
+            quoteStands: true,
+            why: 'The quote that you accepted was not paid within a day.',
+          });
+        }
+      }),
+    );
+  },
+};

@@ -1,0 +1,73 @@
+import { TAKING_QUOTES, type OrderAction } from '@homebaker/domain';
+import { kitchenStatusChanged, loadKitchen, type KitchenStatusChange } from '../kitchens';
+import { findOrder, orderChanged, type OrderChange } from '../orders';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/database';
+import type { Job } from '../platform/jobs';
+import { dropBaker, reopenDesign } from './lifecycle';
+import { announceDesign } from './notices';
+import { findQuote, liveOrderOf, loadDesign, withLockedDesign } from './queries';
+
+const ENDINGS: Partial<Record<OrderAction, { quoteStands: boolean; why: string }>> = {
+  lapse: { quoteStands: true, why: 'The order was not paid in time.' },
+  cancel: { quoteStands: true, why: 'You cancelled the order.' },
+  decline: { quoteStands: false, why: 'The baker could not take the order.' },
+  time_out: { quoteStands: false, why: 'The baker did not answer the order in time.' },
+  call_off: { quoteStands: false, why: 'The order was called off.' },
+};
+
+/** Events may come late, so it acts on the design and its orders as they are now. */
+export const followOrder: Job<OrderChange> = {
+  name: 'follow a design’s order',
+  on: orderChanged,
+  when: ({ designId, action }) => designId !== null && (action === 'pay' || action in ENDINGS),
+  async run(ctx, { orderId, action }) {
+    const { designId, quoteId, bakerId } = await findOrder(ctx.db, { id: orderId });
+    if (!designId || !quoteId) {
+      return;
+    }
+    await withLockedDesign(ctx.db, { id: designId }, async (trx, design) => {
+      const live = await liveOrderOf(trx, designId);
+      const ending = ENDINGS[action];
+      if (live?.paymentId) {
+        await trx.updateTable('designs').set({ payBy: null }).where('id', '=', designId).execute();
+        await announceDesign(trx, design);
+      } else if (!live && ending && (await findQuote(trx, { id: quoteId, status: 'accepted' }))) {
+        const { status } = await loadKitchen(trx, bakerId);
+        await (status === 'approved'
+          ? reopenDesign(ctx, trx, design, ending)
+          : dropBaker(ctx, trx, design, bakerId));
+      }
+    });
+  },
+};
+
+/** Takes a kitchen off every request that is still undecided. One with her live order follows that order. */
+export async function withdrawKitchen(ctx: Context, trx: Db, bakerId: string): Promise<void> {
+  const undecided = await trx
+    .selectFrom('designInvitations')
+    .innerJoin('designs', 'designs.id', 'designId')
+    .select('id')
+    .where(eb => eb.and({ bakerId, declined: false }))
+    .where('status', 'in', [...TAKING_QUOTES, 'accepted'])
+    .where(eb => eb('status', '!=', 'accepted').or('requiredAt', '>', ctx.clock.now()))
+    .orderBy('id')
+    .execute();
+  for (const key of undecided) {
+    const design = await loadDesign(trx, key, { lock: true });
+    if ((await liveOrderOf(trx, key.id))?.bakerId !== bakerId) {
+      await dropBaker(ctx, trx, design, bakerId);
+    }
+  }
+}
+
+export const followSuspension: Job<KitchenStatusChange> = {
+  name: 'withdraw a suspended kitchen’s quotes',
+  on: kitchenStatusChanged,
+  when: ({ status }) => status === 'suspended',
+  async run(ctx, { bakerId }) {
+    if ((await loadKitchen(ctx.db, bakerId)).status === 'suspended') {
+      await ctx.db.transaction().execute(trx => withdrawKitchen(ctx, trx, bakerId));
+    }
+  },
+};

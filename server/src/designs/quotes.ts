@@ -1,0 +1,157 @@
+import {
+  checkEarliestAt,
+  earliestSlotMs,
+  formatPrice,
+  isTakingOrders,
+  PAY_QUOTE_WITHIN_MS,
+  quoteWindow,
+} from '@homebaker/domain';
+import type { ParsedRequestOf } from '@homebaker/domain/contract';
+import { loadDiary, loadKitchen, type Kitchen } from '../kitchens';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/database';
+import { conflict, invalid } from '../platform/errors';
+import { checkTakingOrders } from './basket';
+import { checkTakingQuotes, dropBaker, markTakingQuotes, moveQuotes } from './lifecycle';
+import { announceDesign, cakeName, tellBakers, tellBuyer } from './notices';
+import { findQuote, loadBuyersQuote, withLockedDesign } from './queries';
+import type { DesignRow, QuoteRow } from './tables';
+
+type Terms = ParsedRequestOf<'PUT /kitchen/requests/:id/quote'>['body'];
+type Invitation = { id: string; bakerId: string };
+
+/** Her first open slot from `earliestAt` until the cake is needed. */
+export async function firstSlotMs(
+  ctx: Context,
+  db: Db,
+  kitchen: Kitchen,
+  { requiredAt }: DesignRow,
+  earliestAt: Date,
+): Promise<number | null> {
+  const window = quoteWindow(
+    { earliestAt, requiredAt, leadTimeHours: kitchen.leadTimeHours },
+    ctx.clock.now(),
+  );
+  const { schedule, bookings } = await loadDiary(db, kitchen, window);
+  return earliestSlotMs(schedule, bookings, window);
+}
+
+const termsOf = ({ priceMinor, earliestAt, allergens, notes }: Terms): string =>
+  JSON.stringify([priceMinor, earliestAt, allergens, notes]);
+
+export function sendQuote(ctx: Context, key: Invitation, terms: Terms): Promise<QuoteRow> {
+  return withLockedDesign(ctx.db, key, async (trx, design) => {
+    checkTakingQuotes(ctx, design);
+    const kitchen = await loadKitchen(trx, key.bakerId);
+    if (!isTakingOrders(kitchen)) {
+      throw conflict('baker_unavailable', 'Your kitchen is not taking orders, so it cannot quote.');
+    }
+    const date = checkEarliestAt(terms.earliestAt, design.requiredAt);
+    if (!date.ok) {
+      throw invalid('earliestAt', date.message);
+    }
+    if ((await firstSlotMs(ctx, trx, kitchen, design, terms.earliestAt)) === null) {
+      throw invalid(
+        'earliestAt',
+        'You have no open slot between then and when the cake is needed. Choose an earlier time, or check your hours and lead time.',
+      );
+    }
+    const which = { designId: design.id, bakerId: key.bakerId };
+    const earlier = await findQuote(trx, which);
+    if (earlier?.status === 'sent' && termsOf(earlier) === termsOf(terms)) {
+      return earlier;
+    }
+    const values = {
+      ...terms,
+      status: 'sent' as const,
+      revision: (earlier?.revision ?? 0) + 1,
+      updatedAt: ctx.clock.now(),
+    };
+    const quote = await trx
+      .insertInto('quotes')
+      .values({ ...which, ...values })
+      .onConflict(clash => clash.columns(['designId', 'bakerId']).doUpdateSet(values))
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await tellBuyer(ctx, trx, design, {
+      title: earlier?.status === 'sent' ? 'A quote was revised' : 'You have a new quote',
+      body: `${kitchen.kitchenName} can make your ${cakeName(design)} for ${formatPrice(quote.priceMinor, ctx.config.CURRENCY)}.`,
+    });
+    await markTakingQuotes(trx, design);
+    return quote;
+  });
+}
+
+export function withdrawQuote(ctx: Context, key: Invitation): Promise<void> {
+  return withLockedDesign(ctx.db, key, async (trx, design) => {
+    checkTakingQuotes(ctx, design);
+    const moved = await moveQuotes(
+      ctx,
+      trx,
+      { designId: design.id, bakerId: key.bakerId, status: 'sent' },
+      'withdrawn',
+    );
+    if (moved.length > 0) {
+      const { kitchenName } = await loadKitchen(trx, key.bakerId);
+      await tellBuyer(ctx, trx, design, {
+        title: 'A quote was withdrawn',
+        body: `${kitchenName} withdrew the quote for your ${cakeName(design)}.`,
+      });
+      await markTakingQuotes(trx, design);
+    }
+  });
+}
+
+export function declineRequest(ctx: Context, key: Invitation): Promise<void> {
+  return withLockedDesign(ctx.db, key, async (trx, design) => {
+    checkTakingQuotes(ctx, design);
+    // While she is still among those who hear of it, so that it leaves her list.
+    await announceDesign(trx, design);
+    await dropBaker(ctx, trx, design, key.bakerId);
+  });
+}
+
+export async function acceptQuote(
+  ctx: Context,
+  buyerId: string,
+  quoteId: string,
+  revision: number,
+): Promise<void> {
+  const { designId } = await loadBuyersQuote(ctx.db, buyerId, quoteId);
+  await withLockedDesign(ctx.db, { id: designId }, async (trx, design) => {
+    const quote = await loadBuyersQuote(trx, buyerId, quoteId);
+    if (quote.status === 'accepted') {
+      return;
+    }
+    checkTakingQuotes(ctx, design);
+    const kitchen = await loadKitchen(trx, quote.bakerId);
+    if (quote.status !== 'sent') {
+      throw conflict('quote_unavailable', `This quote from ${kitchen.kitchenName} no longer stands.`);
+    }
+    if (quote.revision !== revision) {
+      throw conflict(
+        'quote_changed',
+        `${kitchen.kitchenName} has just revised this quote. Please read it again.`,
+      );
+    }
+    checkTakingOrders(kitchen);
+    if ((await firstSlotMs(ctx, trx, kitchen, design, quote.earliestAt)) === null) {
+      throw conflict('slot_unavailable', `${kitchen.kitchenName} has no free time left before your date.`);
+    }
+    await moveQuotes(ctx, trx, { designId, bakerId: quote.bakerId }, 'accepted');
+    const others = await moveQuotes(ctx, trx, { designId, status: 'sent' }, 'rejected');
+    const payBy = new Date(
+      Math.min(ctx.clock.now().getTime() + PAY_QUOTE_WITHIN_MS, design.requiredAt.getTime()),
+    );
+    await trx.updateTable('designs').set({ status: 'accepted', payBy }).where('id', '=', designId).execute();
+    await tellBakers(ctx, trx, design, [quote.bakerId], {
+      title: 'Your quote was accepted',
+      body: `The order for the ${cakeName(design)} will reach you once it is paid. Do not bake before then.`,
+    });
+    await tellBakers(ctx, trx, design, others, {
+      title: 'Another baker was chosen',
+      body: `Thank you for quoting for the ${cakeName(design)}.`,
+    });
+    await announceDesign(trx, design);
+  });
+}

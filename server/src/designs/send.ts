@@ -1,0 +1,100 @@
+import { createHash } from 'node:crypto';
+import { checkRequiredAt, cityAt, LIMITS, TAKING_QUOTES } from '@homebaker/domain';
+import type { ParsedRequestOf } from '@homebaker/domain/contract';
+import { sql } from 'kysely';
+import { claimPhotos } from '../media';
+import { districtAt, liveCities } from '../places';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/database';
+import { conflict, invalid } from '../platform/errors';
+import { inviteBakers } from './invitations';
+import { announceDesign } from './notices';
+import type { DesignRow } from './tables';
+
+type NewDesign = ParsedRequestOf<'POST /designs'>['body'];
+
+const noBakers = (): Error =>
+  conflict('no_bakers', 'No baker reaches that place yet. Try another destination.');
+
+const fingerprintOf = (request: NewDesign): string =>
+  createHash('sha256').update(JSON.stringify(request)).digest('hex');
+
+async function sentEarlier(db: Db, buyerId: string, request: NewDesign): Promise<DesignRow | undefined> {
+  const design = await db
+    .selectFrom('designs')
+    .selectAll()
+    .where(eb => eb.and({ buyerId, idempotencyKey: request.idempotencyKey }))
+    .executeTakeFirst();
+  if (design && design.fingerprint !== fingerprintOf(request)) {
+    throw conflict(
+      'already_sent',
+      'This design reached the bakers before your last changes. Cancel it under Requests, then send this one.',
+    );
+  }
+  return design;
+}
+
+async function checkRoomForAnother(db: Db, buyerId: string): Promise<void> {
+  const { open } = await db
+    .selectFrom('designs')
+    .select(eb => eb.fn.countAll<number>().as('open'))
+    .where('buyerId', '=', buyerId)
+    .where('status', 'in', TAKING_QUOTES)
+    .executeTakeFirstOrThrow();
+  if (open >= LIMITS.openDesigns) {
+    throw conflict(
+      'too_many_designs',
+      `You can have ${LIMITS.openDesigns} open design requests. Cancel one to send another.`,
+    );
+  }
+}
+
+/** Gives the design already sent with this key, or sends one. */
+export async function sendDesign(ctx: Context, buyerId: string, request: NewDesign): Promise<DesignRow> {
+  const earlier = await sentEarlier(ctx.db, buyerId, request);
+  if (earlier) {
+    return earlier;
+  }
+  const { destination, baseProductId, ...choices } = request;
+  const date = checkRequiredAt(request.requiredAt, ctx.clock.now().getTime());
+  if (!date.ok) {
+    throw invalid('requiredAt', date.message);
+  }
+  const city = cityAt(await liveCities(ctx.db), destination);
+  if (!city) {
+    throw noBakers();
+  }
+  const district = await districtAt(ctx, destination);
+
+  return ctx.db.transaction().execute(async trx => {
+    // A retry may arrive while the first request is still running.
+    await sql`select pg_advisory_xact_lock(hashtext(${`designs:${buyerId}`}))`.execute(trx);
+    const raced = await sentEarlier(trx, buyerId, request);
+    if (raced) {
+      return raced;
+    }
+    await checkRoomForAnother(trx, buyerId);
+    await claimPhotos(trx, buyerId, request.photoIds, 'private');
+    const design = await trx
+      .insertInto('designs')
+      .values({
+        ...choices,
+        ...destination,
+        buyerId,
+        district,
+        baseProductId: trx.selectFrom('products').select('id').where('id', '=', baseProductId),
+        fingerprint: fingerprintOf(request),
+        cityId: city.id,
+        timeZone: city.timeZone,
+        status: 'open',
+        createdAt: ctx.clock.now(),
+      })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    if ((await inviteBakers(ctx, trx, design)) === 0) {
+      throw noBakers();
+    }
+    await announceDesign(trx, design);
+    return design;
+  });
+}

@@ -1,0 +1,111 @@
+import { after, cakePriceMinor, DAY_MS, DESIGN_NAMES, designExpiresAt, HOUR_MS } from '@homebaker/domain';
+import type { ResultOf } from '@homebaker/domain/contract';
+import { pictureOf } from '../catalogue';
+import { loadKitchen } from '../kitchens';
+import { photosOf } from '../media';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/database';
+import { ratesOf } from './guide';
+import { drawingOf, findQuote, liveOrderOf } from './queries';
+import { firstSlotMs } from './quotes';
+import type { DesignRow } from './tables';
+
+// Each route's schema keeps only its own fields, so a row's place and buyer never leave the server.
+export const cardOf = (design: DesignRow) => ({
+  ...design,
+  name: DESIGN_NAMES[design.occasion],
+  picture: pictureOf(drawingOf(design), []),
+  expiresAt: designExpiresAt(design.requiredAt),
+});
+
+export async function briefOf(ctx: Context, design: DesignRow): Promise<ResultOf<'GET /orders/:id/design'>> {
+  const base = await ctx.db
+    .selectFrom('products')
+    .select('name')
+    .where('id', '=', design.baseProductId)
+    .executeTakeFirst();
+  return {
+    ...cardOf(design),
+    drawing: drawingOf(design),
+    photos: photosOf(ctx, design.photoIds),
+    basedOn: base?.name ?? null,
+  };
+}
+
+const messagesOf = (db: Db, which: { designId: string; bakerId?: string }) =>
+  db
+    .selectFrom('designMessages')
+    .selectAll()
+    .where(eb => eb.and(which))
+    .orderBy('id')
+    .execute();
+
+export async function buyerView(ctx: Context, design: DesignRow): Promise<ResultOf<'GET /designs/:id'>> {
+  const { db } = ctx;
+  const bakers = await db
+    .selectFrom('designInvitations')
+    .innerJoin('bakers', 'bakers.id', 'bakerId')
+    .select([
+      'bakerId',
+      'distanceKm',
+      'declined',
+      'kitchenName',
+      'ratingAvg',
+      'ratingCount',
+      'offersDelivery',
+      'offersPickup',
+    ])
+    .where('designId', '=', design.id)
+    .orderBy('designInvitations.position')
+    .execute();
+  const quotes = await db.selectFrom('quotes').selectAll().where('designId', '=', design.id).execute();
+  const messages = await messagesOf(db, { designId: design.id });
+  return {
+    ...(await briefOf(ctx, design)),
+    payBy: design.payBy,
+    orderId: (await liveOrderOf(db, design.id))?.id ?? null,
+    bakers: bakers.map(baker => ({
+      ...baker,
+      quote: quotes.find(quote => quote.bakerId === baker.bakerId) ?? null,
+      thread: messages.filter(message => message.bakerId === baker.bakerId),
+    })),
+  };
+}
+
+const SUGGEST_WITHIN_MS = [6 * HOUR_MS, DAY_MS, 7 * DAY_MS];
+
+async function suggestedSlotMs(ctx: Context, design: DesignRow, bakerId: string): Promise<number | null> {
+  const kitchen = await loadKitchen(ctx.db, bakerId);
+  for (const withinMs of SUGGEST_WITHIN_MS) {
+    const slotMs = await firstSlotMs(ctx, ctx.db, kitchen, design, after(design.requiredAt, -withinMs));
+    if (slotMs !== null) {
+      return slotMs;
+    }
+  }
+  return null;
+}
+
+export async function bakerView(
+  ctx: Context,
+  design: DesignRow,
+  bakerId: string,
+): Promise<ResultOf<'GET /kitchen/requests/:id'>> {
+  const { db } = ctx;
+  const which = { designId: design.id, bakerId };
+  const { distanceKm } = await db
+    .selectFrom('designInvitations')
+    .select('distanceKm')
+    .where(eb => eb.and(which))
+    .executeTakeFirstOrThrow();
+  const { middle } = await ratesOf(db, [bakerId]);
+  const order = await liveOrderOf(db, design.id);
+  return {
+    ...(await briefOf(ctx, design)),
+    distanceKm,
+    quote: (await findQuote(db, which)) ?? null,
+    thread: await messagesOf(db, which),
+    suggestedAt: await suggestedSlotMs(ctx, design, bakerId),
+    usualPriceMinor: middle === null ? null : cakePriceMinor(middle, design.weightGrams, design.tiers),
+    orderId: order?.bakerId === bakerId && order.paymentId ? order.id : null,
+  };
+}

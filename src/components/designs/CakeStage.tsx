@@ -1,0 +1,47 @@
+import { describeFinish, formatServings, formatWeight, plural } from '@homebaker/domain';
+import type { Drawing } from '@homebaker/domain/drawing';
+import { View } from 'react-native';
+import { LiveDrawing } from '../ui/LiveDrawing';
+import { Text } from '../ui/Text';
+import { makeStyles, radius, space } from '../ui/theme';
+
+interface Props {
+  drawing: Drawing;
+  message: string;
+  /** Null while what is typed is not a weight. */
+  weightGrams: number | null;
+  height: number;
+}
+
+export function CakeStage({ drawing, message, weightGrams, height }: Props) {
+  const styles = useStyles();
+  const label = `A ${drawing.shape} cake of ${plural(drawing.tiers, 'tier')}. ${describeFinish(drawing)}`;
+  return (
+    <View>
+      <LiveDrawing drawing={drawing} message={message} label={label} height={height} />
+      {weightGrams !== null && (
+        <View style={styles.size}>
+          <Text variant="label" style={styles.words}>
+            {formatWeight(weightGrams)}
+          </Text>
+          <Text variant="small" colour="quiet" style={styles.words}>
+            {`Serves ${formatServings(weightGrams)}`}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(theme => ({
+  size: {
+    position: 'absolute',
+    top: space.sm,
+    left: space.sm,
+    paddingHorizontal: space.sm + 2,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+    backgroundColor: theme.card,
+  },
+  words: { fontSize: 12, lineHeight: 16 },
+}));

@@ -1,0 +1,16 @@
+import type { OrderSummary } from '@homebaker/domain/contract';
+import { useOrderDesignQuery } from '../../stores/designsApi';
+import { Loaded } from '../ui/Loaded';
+import { Section } from '../ui/Section';
+import { DesignBriefView } from './DesignBriefView';
+
+/** The accepted design and its photos. A catalogue order has none. */
+export function OrderDesign({ order }: { order: Pick<OrderSummary, 'id' | 'items'> }) {
+  const isCustom = order.items.some(item => item.listingId === null);
+  const design = useOrderDesignQuery({ params: { id: order.id } }, { skip: !isCustom });
+  return isCustom ? (
+    <Section title="The design">
+      <Loaded query={design}>{brief => <DesignBriefView design={brief} />}</Loaded>
+    </Section>
+  ) : null;
+}
