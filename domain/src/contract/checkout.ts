@@ -1,8 +1,23 @@
 import { z } from 'zod';
+import { readAccountNumber } from '../kitchens';
+import { FULFILMENTS, ORDER_STATUSES } from '../lifecycle';
 import { LIMITS, TEXT_LIMITS } from '../limits';
 import { PAYMENT_METHODS } from '../market';
+import { PAYMENT_PROGRESS } from '../payments';
 import { MAX_CATALOGUE_GRAMS } from '../weights';
-import { byId, id, instant, instantInput, minor, shape, text, tiers, weightGrams } from './fields';
+import {
+  byId,
+  id,
+  instant,
+  instantInput,
+  listOf,
+  minor,
+  shape,
+  text,
+  through,
+  tiers,
+  weightGrams,
+} from './fields';
 import { buyerOrder, orderItem } from './orders';
 import type { Routes } from './route';
 
@@ -23,42 +38,73 @@ export const cartLines = z
   .min(1)
   .max(LIMITS.cartLines, `A cart holds up to ${LIMITS.cartLines} lines.`);
 
+const idempotencyKey = text(TEXT_LIMITS.name).refine(key => key.length >= 16, 'Use 16 characters or more.');
+
 const basket = z.object({
-  lines: cartLines,
-  idempotencyKey: text(TEXT_LIMITS.name).refine(key => key.length >= 16),
+  lines: cartLines.optional().describe('Either these or quoteId'),
+  quoteId: id.optional(),
+  idempotencyKey,
+  fulfilment: z.enum(FULFILMENTS).default('pickup'),
+  addressId: id.nullable().default(null),
 });
 
 export const checkoutPreview = z.object({
   kitchenName: z.string(),
+  offersDelivery: z.boolean(),
+  offersPickup: z.boolean(),
   pickupArea: z.string(),
   pickupCode: z.string(),
   timeZone: z.string(),
   kitchenIsOpen: z.boolean(),
   items: z.array(orderItem),
   subtotalMinor: z.number(),
-  deliveryFeeMinor: z.number(),
-  totalMinor: z.number(),
+  /** Why it cannot reach the buyer in the way asked for. The fee and total are then null, never guessed. */
+  obstacle: z.object({ code: z.string(), message: z.string() }).nullable(),
+  deliveryFeeMinor: z.number().nullable(),
+  totalMinor: z.number().nullable(),
+  /** For a week beside the suggested one, and on the day of `showDayOf`. */
   slots: z.array(z.object({ start: instant, full: z.boolean() })),
+  /** The earliest open slot for a cart, and the latest for a quote. */
+  suggestedSlot: instant.nullable(),
+  /** One open slot of every day that has any. */
+  openDays: z.array(instant),
 });
 export type CheckoutPreview = z.output<typeof checkoutPreview>;
 
 const paymentMethod = z.enum(PAYMENT_METHODS);
-const paymentPage = z.object({ orderId: z.string(), authorizationUrl: z.string().nullable() });
+/** As typed: the server reads it for its own country. */
+const phone = text(TEXT_LIMITS.name).nullable().default(null);
+
+const paymentPage = z.object({
+  orderId: z.string(),
+  status: z.enum(ORDER_STATUSES),
+  /** Null when nothing is owed. */
+  authorizationUrl: z.string().nullable(),
+  /** Where the page sends the buyer when she is done with it, paid or not. */
+  returnUrl: z.string(),
+});
+export type PaymentPage = z.output<typeof paymentPage>;
 
 export const checkoutRoutes = {
   'POST /checkout/preview': {
-    summary: 'Prices a basket and lists its slots',
+    summary: 'Prices a cart or an accepted quote, and lists its slots',
     access: 'user',
-    body: basket,
+    body: basket.extend({ showDayOf: instantInput.optional() }),
     response: checkoutPreview,
   },
   'POST /orders': {
     summary: 'Creates an order, holds its slot and starts its payment. The same key gives the same order',
     access: 'user',
     body: basket.extend({
+      replacesKey: idempotencyKey.optional().describe('Cancels the unpaid order made with that key'),
       slotStart: instantInput,
       expectedTotalMinor: minor,
       allergyNote: text(TEXT_LIMITS.note).default(''),
+      giftNote: text(TEXT_LIMITS.note).default(''),
+      recipientName: text(TEXT_LIMITS.name).default(''),
+      recipientPhone: phone,
+      buyerPhone: phone,
+      isSurprise: z.boolean().default(false),
       paymentMethod,
     }),
     response: paymentPage,
@@ -74,7 +120,27 @@ export const checkoutRoutes = {
     summary: 'Asks Paystack whether the order has been paid',
     access: 'user',
     params: byId,
-    response: buyerOrder,
+    response: buyerOrder.extend({ paymentProgress: z.enum(PAYMENT_PROGRESS) }),
+  },
+  'GET /orders/:id/return': {
+    summary: 'The page to which Paystack sends the buyer back',
+    access: 'public',
+    params: byId,
+    produces: 'text/html; charset=utf-8',
+  },
+  'GET /banks': {
+    summary: 'The banks that Paystack knows in this country, all in one page',
+    access: 'user',
+    response: listOf(z.object({ id: z.string(), code: z.string(), name: z.string() })),
+  },
+  'POST /refunds/:id/account': {
+    summary: 'Gives the bank account for a refund that needs one',
+    access: 'user',
+    params: byId,
+    body: z.object({
+      bankCode: text(TEXT_LIMITS.name),
+      accountNumber: z.string().transform(through(readAccountNumber)),
+    }),
   },
   'POST /webhooks/paystack': {
     summary: 'Paystack’s signed events',

@@ -26,12 +26,27 @@ export const refuse = (
 export interface PageQuery {
   page?: string;
   perPage?: string;
+  from?: string;
+  to?: string;
 }
 
-export function listReply(message: string, rows: object[], query: PageQuery): object {
+/** Whether a row was created inside the list's `from` and `to`. */
+export const createdWithin =
+  ({ from, to }: PageQuery) =>
+  ({ createdAt }: { createdAt: string }): boolean =>
+    (!from || Date.parse(createdAt) >= Date.parse(from)) && (!to || Date.parse(createdAt) <= Date.parse(to));
+
+export function listReply(message: string, rows: object[], query: PageQuery, moreMeta: object = {}): object {
   const [page, perPage] = [Number(query.page ?? 1), Number(query.perPage ?? 50)];
   const skipped = (page - 1) * perPage;
-  const meta = { total: rows.length, skipped, perPage, page, pageCount: Math.ceil(rows.length / perPage) };
+  const meta = {
+    total: rows.length,
+    skipped,
+    perPage,
+    page,
+    pageCount: Math.ceil(rows.length / perPage),
+    ...moreMeta,
+  };
   return { status: true, message, data: rows.slice(skipped, skipped + perPage), meta };
 }
 

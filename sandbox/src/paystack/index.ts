@@ -1,22 +1,33 @@
 import type { Host, StandIn } from '../host';
 import { openAccount, SECRET_KEY, type PaystackAccount } from './account';
+import { addBanks } from './banks';
+import { addChargebacks, type Chargebacks } from './chargebacks';
 import { addCharges, type Charges } from './charges';
+import { addCheckoutPage } from './checkoutPage';
+import { addPanel } from './panel';
 import { addRefunds, type Refunds } from './refunds';
 
 export interface PaystackStandIn extends StandIn, PaystackAccount {
   charges: Charges;
   refunds: Refunds;
+  chargebacks: Chargebacks;
 }
 
 export function startPaystack(host: Host): PaystackStandIn {
   const account = openAccount(host);
   const charges = addCharges(host, account);
-  const refunds = addRefunds(host, account, charges);
-  return {
+  const parts = {
     ...account,
     charges,
-    refunds,
+    refunds: addRefunds(host, account, charges),
+    chargebacks: addChargebacks(host, account, charges),
+  };
+  addCheckoutPage(host, charges);
+  addBanks(account);
+  return {
+    ...parts,
     env: () => ({ PAYSTACK_URL: `${host.url()}/paystack`, PAYSTACK_SECRET_KEY: SECRET_KEY }),
-    tick: refunds.process,
+    panel: addPanel(host, parts),
+    tick: parts.refunds.process,
   };
 }

@@ -1,21 +1,32 @@
+import type { Currency } from '@homebaker/domain';
 import type { Host } from '../host';
-import { listReply, refuse, type PageQuery, type PaystackAccount } from './account';
+import { createdWithin, listReply, refuse, type PageQuery, type PaystackAccount } from './account';
+import { BANKS } from './banks';
 import type { Charges } from './charges';
+import { createdRefund, listedRefund, redirectedRefund } from './replies';
+
+interface BankAccount {
+  account_number: string;
+  bank_id: string;
+}
 
 export interface Refund {
   id: number;
   transaction: number;
   transaction_reference: string;
   amount: number;
-  currency: string;
+  currency: Currency;
   merchant_note: string;
   status: 'pending' | 'processed' | 'failed' | 'needs-attention';
+  createdAt: string;
+  /** Given after it needed attention, which it then no longer does. */
+  account?: BankAccount;
 }
 
 export interface Refunds {
   all: Refund[];
-  /** What becomes of pending refunds at the next `process`. */
-  next: { status: Refund['status'] };
+  /** What becomes of pending refunds at the next `process`. `refused` turns new ones away, as a low balance does. */
+  next: { status: Refund['status'] | 'refused' };
   process(): Promise<void>;
   refundedMinor(reference: string): number;
 }
@@ -43,6 +54,9 @@ export function addRefunds(host: Host, account: PaystackAccount, charges: Charge
         if (amount + refundedMinor(charge.reference) > charge.amount) {
           return refuse(reply, 400, 'Total refund amount cannot be greater than original transaction amount');
         }
+        if (next.status === 'refused') {
+          return refuse(reply, 400, 'Insufficient balance to process refund', 'insufficient_balance');
+        }
         const refund: Refund = {
           id: all.length + 1,
           transaction: charge.id,
@@ -51,23 +65,50 @@ export function addRefunds(host: Host, account: PaystackAccount, charges: Charge
           currency: charge.currency,
           merchant_note,
           status: 'pending',
+          createdAt: host.clock.now().toISOString(),
         };
         all.push(refund);
         save();
         return {
           status: true,
           message: 'Refund has been queued for processing',
-          data: { ...refund, transaction: charge },
+          data: createdRefund(refund, charge),
         };
       },
     );
-    api.get<{ Querystring: PageQuery & { transaction?: string } }>('/refund', ({ query }) =>
-      listReply(
-        'Refunds retrieved',
-        all.filter(refund => !query.transaction || String(refund.transaction) === query.transaction),
-        query,
-      ),
+    api.post<{ Params: { id: string }; Body: { refund_account_details: BankAccount } }>(
+      '/refund/retry_with_customer_details/:id',
+      ({ params, body: { refund_account_details: details } }, reply) => {
+        const refund = all.find(({ id }) => String(id) === params.id);
+        if (refund?.status !== 'needs-attention') {
+          return refuse(reply, 422, 'Only a refund that needs attention can be retried');
+        }
+        if (!BANKS.some(({ id }) => String(id) === details.bank_id)) {
+          return refuse(reply, 422, 'Could not resolve the account');
+        }
+        Object.assign(refund, { status: 'pending', account: details });
+        save();
+        return {
+          status: true,
+          message: 'Refund retried and has been queued for processing',
+          data: redirectedRefund(refund),
+        };
+      },
     );
+    api.get<{ Querystring: PageQuery & { transaction?: string } }>('/refund', ({ query }) => {
+      const refunds = all
+        .filter(createdWithin(query))
+        .filter(refund => !query.transaction || String(refund.transaction) === query.transaction);
+      const rows = refunds.flatMap(refund => {
+        const charge = charges.byReference[refund.transaction_reference];
+        return charge ? listedRefund(refund, charge) : [];
+      });
+      const failedRefundCount = refunds.filter(refund => refund.status === 'failed').length;
+      return listReply('Refunds retrieved', rows, query, {
+        perPage: query.perPage ?? '50',
+        failedRefundCount,
+      });
+    });
   });
 
   return {
@@ -75,9 +116,13 @@ export function addRefunds(host: Host, account: PaystackAccount, charges: Charge
     next,
     refundedMinor,
     async process() {
-      for (const refund of all.filter(({ status }) => status === 'pending' && next.status !== 'pending')) {
+      const { status } = next;
+      if (status === 'pending' || status === 'refused') {
+        return;
+      }
+      for (const refund of all.filter(each => each.status === 'pending')) {
         const { transaction_reference, amount, currency } = refund;
-        refund.status = next.status;
+        refund.status = status === 'needs-attention' && refund.account ? 'processed' : status;
         save();
         await account.sendWebhook(`refund.${refund.status}`, {
           status: refund.status,

@@ -2,6 +2,7 @@ import {
   formatWeight,
   isTakingOrders,
   leadTimeHoursFor,
+  LIMITS,
   linePriceMinor,
   orderingWindow,
   takesWeight,
@@ -9,16 +10,18 @@ import {
 } from '@homebaker/domain';
 import type { CartLine, OrderItem } from '@homebaker/domain/contract';
 import { pictureOf } from '../catalogue';
+import { quotedBasket } from '../designs';
 import { loadKitchen, rateMinorOf, type Kitchen } from '../kitchens';
 import type { Db } from '../platform/database';
 import { conflict, forbidden, invalid } from '../platform/errors';
 
-export interface Basket {
+interface Basket {
   kitchen: Kitchen;
   items: OrderItem[];
   subtotalMinor: number;
   leadTimeHours: number;
   window: SlotWindow;
+  designId?: string;
 }
 
 const loadListings = (db: Db, lines: CartLine[]) =>
@@ -89,14 +92,7 @@ function itemFor(line: CartLine, listing: Listing): OrderItem {
   };
 }
 
-/** Prices a cart from the database, whatever the app believed. */
-export async function priceBasket(
-  db: Db,
-  buyerId: string,
-  lines: CartLine[],
-  now: Date,
-  { lock = false } = {},
-): Promise<Basket> {
+async function priceCart(db: Db, lines: CartLine[], now: Date, lock: boolean): Promise<Basket> {
   const listings = await loadListings(db, lines);
   const items = lines.map(line => {
     const listing = listings.find(({ id }) => id === line.listingId);
@@ -110,9 +106,6 @@ export async function priceBasket(
     throw invalid('lines', 'An order comes from one baker.');
   }
   const kitchen = await loadKitchen(db, bakerId, { lock });
-  if (kitchen.userId === buyerId) {
-    throw forbidden('You cannot order from your own kitchen.');
-  }
   if (!isTakingOrders(kitchen) || !kitchen.cityIsLive) {
     throw conflict('baker_unavailable', `${kitchen.kitchenName} is not taking orders right now.`);
   }
@@ -125,4 +118,29 @@ export async function priceBasket(
     leadTimeHours,
     window: orderingWindow(now.getTime(), leadTimeHours),
   };
+}
+
+/** Prices a cart or a quote from the database, whatever the app believed. */
+export async function priceBasket(
+  db: Db,
+  buyerId: string,
+  { lines, quoteId }: { lines?: CartLine[]; quoteId?: string },
+  now: Date,
+  { lock = false } = {},
+): Promise<Basket> {
+  let basket: Basket;
+  if (lines && !quoteId) {
+    basket = await priceCart(db, lines, now, lock);
+  } else if (quoteId && !lines) {
+    basket = await quotedBasket(db, buyerId, quoteId, now, { lock });
+  } else {
+    throw invalid('lines', 'Order either a cart or a quote.');
+  }
+  if (basket.kitchen.userId === buyerId) {
+    throw forbidden('You cannot order from your own kitchen.');
+  }
+  if (basket.subtotalMinor > LIMITS.amountMinor) {
+    throw invalid('lines', 'That is more than one order can hold.');
+  }
+  return basket;
 }

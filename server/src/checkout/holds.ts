@@ -1,7 +1,31 @@
-import type { Sweep } from '../platform/feature';
-import { forEachDue } from '../platform/workers';
+import { after, HOLD_MS } from '@homebaker/domain';
 import { lockOrder, transition } from '../orders';
-import { verifyPayments } from './settlement';
+import { askTogether, AT_ONCE } from '../payments';
+import type { Context } from '../platform/context';
+import type { Sweep } from '../platform/feature';
+import { announce } from '../platform/live';
+import { verifyPayments } from './verification';
+
+async function endHold(ctx: Context, orderId: string): Promise<void> {
+  // Without an answer the place is still freed; the poll finds any payment later and returns it.
+  const progress = await verifyPayments(ctx, orderId).catch((err: unknown) =>
+    ctx.log.warn({ err }, 'hold ended unverified'),
+  );
+  await ctx.db.transaction().execute(async trx => {
+    const order = await lockOrder(trx, { id: orderId });
+    const now = ctx.clock.now();
+    if (!order.holdUntil || order.holdUntil > now) {
+      return;
+    }
+    const extendedUntil = after(order.createdAt, 2 * HOLD_MS);
+    if (progress === 'in_progress' && now < extendedUntil) {
+      await trx.updateTable('orders').set({ holdUntil: extendedUntil }).where('id', '=', order.id).execute();
+      await announce(trx, [order.buyerId], ['Order']);
+    } else {
+      await transition(ctx, trx, order, { action: 'lapse', actor: 'system' });
+    }
+  });
+}
 
 export const endHolds: Sweep = {
   name: 'end holds',
@@ -11,16 +35,9 @@ export const endHolds: Sweep = {
       .select('id')
       .where('status', '=', 'pending_payment')
       .where('holdUntil', '<=', ctx.clock.now())
-      .limit(200)
+      .orderBy('holdUntil')
+      .limit(AT_ONCE)
       .execute();
-    await forEachDue(ctx, due, async key => {
-      await verifyPayments(ctx, key.id);
-      await ctx.db.transaction().execute(async trx => {
-        const order = await lockOrder(trx, key);
-        if (order.status === 'pending_payment') {
-          await transition(ctx, trx, order, { action: 'lapse', actor: 'system' });
-        }
-      });
-    });
+    await askTogether(ctx, due, order => endHold(ctx, order.id));
   },
 };

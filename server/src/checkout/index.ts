@@ -2,10 +2,19 @@ import type { Feature } from '../platform/feature';
 import { charge } from '../providers/paystack/charges';
 import { endHolds } from './holds';
 import { routes } from './routes';
-import { pollPayments, settleCharge } from './settlement';
+import { settleCharge } from './settlement';
+import { pollPayments } from './verification';
 
 export const checkout: Feature = {
   routes,
   sweeps: [pollPayments, endHolds],
-  paystackEvents: { 'charge.success': (ctx, data) => settleCharge(ctx, charge.parse(data)) },
+  paystackEvents: {
+    // An event that cannot be read is left to the poll.
+    async 'charge.success'(ctx, data) {
+      const event = charge.safeParse(data);
+      if (event.success) {
+        await settleCharge(ctx, event.data);
+      }
+    },
+  },
 };

@@ -1,8 +1,16 @@
-import { after, MARKETS, MINUTE_MS, type PaymentMethod } from '@homebaker/domain';
+import { randomUUID } from 'node:crypto';
+import { after, MARKETS, type PaymentMethod } from '@homebaker/domain';
+import type { PaymentPage } from '@homebaker/domain/contract';
+import { sql } from 'kysely';
 import type { OrderRow } from '../orders';
+import { API_PREFIX } from '../platform/api';
 import type { Context } from '../platform/context';
-import { invalid } from '../platform/errors';
+import { invalid, tooMany } from '../platform/errors';
+import { html } from '../platform/html';
 import { initializeCharge } from '../providers/paystack/charges';
+import { POLL_EVERY_MS } from './verification';
+
+const MAX_ATTEMPTS = 10;
 
 export function checkPaymentMethod(ctx: Context, method: PaymentMethod | undefined): void {
   if (method && !MARKETS[ctx.config.CURRENCY].paymentMethods.includes(method)) {
@@ -10,51 +18,93 @@ export function checkPaymentMethod(ctx: Context, method: PaymentMethod | undefin
   }
 }
 
-/** Reopens the saved page where there is one, since a reference can be initialised only once. Null when nothing is owed. */
-export async function paymentPageFor(
+const returnUrlFor = (ctx: Context, order: OrderRow): string =>
+  `${ctx.config.PUBLIC_URL}${API_PREFIX}/orders/${order.id}/return`;
+
+/** Nobody can pay until we hand the page out, so the attempt is recorded only once Paystack has answered. */
+async function startAttempt(
+  ctx: Context,
+  order: OrderRow,
+  email: string,
+  method: PaymentMethod,
+): Promise<string | null> {
+  const id = randomUUID();
+  const { totalMinor: amountMinor, currency } = order;
+  const returnUrl = returnUrlFor(ctx, order);
+  const authorizationUrl = await initializeCharge(ctx, {
+    reference: id,
+    email,
+    method,
+    amountMinor,
+    currency,
+    returnUrl,
+  });
+  const now = ctx.clock.now();
+  const saved = await ctx.db
+    .insertInto('payments')
+    .values({
+      id,
+      orderId: order.id,
+      method,
+      amountMinor,
+      status: 'initiated',
+      authorizationUrl,
+      nextPollAt: after(now, POLL_EVERY_MS),
+      createdAt: now,
+      updatedAt: now,
+    })
+    // Two requests that race both get the page of the first.
+    .onConflict(clash =>
+      clash
+        .columns(['orderId', 'method'])
+        .where('status', '=', sql.lit('initiated'))
+        .doUpdateSet({ updatedAt: now }),
+    )
+    .returning('authorizationUrl')
+    .executeTakeFirstOrThrow();
+  return saved.authorizationUrl;
+}
+
+/** Reopens the saved page while it is usable, since a reference can be initialised only once. */
+async function openAttempt(
   ctx: Context,
   order: OrderRow,
   email: string,
   chosen?: PaymentMethod,
 ): Promise<string | null> {
-  if (order.status !== 'pending_payment') {
-    return null;
-  }
-  const saved = await ctx.db
+  const attempts = await ctx.db
     .selectFrom('payments')
-    .select('authorizationUrl')
-    .where(eb => eb.and({ orderId: order.id, status: 'initiated', ...(chosen && { method: chosen }) }))
-    .where('authorizationUrl', 'is not', null)
+    .select(['method', 'status', 'authorizationUrl'])
+    .where('orderId', '=', order.id)
     .orderBy('createdAt', 'desc')
-    .executeTakeFirst();
-  if (saved) {
-    return saved.authorizationUrl;
+    .execute();
+  const method =
+    chosen ?? MARKETS[order.currency].paymentMethods.find(each => each === attempts[0]?.method) ?? 'card';
+  const usable = attempts.find(attempt => attempt.status === 'initiated' && attempt.method === method);
+  if (!usable && attempts.length >= MAX_ATTEMPTS) {
+    throw tooMany(`An order allows ${MAX_ATTEMPTS} tries at paying. Please cancel it and order again.`);
   }
-  const now = ctx.clock.now();
-  const method = chosen ?? 'card';
-  const { id } = await ctx.db
-    .insertInto('payments')
-    .values({
-      orderId: order.id,
-      method,
-      amountMinor: order.totalMinor,
-      status: 'initiated',
-      nextPollAt: after(now, MINUTE_MS),
-      createdAt: now,
-      updatedAt: now,
-    })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  const orderUrl = `${ctx.config.PUBLIC_URL}/orders/${order.id}`;
-  const authorizationUrl = await initializeCharge(ctx, {
-    reference: id,
-    email,
-    method,
-    amountMinor: order.totalMinor,
-    currency: order.currency,
-    callbackUrl: orderUrl,
-    cancelUrl: orderUrl,
-  });
-  await ctx.db.updateTable('payments').set({ authorizationUrl }).where('id', '=', id).execute();
-  return authorizationUrl;
+  return usable?.authorizationUrl ?? startAttempt(ctx, order, email, method);
+}
+
+export const paymentPageFor = async (
+  ctx: Context,
+  order: OrderRow,
+  email: string,
+  method?: PaymentMethod,
+): Promise<PaymentPage> => ({
+  orderId: order.id,
+  status: order.status,
+  returnUrl: returnUrlFor(ctx, order),
+  authorizationUrl: order.status === 'pending_payment' ? await openAttempt(ctx, order, email, method) : null,
+});
+
+/** A browser goes on to the order. The app closes its WebView at this address, though Android may show it first. */
+export function returnPage(orderId: string): string {
+  // prettier-ignore
+  return html`<!doctype html>
+<html lang="en"><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
+<meta name="color-scheme" content="light dark"><meta http-equiv="refresh" content="0; url=/orders/${orderId}">
+<title>Back to your order</title><link rel="icon" href="data:,">
+<main><p><a href="/orders/${orderId}">Back to your order</a></p></main></html>`.markup;
 }

@@ -1,72 +1,134 @@
-import { createHmac } from 'node:crypto';
-import { formatMoney } from '@homebaker/domain';
-import type { ParsedRequestOf } from '@homebaker/domain/contract';
+import { formatMoney, MARKETS, SURPRISE_NEEDS_PHONE } from '@homebaker/domain';
+import { readPhone } from '@homebaker/domain/phone';
 import { sql } from 'kysely';
-import { createOrder, findSeat, type OrderRow } from '../orders';
+import {
+  createOrder,
+  findOrder,
+  findSeat,
+  lockOrder,
+  statusChanged,
+  transition,
+  type OrderRow,
+} from '../orders';
 import type { Context } from '../platform/context';
-import { conflict } from '../platform/errors';
+import { violates, type Db } from '../platform/database';
+import { conflict, invalid, notFound } from '../platform/errors';
 import { priceBasket } from './basket';
+import { earlierOrders, type OrderRequest } from './earlierOrders';
+import { deliveryFrom, pickupFrom, type Handover } from './handover';
+import { pickupCodeFor } from './pickupCode';
+import { verifyPayments } from './verification';
 
-/** Derived, so that Checkout can show it before the order exists. */
-export function pickupCodeFor(ctx: Context, buyerId: string, idempotencyKey: string): string {
-  const digest = createHmac('sha256', ctx.config.SESSION_SECRET)
-    .update(`pickup:${buyerId}:${idempotencyKey}`)
-    .digest();
-  return String(digest.readUIntBE(0, 6) % 1_000_000).padStart(6, '0');
+function phoneIn(ctx: Context, request: OrderRequest, field: 'buyerPhone' | 'recipientPhone'): string | null {
+  const typed = request[field];
+  const reading = typed ? readPhone(typed, MARKETS[ctx.config.CURRENCY].country) : null;
+  if (reading && !reading.ok) {
+    throw invalid(field, reading.message);
+  }
+  return reading?.value ?? null;
 }
 
-/** Gives the order already made with this key, or makes one. */
-export function findOrCreateOrder(
+async function buyerPhoneFor(db: Db, buyerId: string, request: OrderRequest): Promise<string | null> {
+  const phone =
+    request.buyerPhone ??
+    (await db.selectFrom('users').select('phone').where('id', '=', buyerId).executeTakeFirstOrThrow()).phone;
+  if (request.isSurprise && !phone) {
+    throw invalid('buyerPhone', SURPRISE_NEEDS_PHONE);
+  }
+  return phone;
+}
+
+/** Locks the buyer, then the kitchen, then orders. A refusal undoes the replacing too. */
+async function takePlace(
+  ctx: Context,
+  trx: Db,
+  buyerId: string,
+  request: OrderRequest,
+  delivery?: Handover,
+): Promise<OrderRow> {
+  // A retry may arrive while the first request is still running.
+  await sql`select pg_advisory_xact_lock(hashtext(${buyerId}))`.execute(trx);
+  const { same, replaced } = await earlierOrders(trx, buyerId, request);
+  if (same) {
+    return same;
+  }
+  const buyerPhone = await buyerPhoneFor(trx, buyerId, request);
+  const basket = await priceBasket(trx, buyerId, request, ctx.clock.now(), { lock: true });
+  const { kitchen, items, subtotalMinor } = basket;
+  const handover = delivery ?? pickupFrom(kitchen);
+  const totalMinor = subtotalMinor + handover.deliveryFeeMinor;
+  if (totalMinor !== request.expectedTotalMinor) {
+    throw conflict('price_changed', `The total is now ${formatMoney(totalMinor, ctx.config.CURRENCY)}.`);
+  }
+  for (const { id } of replaced) {
+    const order = await lockOrder(trx, { id });
+    if (order.status === 'pending_payment') {
+      await transition(ctx, trx, order, {
+        action: 'cancel',
+        actor: 'buyer',
+        reason: 'Replaced by a newer order',
+      });
+    } else if (order.paymentId) {
+      throw statusChanged();
+    }
+  }
+  const {
+    idempotencyKey,
+    quoteId,
+    slotStart,
+    allergyNote,
+    giftNote,
+    recipientName,
+    recipientPhone,
+    isSurprise,
+  } = request;
+  return createOrder(ctx, trx, {
+    ...handover,
+    ...{ buyerId, buyerPhone, idempotencyKey, quoteId, slotStart, subtotalMinor, totalMinor },
+    ...{ allergyNote, giftNote, recipientName, recipientPhone, isSurprise },
+    bakerId: kitchen.id,
+    cityId: kitchen.cityId,
+    kitchenName: kitchen.kitchenName,
+    timeZone: kitchen.timeZone,
+    commissionBasisPoints: kitchen.commissionBasisPoints,
+    designId: basket.designId,
+    listingId: items[0]?.listingId,
+    items: JSON.stringify(items),
+    seat: await findSeat(trx, kitchen, basket.window, slotStart),
+    leadTimeHours: basket.leadTimeHours,
+    pickupCode: pickupCodeFor(ctx, buyerId, idempotencyKey),
+  });
+}
+
+/** She may delete the address while the road to it is being measured. */
+function explain(error: unknown): never {
+  throw violates(error, 'orders_address_id_fkey') ? notFound('address') : error;
+}
+
+/** Gives the order already made with this key, or makes one. Paystack and Mapbox are asked before the transaction. */
+export async function findOrCreateOrder(
   ctx: Context,
   buyerId: string,
-  request: ParsedRequestOf<'POST /orders'>['body'],
+  typed: OrderRequest,
 ): Promise<OrderRow> {
-  const { idempotencyKey, slotStart } = request;
-  return ctx.db.transaction().execute(async trx => {
-    // A retry may arrive while the first request is still running.
-    await sql`select pg_advisory_xact_lock(hashtext(${buyerId}))`.execute(trx);
-    const existing = await trx
-      .selectFrom('orders')
-      .selectAll()
-      .where(eb => eb.and({ buyerId, idempotencyKey }))
-      .executeTakeFirst();
-    if (existing) {
-      return existing;
-    }
-    const { kitchen, items, subtotalMinor, leadTimeHours, window } = await priceBasket(
-      trx,
-      buyerId,
-      request.lines,
-      ctx.clock.now(),
-      { lock: true },
-    );
-    if (!kitchen.offersPickup) {
-      throw conflict('fulfilment_unavailable', `${kitchen.kitchenName} does not offer pick-up.`);
-    }
-    if (subtotalMinor !== request.expectedTotalMinor) {
-      throw conflict('price_changed', `The total is now ${formatMoney(subtotalMinor, ctx.config.CURRENCY)}.`);
-    }
-    return createOrder(ctx, trx, {
-      buyerId,
-      idempotencyKey,
-      bakerId: kitchen.id,
-      cityId: kitchen.cityId,
-      listingId: items[0]?.listingId,
-      items: JSON.stringify(items),
-      kitchenName: kitchen.kitchenName,
-      fulfilment: 'pickup',
-      address: JSON.stringify(kitchen.exactAddress),
-      area: kitchen.pickupArea,
-      timeZone: kitchen.timeZone,
-      slotStart,
-      seat: await findSeat(trx, kitchen, window, slotStart),
-      leadTimeHours,
-      allergyNote: request.allergyNote,
-      subtotalMinor,
-      deliveryFeeMinor: 0,
-      totalMinor: subtotalMinor,
-      commissionBasisPoints: kitchen.commissionBasisPoints,
-      pickupCode: pickupCodeFor(ctx, buyerId, idempotencyKey),
-    });
-  });
+  const request = {
+    ...typed,
+    buyerPhone: phoneIn(ctx, typed, 'buyerPhone'),
+    recipientPhone: phoneIn(ctx, typed, 'recipientPhone'),
+  };
+  const { same, replaced } = await earlierOrders(ctx.db, buyerId, request);
+  if (same) {
+    await verifyPayments(ctx, same.id);
+    return findOrder(ctx.db, { id: same.id });
+  }
+  await Promise.all(replaced.map(order => verifyPayments(ctx, order.id)));
+  let delivery: Handover | undefined;
+  if (request.fulfilment === 'delivery') {
+    const { kitchen } = await priceBasket(ctx.db, buyerId, request, ctx.clock.now());
+    delivery = await deliveryFrom(ctx, kitchen, buyerId, request.addressId);
+  }
+  return ctx.db
+    .transaction()
+    .execute(trx => takePlace(ctx, trx, buyerId, request, delivery))
+    .catch(explain);
 }

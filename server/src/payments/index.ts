@@ -1,18 +1,24 @@
 import type { Feature } from '../platform/feature';
 import { paystackSettings } from '../providers/paystack/client';
-import { onRefundEvent, sendRefund } from './refundDelivery';
-import { webhookRoutes } from './webhook';
+import { personalData } from './personalData';
+import { followRefunds, onRefundEvent, sendRefund } from './refundDelivery';
+import { routes } from './routes';
 
-export { refundableMinor, startRefund } from './refunds';
+export { refundableMinor } from './refundable';
+export { refundStuck } from './refundNews';
+export { retryRefund, startRefund, withdrawRefunds } from './refunds';
+export { askTogether, AT_ONCE } from './sweeping';
 export type { PaymentRow, RefundRow } from './tables';
 
 export const payments: Feature = {
   settings: [paystackSettings],
-  routes: webhookRoutes,
+  routes,
   jobs: [sendRefund],
+  sweeps: [followRefunds],
   paystackEvents: {
     'refund.processed': onRefundEvent,
     'refund.failed': onRefundEvent,
     'refund.needs-attention': onRefundEvent,
   },
+  personalData,
 };

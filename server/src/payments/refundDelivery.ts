@@ -1,68 +1,116 @@
-import type { RefundStatus } from '@homebaker/domain';
+import { after, MINUTE_MS } from '@homebaker/domain';
 import { z } from 'zod';
-import { post } from '../ledger';
 import type { Context } from '../platform/context';
+import type { Sweep } from '../platform/feature';
 import type { Job } from '../platform/jobs';
+import { PaystackRefusal } from '../providers/paystack/client';
 import { createRefund, listRefunds, type ProviderRefund } from '../providers/paystack/refunds';
+import { refundableMinor } from './refundable';
+import { failRefund, recordRefundNews } from './refundNews';
+import { askTogether, AT_ONCE } from './sweeping';
+import type { RefundRow } from './tables';
 
-const STATUS_BY_PAYSTACK: Record<string, RefundStatus> = {
-  processed: 'processed',
-  failed: 'failed',
-  'needs-attention': 'needs_attention',
-};
+/** Long enough for a refund whose reply was lost to show in Paystack's list. */
+const LOOK_AFTER_MS = 5 * MINUTE_MS;
 
-async function record(ctx: Context, refundId: string, news: ProviderRefund): Promise<void> {
-  const now = ctx.clock.now();
-  await ctx.db.transaction().execute(async trx => {
-    const refund = await trx
-      .updateTable('refunds')
-      .set({ providerRef: news.id, status: STATUS_BY_PAYSTACK[news.status] ?? 'pending', updatedAt: now })
-      .where('id', '=', refundId)
-      .where('status', '!=', 'processed')
-      .returningAll()
-      .executeTakeFirst();
-    if (refund?.status === 'processed') {
-      const lines = { refunds_due: refund.amountMinor, paystack: -refund.amountMinor };
-      await post(trx, { kind: 'refund_paid', reference: refund.id, at: now, orderId: refund.orderId, lines });
-    }
-  });
-}
-
-/** Records what Paystack holds for a payment's refunds, and gives the ids of ours that it knows. */
-async function syncRefunds(ctx: Context, paymentId: string): Promise<string[]> {
+/** Records what Paystack holds for a payment's refunds, and gives those that match none of ours. */
+async function syncRefunds(ctx: Context, paymentId: string): Promise<ProviderRefund[]> {
   const ours = await ctx.db
     .selectFrom('refunds')
     .innerJoin('payments', 'payments.id', 'refunds.paymentId')
-    .select(['refunds.id', 'payments.providerRef as chargeId'])
+    .selectAll('refunds')
+    .select('payments.providerRef as chargeId')
     .where('paymentId', '=', paymentId)
     .execute();
   const theirs = ours[0]?.chargeId ? await listRefunds(ctx, ours[0].chargeId) : [];
-  const known: string[] = [];
-  for (const { id } of ours) {
-    const news = theirs.find(refund => refund.merchant_note === id);
+  const isOf = (refund: RefundRow, news: ProviderRefund): boolean =>
+    news.id === refund.providerRef ||
+    (news.merchant_note === refund.id && !refund.ignoredRefs.includes(news.id));
+  for (const refund of ours.filter(({ status }) => status !== 'processed')) {
+    const news = theirs.find(each => isOf(refund, each));
     if (news) {
-      await record(ctx, id, news);
-      known.push(id);
+      await recordRefundNews(ctx, refund, news);
     }
   }
-  return known;
+  return theirs.filter(news => news.status !== 'failed' && !ours.some(refund => isOf(refund, news)));
+}
+
+/** Takes the right to send, which one process gets. The payment's lock keeps a chargeback from slipping between. */
+const claimSending = (ctx: Context, seen: RefundRow): Promise<RefundRow | undefined> =>
+  ctx.db.transaction().execute(async trx => {
+    const now = ctx.clock.now();
+    const { isFrozen } = await trx
+      .selectFrom('payments')
+      .select('isFrozen')
+      .where('id', '=', seen.paymentId)
+      .forShare()
+      .executeTakeFirstOrThrow();
+    return isFrozen
+      ? undefined
+      : trx
+          .updateTable('refunds')
+          .set({ sends: seen.sends + 1, sentAt: now, nextCheckAt: after(now, LOOK_AFTER_MS) })
+          .where(eb => eb.and({ id: seen.id, status: 'pending', sends: seen.sends }))
+          .where('providerRef', 'is', null)
+          .returningAll()
+          .executeTakeFirst();
+  });
+
+async function sendOrAskAfter(ctx: Context, seen: RefundRow): Promise<void> {
+  const strangers = seen.sentAt ? await syncRefunds(ctx, seen.paymentId) : [];
+  const refund = await claimSending(ctx, seen);
+  if (!refund) {
+    return;
+  }
+  const double = strangers.find(
+    news => news.amount === refund.amountMinor && !refund.ignoredRefs.includes(news.id),
+  );
+  if (double) {
+    const reason =
+      'Paystack holds a refund of the same amount that may be this one. Check before sending it again.';
+    return failRefund(ctx, refund, reason, [...refund.ignoredRefs, double.id]);
+  }
+  if ((await refundableMinor(ctx.db, refund.paymentId)) < 0) {
+    return failRefund(ctx, refund, 'A chargeback has already returned this money.');
+  }
+  await createRefund(ctx, refund.paymentId, refund.amountMinor, refund.id).then(
+    news => recordRefundNews(ctx, refund, news),
+    (error: unknown) =>
+      error instanceof PaystackRefusal ? failRefund(ctx, refund, error.reason) : Promise.reject(error),
+  );
+}
+
+/** Puts off the next check before calling Paystack, so that a lost reply or a crash is followed by a wait. */
+async function workOnDue(ctx: Context, refundId?: string): Promise<void> {
+  const now = ctx.clock.now();
+  const due = await ctx.db
+    .updateTable('refunds')
+    .set({ nextCheckAt: after(now, LOOK_AFTER_MS) })
+    .where('id', 'in', eb =>
+      eb
+        .selectFrom('refunds')
+        .innerJoin('payments', 'payments.id', 'refunds.paymentId')
+        .select('refunds.id')
+        .where('nextCheckAt', '<=', now)
+        .where('isFrozen', '=', false)
+        .$if(refundId !== undefined, query => query.where('refunds.id', '=', refundId ?? null))
+        .orderBy('nextCheckAt')
+        .limit(AT_ONCE)
+        .forNoKeyUpdate('refunds')
+        .skipLocked(),
+    )
+    .returningAll()
+    .execute();
+  await askTogether(ctx, due, refund => sendOrAskAfter(ctx, refund));
 }
 
 export const sendRefund: Job<{ refundId: string }> = {
   name: 'send refund',
-  async run(ctx, { refundId }) {
-    const refund = await ctx.db
-      .selectFrom('refunds')
-      .selectAll()
-      .where('id', '=', refundId)
-      .executeTakeFirstOrThrow();
-    if (refund.sentAt && (await syncRefunds(ctx, refund.paymentId)).includes(refundId)) {
-      return;
-    }
-    await ctx.db.updateTable('refunds').set({ sentAt: ctx.clock.now() }).where('id', '=', refundId).execute();
-    await record(ctx, refundId, await createRefund(ctx, refund.paymentId, refund.amountMinor, refundId));
-  },
+  run: (ctx, { refundId }) => workOnDue(ctx, refundId),
 };
+
+/** Resends what never arrived, and finds what became of refunds whose webhook was lost. */
+export const followRefunds: Sweep = { name: 'follow refunds', run: ctx => workOnDue(ctx) };
 
 /** The event does not reliably say which refund it is about, so it only prompts a look. */
 export async function onRefundEvent(ctx: Context, data: unknown): Promise<void> {

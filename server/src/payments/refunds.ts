@@ -2,27 +2,11 @@ import { formatMoney } from '@homebaker/domain';
 import { post, type LedgerAccount } from '../ledger';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
-import { conflict } from '../platform/errors';
+import { conflict, notFound } from '../platform/errors';
+import { refundableMinor } from './refundable';
 import { sendRefund } from './refundDelivery';
+import { tellOfRefund } from './refundNews';
 import type { RefundCause } from './tables';
-
-/** What has been paid and is not yet returned or on its way back. A failed refund is still owed, so it counts. */
-export async function refundableMinor(db: Db, paymentId: string): Promise<number> {
-  const payment = await db
-    .selectFrom('payments')
-    .selectAll()
-    .where('id', '=', paymentId)
-    .executeTakeFirstOrThrow();
-  const refunds = await db
-    .selectFrom('refunds')
-    .select('amountMinor')
-    .where('paymentId', '=', paymentId)
-    .execute();
-  return refunds.reduce(
-    (left, refund) => left - refund.amountMinor,
-    payment.paidMinor - payment.chargedBackMinor,
-  );
-}
 
 export interface RefundOrder {
   paymentId: string;
@@ -44,7 +28,7 @@ export async function startRefund(
     .selectFrom('payments')
     .select('orderId')
     .where('id', '=', paymentId)
-    .forUpdate()
+    .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
   const leftMinor = await refundableMinor(trx, paymentId);
   if (amountMinor > leftMinor) {
@@ -53,11 +37,21 @@ export async function startRefund(
       `Only ${formatMoney(leftMinor, ctx.config.CURRENCY)} is left to refund.`,
     );
   }
-  const { id } = await trx
+  const refund = await trx
     .insertInto('refunds')
-    .values({ paymentId, orderId, amountMinor, cause, status: 'pending', createdAt: now, updatedAt: now })
-    .returning('id')
+    .values({
+      paymentId,
+      orderId,
+      amountMinor,
+      cause,
+      status: 'pending',
+      nextCheckAt: now,
+      createdAt: now,
+      updatedAt: now,
+    })
+    .returningAll()
     .executeTakeFirstOrThrow();
+  const { id } = refund;
   if (amountMinor === leftMinor) {
     await trx
       .updateTable('payments')
@@ -74,5 +68,60 @@ export async function startRefund(
     lines: { [from]: amountMinor, refunds_due: -amountMinor },
   });
   await ctx.jobs.enqueue(trx, sendRefund, { refundId: id });
+  // Any other refund comes with news of the order that says so.
+  if (cause === 'surplus') {
+    await tellOfRefund(ctx, trx, refund);
+  }
   return id;
+}
+
+/** Sends a failed refund again, after a look that it is not at Paystack after all. */
+export async function retryRefund(ctx: Context, trx: Db, refundId: string): Promise<void> {
+  const now = ctx.clock.now();
+  const { status, providerRef, ignoredRefs } = await trx
+    .selectFrom('refunds')
+    .selectAll()
+    .where('id', '=', refundId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => notFound('refund'));
+  if (status !== 'failed') {
+    throw conflict('refund_changed', 'Only a refund that has failed can be sent again.');
+  }
+  await trx
+    .updateTable('refunds')
+    .set({
+      status: 'pending',
+      failureReason: '',
+      providerRef: null,
+      ignoredRefs: providerRef ? [...ignoredRefs, providerRef] : ignoredRefs,
+      nextCheckAt: now,
+      updatedAt: now,
+    })
+    .where('id', '=', refundId)
+    .execute();
+  await ctx.jobs.enqueue(trx, sendRefund, { refundId });
+}
+
+/**
+ * Takes back up to this much of the refunds that are not on their way, because her bank has returned the money
+ * instead. Gives the sum, which the caller takes out of `refunds_due`.
+ */
+export async function withdrawRefunds(trx: Db, paymentId: string, upToMinor: number): Promise<number> {
+  const waiting = await trx
+    .selectFrom('refunds')
+    .select(['id', 'amountMinor'])
+    .where('paymentId', '=', paymentId)
+    .where(eb => eb.or([eb('status', '=', 'failed'), eb.and({ status: 'pending', sentAt: null })]))
+    .orderBy('createdAt', 'desc')
+    .forUpdate()
+    .execute();
+  let leftMinor = upToMinor;
+  for (const { id, amountMinor } of waiting) {
+    const keptMinor = Math.max(0, amountMinor - leftMinor);
+    leftMinor -= amountMinor - keptMinor;
+    await (keptMinor === 0
+      ? trx.deleteFrom('refunds').where('id', '=', id).execute()
+      : trx.updateTable('refunds').set({ amountMinor: keptMinor }).where('id', '=', id).execute());
+  }
+  return upToMinor - leftMinor;
 }

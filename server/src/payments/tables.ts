@@ -12,7 +12,7 @@ interface PaymentTable {
   /** What Paystack took, which is the most that can go back. */
   paidMinor: Generated<number>;
   chargedBackMinor: Generated<number>;
-  /** While a chargeback is open, no refund is started or sent. */
+  /** While a chargeback is open, refunds are recorded but not sent. */
   isFrozen: Generated<boolean>;
   status: PaymentStatus;
   authorizationUrl: string | null;
@@ -35,6 +35,14 @@ interface RefundTable {
   providerRef: string | null;
   /** Set before calling Paystack, so that a later try knows to look first. */
   sentAt: Date | null;
+  /** Counts the sendings. Whoever raises it is the one who sends. */
+  sends: Generated<number>;
+  /** When to send it or ask after it. Null once only a person can move it on. */
+  nextCheckAt: Date | null;
+  /** Paystack's refunds on this payment that are known not to be this one, such as a try that failed. */
+  ignoredRefs: Generated<string[]>;
+  /** For the operator, when it has failed. */
+  failureReason: Generated<string>;
   createdAt: Date;
   updatedAt: Date;
 }

@@ -1,10 +1,18 @@
 import { z } from 'zod';
 import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
-import { ApiError } from '../platform/errors';
-import { isSignedByPaystack } from '../providers/paystack/client';
+import { ApiError, invalid } from '../platform/errors';
+import { isSignedByPaystack, parsePaystackJson } from '../providers/paystack/client';
 
 const webhook = z.object({ event: z.string(), data: z.unknown() });
+
+function readWebhook(body: Buffer): z.output<typeof webhook> {
+  try {
+    return webhook.parse(parsePaystackJson(body.toString()));
+  } catch {
+    throw invalid('event', 'That is not one of Paystack’s events.');
+  }
+}
 
 export function webhookRoutes(outer: Api, ctx: Context): Promise<void> {
   return outer.scoped(api => {
@@ -17,7 +25,7 @@ export function webhookRoutes(outer: Api, ctx: Context): Promise<void> {
       if (!Buffer.isBuffer(body) || !isSignedByPaystack(ctx, body, String(headers['x-paystack-signature']))) {
         throw new ApiError(401, 'bad_signature', 'The signature does not match.');
       }
-      const { event, data } = webhook.parse(JSON.parse(body.toString()));
+      const { event, data } = readWebhook(body);
       for (const feature of ctx.features) {
         await feature.paystackEvents?.[event]?.(ctx, data);
       }

@@ -8,7 +8,7 @@ export const charge = z.object({
   reference: z.string(),
   status: z.string(),
   domain: z.string(),
-  amount: z.coerce.number(),
+  amount: z.coerce.number().int().positive(),
   requested_amount: z.coerce.number().nullish(),
   currency: z.string(),
   channel: z.string().nullish(),
@@ -22,8 +22,8 @@ interface ChargeRequest {
   amountMinor: number;
   currency: Currency;
   method: PaymentMethod;
-  callbackUrl: string;
-  cancelUrl: string;
+  /** Where the page goes when she has paid, and when she gives up. */
+  returnUrl: string;
 }
 
 /** Gives the address of the checkout page. A reference works once. */
@@ -39,8 +39,8 @@ export async function initializeCharge(ctx: Context, request: ChargeRequest): Pr
       amount: request.amountMinor,
       currency: request.currency,
       channels: [request.method],
-      callback_url: request.callbackUrl,
-      metadata: { cancel_action: request.cancelUrl },
+      callback_url: request.returnUrl,
+      metadata: { cancel_action: request.returnUrl },
     },
   );
   return authorization_url;

@@ -35,6 +35,10 @@ const envelope = z.object({
   meta: z.object({ pageCount: z.coerce.number().optional() }).nullish(),
 });
 
+/** Paystack's ids are 64 bits wide, more than a number holds, so long ones are read as text. */
+export const parsePaystackJson = (json: string): unknown =>
+  JSON.parse(json.replace(/"(id|transaction)":\s*(\d{16,})/g, '"$1":"$2"'));
+
 async function send(
   ctx: Context,
   method: 'GET' | 'POST',
@@ -51,7 +55,10 @@ async function send(
     body: body && JSON.stringify(body),
     signal: AbortSignal.timeout(TIMEOUT_MS),
   })
-    .then(async response => ({ status: response.status, reply: envelope.parse(await response.json()) }))
+    .then(async response => ({
+      status: response.status,
+      reply: envelope.parse(parsePaystackJson(await response.text())),
+    }))
     .catch((cause: unknown) => {
       throw new ProviderDown('Paystack', cause);
     });

@@ -1,8 +1,9 @@
+import type { Currency } from '@homebaker/domain';
 import { z } from 'zod';
 import type { Context } from '../../platform/context';
 import { callPaystack, listPaystack } from './client';
 
-export const providerRefund = z.object({
+const providerRefund = z.object({
   id: z.coerce.string(),
   status: z.string(),
   amount: z.coerce.number(),
@@ -31,3 +32,17 @@ export async function listRefunds(ctx: Context, chargeId: string): Promise<Provi
   }
   return refunds;
 }
+
+/** For a refund that needs attention. Paystack refuses it in any other state, so it cannot pay twice. */
+export const redirectRefund = (
+  ctx: Context,
+  providerRef: string,
+  account: { currency: Currency; accountNumber: string; bankId: string },
+): Promise<ProviderRefund> =>
+  callPaystack(ctx, 'POST', `/refund/retry_with_customer_details/${providerRef}`, providerRefund, {
+    refund_account_details: {
+      currency: account.currency,
+      account_number: account.accountNumber,
+      bank_id: account.bankId,
+    },
+  });

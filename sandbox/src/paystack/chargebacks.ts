@@ -1,0 +1,69 @@
+import { after, HOUR_MS } from '@homebaker/domain';
+import type { Host } from '../host';
+import type { PaystackAccount } from './account';
+import type { Charges } from './charges';
+
+/** `merchant-accepted` returns the money to the buyer; `declined` leaves it with us. */
+export type Resolution = 'merchant-accepted' | 'declined';
+
+interface Chargeback {
+  id: number;
+  status: 'awaiting-merchant-feedback' | 'resolved';
+  resolution: Resolution | null;
+  refund_amount: number;
+  currency: string;
+  domain: string;
+  dueAt: string;
+  transaction: { id: number; reference: string; amount: number };
+}
+
+export interface Chargebacks {
+  all: Chargeback[];
+  /** As the buyer's bank would, for the whole charge unless told otherwise. Gives its id. */
+  open(reference: string, amountMinor?: number): Promise<number>;
+  remind(id: number): Promise<void>;
+  resolve(id: number, resolution: Resolution): Promise<void>;
+}
+
+const ANSWER_WITHIN_MS = 16 * HOUR_MS;
+
+export function addChargebacks(host: Host, account: PaystackAccount, charges: Charges): Chargebacks {
+  const {
+    state: { all },
+    save,
+  } = host.saved('paystack-chargebacks', { all: [] as Chargeback[] });
+
+  async function announce(id: number, event: string, changes: Partial<Chargeback> = {}): Promise<void> {
+    const chargeback = all.find(each => each.id === id && each.status !== 'resolved');
+    if (chargeback) {
+      Object.assign(chargeback, changes);
+      save();
+      await account.sendWebhook(`charge.dispute.${event}`, chargeback);
+    }
+  }
+
+  return {
+    all,
+    async open(reference, amountMinor) {
+      const charge = charges.byReference[reference];
+      if (charge?.status !== 'success') {
+        throw new Error('Only a paid charge can be charged back');
+      }
+      const id = all.length + 1;
+      all.push({
+        id,
+        status: 'awaiting-merchant-feedback',
+        resolution: null,
+        refund_amount: amountMinor ?? charge.amount,
+        currency: charge.currency,
+        domain: charge.domain,
+        dueAt: after(host.clock.now(), ANSWER_WITHIN_MS).toISOString(),
+        transaction: { id: charge.id, reference, amount: charge.amount },
+      });
+      await announce(id, 'create');
+      return id;
+    },
+    remind: id => announce(id, 'remind'),
+    resolve: (id, resolution) => announce(id, 'resolve', { status: 'resolved', resolution }),
+  };
+}

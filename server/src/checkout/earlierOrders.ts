@@ -1,0 +1,72 @@
+import { LIMITS } from '@homebaker/domain';
+import type { CartLine, OrderItem, ParsedRequestOf } from '@homebaker/domain/contract';
+import type { OrderRow } from '../orders';
+import type { Db } from '../platform/database';
+import { conflict } from '../platform/errors';
+
+export type OrderRequest = ParsedRequestOf<'POST /orders'>['body'];
+
+const isLineOf = (line: CartLine, item: OrderItem | undefined): boolean =>
+  item !== undefined &&
+  (['listingId', 'weightGrams', 'quantity', 'tiers', 'eggless', 'message'] as const).every(
+    name => line[name] === item[name],
+  ) &&
+  (!line.flavour || line.flavour === item.flavours[0]) &&
+  (!line.shape || line.shape === item.shape);
+
+const COPIED = [
+  'fulfilment',
+  'allergyNote',
+  'giftNote',
+  'recipientName',
+  'recipientPhone',
+  'isSurprise',
+] as const;
+
+const asksFor = ({ lines, ...request }: OrderRequest, order: OrderRow): boolean =>
+  COPIED.every(name => request[name] === order[name]) &&
+  (!request.buyerPhone || request.buyerPhone === order.buyerPhone) &&
+  (request.fulfilment === 'pickup' || request.addressId === order.addressId) &&
+  request.slotStart.getTime() === order.slotStart.getTime() &&
+  request.expectedTotalMinor === order.totalMinor &&
+  (request.quoteId ?? null) === order.quoteId &&
+  (!lines ||
+    (lines.length === order.items.length &&
+      lines.every((line, index) => isLineOf(line, order.items[index]))));
+
+const alreadyPaid = (order: OrderRow): Error =>
+  conflict(
+    'already_ordered',
+    `Your earlier try went through: order ${order.number} is paid. Pay again only if you want another.`,
+  );
+
+interface EarlierOrders {
+  /** The order that this very request has already made. */
+  same?: OrderRow;
+  /** Unpaid ones that give way to it: the one it names, and the oldest past the limit. */
+  replaced: OrderRow[];
+}
+
+export async function earlierOrders(db: Db, buyerId: string, request: OrderRequest): Promise<EarlierOrders> {
+  const { idempotencyKey, replacesKey = idempotencyKey } = request;
+  const hers = db.selectFrom('orders').selectAll().where('buyerId', '=', buyerId);
+  const orders = await hers
+    .where('idempotencyKey', 'in', [idempotencyKey, replacesKey])
+    .union(hers.where('status', '=', 'pending_payment'))
+    .orderBy('position', 'desc')
+    .execute();
+  const same = orders.find(order => order.idempotencyKey === idempotencyKey);
+  if (same) {
+    if (!asksFor(request, same)) {
+      throw conflict('key_used', 'This key has already made a different order.');
+    }
+    return { same, replaced: [] };
+  }
+  const named = orders.find(order => order.idempotencyKey === replacesKey);
+  if (named?.paymentId && named.seat !== null) {
+    throw alreadyPaid(named);
+  }
+  const unpaid = orders.filter(order => order.status === 'pending_payment');
+  const kept = unpaid.filter(order => order !== named).slice(0, LIMITS.unpaidOrders - 1);
+  return { replaced: unpaid.filter(order => !kept.includes(order)) };
+}

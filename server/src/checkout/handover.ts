@@ -1,0 +1,78 @@
+import { covers, deliveryFeeMinor, distanceKm, roundDistanceKm, type Fulfilment } from '@homebaker/domain';
+import type { Kitchen } from '../kitchens';
+import type { OrderDraft } from '../orders';
+import type { Context } from '../platform/context';
+import { conflict, invalid, notFound } from '../platform/errors';
+import { roadDistanceMetres } from '../providers/mapbox';
+
+/** How the order reaches the buyer, as the order keeps it. */
+export type Handover = Pick<
+  OrderDraft,
+  'fulfilment' | 'addressId' | 'address' | 'area' | 'distanceKm' | 'deliveryFeeMinor'
+>;
+
+export function pickupFrom(kitchen: Kitchen): Handover {
+  if (!kitchen.offersPickup) {
+    throw conflict('fulfilment_unavailable', `${kitchen.kitchenName} does not offer pick-up.`);
+  }
+  return {
+    fulfilment: 'pickup',
+    address: JSON.stringify(kitchen.exactAddress),
+    area: kitchen.pickupArea,
+    deliveryFeeMinor: 0,
+  };
+}
+
+/** Asks Mapbox for the road, so it is never called inside a transaction. */
+export async function deliveryFrom(
+  ctx: Context,
+  kitchen: Kitchen,
+  buyerId: string,
+  addressId: string | null,
+): Promise<Handover> {
+  const { kitchenName } = kitchen;
+  if (!kitchen.offersDelivery) {
+    throw conflict('fulfilment_unavailable', `${kitchenName} does not deliver.`);
+  }
+  if (!addressId) {
+    throw invalid('addressId', 'Choose where it should go.');
+  }
+  const { lat, lng, line, notes, district, city } = await ctx.db
+    .selectFrom('addresses')
+    .selectAll()
+    .where(eb => eb.and({ id: addressId, userId: buyerId }))
+    .executeTakeFirstOrThrow(() => notFound('address'));
+  if (lat === null || lng === null) {
+    throw conflict(
+      'address_unpinned',
+      'Place this address on the map, so that we can work out the delivery fee.',
+    );
+  }
+  const point = { lat, lng };
+  if (!covers(kitchen, point)) {
+    throw conflict(
+      'out_of_reach',
+      `${kitchenName} delivers within ${kitchen.radiusKm} km, and this address is farther.`,
+    );
+  }
+  const metres = await roadDistanceMetres(ctx, kitchen, point);
+  if (metres === null) {
+    throw conflict('no_route', `We found no road from ${kitchenName} to this address.`);
+  }
+  return {
+    fulfilment: 'delivery',
+    addressId,
+    address: JSON.stringify({ ...point, line, notes }),
+    area: district || city,
+    distanceKm: roundDistanceKm(distanceKm(kitchen, point)),
+    deliveryFeeMinor: deliveryFeeMinor(kitchen, metres),
+  };
+}
+
+export const handoverFor = async (
+  ctx: Context,
+  kitchen: Kitchen,
+  buyerId: string,
+  wish: { fulfilment: Fulfilment; addressId: string | null },
+): Promise<Handover> =>
+  wish.fulfilment === 'pickup' ? pickupFrom(kitchen) : deliveryFrom(ctx, kitchen, buyerId, wish.addressId);

@@ -1,0 +1,81 @@
+import { DAY_MS, isOpenAt, listSlots, type Schedule, type Slot } from '@homebaker/domain';
+import type { ParsedRequestOf, ResultOf } from '@homebaker/domain/contract';
+import { loadDiary } from '../kitchens';
+import type { Context } from '../platform/context';
+import { ApiError } from '../platform/errors';
+import { priceBasket } from './basket';
+import { handoverFor } from './handover';
+import { pickupCodeFor } from './pickupCode';
+
+type Preview = ResultOf<'POST /checkout/preview'>;
+
+const DAYS_SHOWN = 7;
+
+/** Ninety days of hours would be 100 kB, so other days are named by one open slot and sent when chosen. `all` is best first. */
+function slotsToShow(
+  schedule: Schedule,
+  all: Slot[],
+  showDayOf?: Date,
+): Pick<Preview, 'slots' | 'openDays' | 'suggestedSlot'> {
+  const dayOf = (ms: number): number => Math.floor(schedule.toWallClock(ms) / DAY_MS);
+  const firstOpen = new Map<number, number>();
+  const chosenDay = showDayOf && dayOf(showDayOf.getTime());
+  const best = all.find(slot => !slot.full) ?? all[0];
+  const bestDay = best ? dayOf(best.startMs) : 0;
+  const slots: { start: number; full: boolean }[] = [];
+  for (const { startMs, full } of all) {
+    const day = dayOf(startMs);
+    if (!full && !firstOpen.has(day)) {
+      firstOpen.set(day, startMs);
+    }
+    if (firstOpen.size === 0 || Math.abs(day - bestDay) < DAYS_SHOWN || day === chosenDay) {
+      slots.push({ start: startMs, full });
+    }
+  }
+  return {
+    slots: slots.sort((a, b) => a.start - b.start),
+    openDays: [...firstOpen.values()].sort((a, b) => a - b),
+    suggestedSlot: best && !best.full ? best.startMs : null,
+  };
+}
+
+const asObstacle = (error: unknown): ApiError => {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  throw error;
+};
+
+export async function previewOrder(
+  ctx: Context,
+  buyerId: string,
+  request: ParsedRequestOf<'POST /checkout/preview'>['body'],
+): Promise<Preview> {
+  const now = ctx.clock.now();
+  const { kitchen, items, subtotalMinor, window } = await priceBasket(ctx.db, buyerId, request, now);
+  const [{ schedule, bookings }, handover] = await Promise.all([
+    loadDiary(ctx.db, kitchen, window),
+    handoverFor(ctx, kitchen, buyerId, request).catch(asObstacle),
+  ]);
+  const slots = listSlots(schedule, bookings, window);
+  return {
+    ...kitchen,
+    items,
+    subtotalMinor,
+    ...(handover instanceof ApiError
+      ? {
+          obstacle: { code: handover.code, message: handover.message },
+          deliveryFeeMinor: null,
+          totalMinor: null,
+        }
+      : {
+          obstacle: null,
+          deliveryFeeMinor: handover.deliveryFeeMinor,
+          totalMinor: subtotalMinor + handover.deliveryFeeMinor,
+        }),
+    pickupCode: pickupCodeFor(ctx, buyerId, request.idempotencyKey),
+    kitchenIsOpen: isOpenAt(kitchen, now.getTime()),
+    // A quote's window ends when the cake is needed, which may be months away.
+    ...slotsToShow(schedule, request.quoteId ? slots.reverse() : slots, request.showDayOf),
+  };
+}

@@ -1,0 +1,97 @@
+import { after, formatMoney, HOUR_MS, type RefundStatus } from '@homebaker/domain';
+import type { Updateable } from 'kysely';
+import { post } from '../ledger';
+import { notify } from '../notifications';
+import type { Context } from '../platform/context';
+import type { Db, Tables } from '../platform/database';
+import type { Event } from '../platform/jobs';
+import { announce } from '../platform/live';
+import type { ProviderRefund } from '../providers/paystack/refunds';
+import type { RefundRow } from './tables';
+
+/** A refund has failed, and waits for an operator to send it again. */
+export const refundStuck: Event<{ refundId: string; orderId: string }> = { name: 'refund stuck' };
+
+const POLL_EVERY_MS = HOUR_MS;
+
+const STATUS_BY_PAYSTACK: Record<string, RefundStatus> = {
+  processed: 'processed',
+  failed: 'failed',
+  'needs-attention': 'needs_attention',
+};
+
+const wordsFor = (amount: string, number: string): Record<RefundStatus, [title: string, body: string]> => ({
+  pending: ['Your money is on its way back', `We are returning ${amount} that you paid for order ${number}.`],
+  processed: [
+    'Refund sent',
+    `${amount} for order ${number} has been sent. Banks take up to 10 working days to show it.`,
+  ],
+  needs_attention: [
+    'Where should your refund go?',
+    `Tell us your bank account, and we will send the ${amount} for order ${number}.`,
+  ],
+  failed: [
+    'Your refund is delayed',
+    `We still owe you ${amount} for order ${number}, and our team is looking into it.`,
+  ],
+});
+
+export async function tellOfRefund(ctx: Context, trx: Db, refund: RefundRow): Promise<void> {
+  const { buyerId, number, currency } = await trx
+    .selectFrom('orders')
+    .select(['buyerId', 'number', 'currency'])
+    .where('id', '=', refund.orderId)
+    .executeTakeFirstOrThrow();
+  const [title, body] = wordsFor(formatMoney(refund.amountMinor, currency), number)[refund.status];
+  await notify(ctx, trx, {
+    userId: buyerId,
+    kind: 'refunds',
+    title,
+    body,
+    link: `/orders/${refund.orderId}`,
+    byEmail: refund.status === 'needs_attention',
+  });
+  await announce(trx, [buyerId], ['Order']);
+}
+
+/** Changes the refund only if it is still as it was seen, so that old news never overwrites newer. */
+async function change(
+  ctx: Context,
+  seen: RefundRow,
+  changes: Updateable<Tables['refunds']> & { status: RefundStatus },
+): Promise<void> {
+  const now = ctx.clock.now();
+  const isOver = changes.status === 'processed' || changes.status === 'failed';
+  await ctx.db.transaction().execute(async trx => {
+    const refund = await trx
+      .updateTable('refunds')
+      .set({ ...changes, nextCheckAt: isOver ? null : after(now, POLL_EVERY_MS), updatedAt: now })
+      .where(eb => eb.and({ id: seen.id, status: seen.status, sends: seen.sends }))
+      .returningAll()
+      .executeTakeFirst();
+    if (!refund || refund.status === seen.status) {
+      return;
+    }
+    if (refund.status === 'processed') {
+      const lines = { refunds_due: refund.amountMinor, paystack: -refund.amountMinor };
+      await post(trx, { kind: 'refund_paid', reference: refund.id, at: now, orderId: refund.orderId, lines });
+    }
+    if (refund.status === 'failed') {
+      await ctx.jobs.emit(trx, refundStuck, { refundId: refund.id, orderId: refund.orderId });
+    }
+    await tellOfRefund(ctx, trx, refund);
+  });
+}
+
+export function recordRefundNews(ctx: Context, seen: RefundRow, news: ProviderRefund): Promise<void> {
+  const status = STATUS_BY_PAYSTACK[news.status] ?? 'pending';
+  const failureReason = status === 'failed' ? 'Paystack could not pay it out.' : '';
+  return change(ctx, seen, { status, failureReason, providerRef: news.id });
+}
+
+export const failRefund = (
+  ctx: Context,
+  seen: RefundRow,
+  failureReason: string,
+  ignoredRefs: string[] = seen.ignoredRefs,
+): Promise<void> => change(ctx, seen, { status: 'failed', failureReason, ignoredRefs });

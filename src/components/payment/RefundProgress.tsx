@@ -1,0 +1,54 @@
+import type { RefundStatus } from '@homebaker/domain';
+import type { BuyerOrder } from '@homebaker/domain/contract';
+import { useState } from 'react';
+import { useMoney } from '../../hooks/useMoney';
+import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import type { Tone } from '../ui/theme';
+import { RefundAccountSheet } from './RefundAccountSheet';
+
+const STAGES: Record<RefundStatus, { label: string; tone: Tone; body: string }> = {
+  pending: {
+    label: 'On its way',
+    tone: 'neutral',
+    body: 'It goes back the way you paid, and takes 3 to 10 working days.',
+  },
+  processed: { label: 'Sent', tone: 'good', body: 'Your bank can take up to 10 working days to show it.' },
+  needs_attention: {
+    label: 'Needs your account',
+    tone: 'warning',
+    body: 'It cannot go back the way you paid. Tell us where to send it.',
+  },
+  failed: {
+    label: 'Delayed',
+    tone: 'warning',
+    body: 'It is still yours. Our team is looking into it, and you need do nothing.',
+  },
+};
+
+export function RefundProgress({ order }: { order: BuyerOrder }) {
+  const money = useMoney();
+  const [askingFor, setAskingFor] = useState<string>();
+  return (
+    <>
+      {order.refunds.map(({ id, amountMinor, status }) => (
+        <Card key={id} testID="refund" highlighted={status === 'needs_attention'}>
+          <Row spread wrap>
+            <Text variant="strong">Refund of {money.exact(amountMinor)}</Text>
+            <Badge label={STAGES[status].label} tone={STAGES[status].tone} />
+          </Row>
+          <Text variant="small" colour="quiet">
+            {STAGES[status].body}
+          </Text>
+          {status === 'needs_attention' && (
+            <Button label="Add my bank account" onPress={() => setAskingFor(id)} />
+          )}
+        </Card>
+      ))}
+      {askingFor && <RefundAccountSheet refundId={askingFor} onClose={() => setAskingFor(undefined)} />}
+    </>
+  );
+}
