@@ -1,4 +1,5 @@
 import { covers, type Circle, type Point } from './geo';
+import { suggestedGramsFor } from './weights';
 
 export const BAKER_STATUSES = ['pending', 'approved', 'refused', 'suspended'] as const;
 export type BakerStatus = (typeof BAKER_STATUSES)[number];
@@ -36,3 +37,9 @@ export const bySoonestThenBestRated = (a: Rankable, b: Rankable): number =>
 /** Quick order's choice. */
 export const bySoonestThenNearest = (a: Rankable, b: Rankable): number =>
   a.earliestSlotMs - b.earliestSlotMs || a.distanceKm - b.distanceKm;
+
+/** What a buyer is shown before she chooses a weight. */
+export const usualGramsFor = (tiers: number): number => Math.max(1000, suggestedGramsFor(tiers));
+
+export const SEARCH_SORTS = ['match', 'soonest', 'price', 'rating'] as const;
+export type SearchSort = (typeof SEARCH_SORTS)[number];

@@ -1,39 +1,46 @@
 import { z } from 'zod';
 import { SOLD_BY } from '../catalogue';
+import { SEARCH_SORTS } from '../eligibility';
+import { WEEKDAYS } from '../hours';
+import { LIMITS, TEXT_LIMITS } from '../limits';
 import { MAX_DESIGN_GRAMS } from '../weights';
+import { favouriteRoutes } from './favourites';
 import {
   allergens,
   byId,
   drawing,
+  id,
   instant,
   listOf,
+  minor,
+  occasion,
+  pageQuery,
+  photo,
   picture,
+  point,
   pointQuery,
+  queryFlag,
   queryNumber,
   shape,
+  text,
   tiers,
   weightGrams,
 } from './fields';
+import { orderItem } from './orders';
 import type { Routes } from './route';
 
-export const productCard = z.object({
-  id: z.string(),
-  name: z.string(),
-  category: z.string(),
-  picture,
-  /** Null for goods sold by weight. */
-  unit: z.string().nullable(),
-  fromMinor: z.number(),
-  earliestSlot: instant,
-});
-export type ProductCard = z.output<typeof productCard>;
+const named = z.object({ id: z.string(), name: z.string() });
+/** Null outside every city that is served. */
+const timeZone = z.string().nullable();
+/** Null for goods sold by weight. */
+const unit = z.string().nullable();
 
-export const product = z.object({
-  id: z.string(),
-  name: z.string(),
+const product = named.extend({
+  category: z.string(),
   description: z.string(),
   soldBy: z.enum(SOLD_BY),
-  unit: z.string().nullable(),
+  unit,
+  occasions: z.array(occasion),
   flavours: z.array(z.string()),
   shapes: z.array(shape),
   egglessPossible: z.boolean(),
@@ -43,41 +50,179 @@ export const product = z.object({
 });
 export type Product = z.output<typeof product>;
 
-export const offer = z.object({
-  bakerId: z.string(),
-  listingId: z.string(),
+const productCard = named.extend({
+  category: z.string(),
+  picture,
+  unit,
+  fromMinor: z.number(),
+  earliestSlot: instant,
+});
+export type ProductCard = z.output<typeof productCard>;
+
+const kitchenFacts = z.object({
   kitchenName: z.string(),
   ratingAvg: z.number().nullable(),
   ratingCount: z.number(),
+  offersDelivery: z.boolean(),
+  offersPickup: z.boolean(),
+});
+
+const offer = kitchenFacts.extend({
+  bakerId: z.string(),
+  listingId: z.string(),
   distanceKm: z.number(),
   pricePerKgMinor: z.number().nullable(),
   pricePerUnitMinor: z.number().nullable(),
   priceMinor: z.number(),
   minGrams: z.number(),
   maxGrams: z.number(),
+  allergens,
+  photoIds: z.array(z.string()),
   earliestSlot: instant,
 });
 export type Offer = z.output<typeof offer>;
 
+const searchResult = productCard.extend({
+  bakerCount: z.number(),
+  bestRating: z.number().nullable(),
+  /** Of the bakers who pass the filters, the nearest among the soonest. */
+  bakerId: z.string(),
+  /** That baker's offer for the usual size, when Quick order asks for it. */
+  quick: offer
+    .extend({ weightGrams: z.number().nullable(), tiers: z.number(), eggless: z.boolean() })
+    .optional(),
+});
+export type SearchResult = z.output<typeof searchResult>;
+
+/** One baker's listing, with what a cart needs to show it. */
+const shelfItem = z.object({
+  listingId: z.string(),
+  productId: z.string(),
+  name: z.string(),
+  picture,
+  unit,
+  /** For a kilogram or a unit. */
+  rateMinor: z.number(),
+  minGrams: z.number(),
+  maxGrams: z.number(),
+});
+export type ShelfItem = z.output<typeof shelfItem>;
+
+const bakerPage = kitchenFacts.extend({
+  id: z.string(),
+  story: z.string(),
+  photos: z.array(photo),
+  pickupArea: z.string(),
+  radiusKm: z.number(),
+  hours: z.record(z.enum(WEEKDAYS), z.array(z.object({ open: z.string(), close: z.string() }))),
+  leadTimeHours: z.number(),
+  timeZone: z.string(),
+  isTakingOrders: z.boolean(),
+  /** Both are null when no place was given. */
+  distanceKm: z.number().nullable(),
+  inReach: z.boolean().nullable(),
+  shelves: z.array(
+    z.object({
+      category: z.string(),
+      name: z.string(),
+      items: z.array(shelfItem.extend({ earliestSlot: instant.nullable() })),
+    }),
+  ),
+});
+export type BakerPage = z.output<typeof bakerPage>;
+
+/** These routes read no session, so a baker's app names her own kitchen to leave it out. */
+const browsing = pointQuery.extend({ exceptBakerId: id.optional() });
+
 export const discoveryRoutes = {
   'GET /home': {
-    summary: 'What can be ordered to a place, by category',
-    access: 'public',
-    query: pointQuery,
+    summary: 'What can be ordered to a place: up to 12 products in each category, and orders to repeat',
+    access: 'optional',
+    query: pointQuery.extend({ occasion: occasion.optional() }),
     response: z.object({
-      timeZone: z.string().nullable(),
-      rows: z.array(z.object({ category: z.string(), name: z.string(), items: z.array(productCard) })),
+      timeZone,
+      rows: z.array(
+        z.object({
+          category: z.string(),
+          name: z.string(),
+          // Whole products, so that their screens open at once and offline.
+          items: z.array(product.extend(productCard.shape)),
+        }),
+      ),
+      again: z.array(z.object({ id: z.string(), kitchenName: z.string(), items: z.array(orderItem) })),
     }),
+  },
+  'GET /search': {
+    summary: 'Products that can be ordered to a place. It forgives slips of typing',
+    access: 'public',
+    query: browsing.extend({
+      ...pageQuery.shape,
+      q: text(TEXT_LIMITS.search).default(''),
+      category: text(TEXT_LIMITS.name).optional(),
+      occasion: occasion.optional(),
+      flavour: text(TEXT_LIMITS.name).optional(),
+      eggless: queryFlag.optional(),
+      minMinor: queryNumber(minor).optional(),
+      maxMinor: queryNumber(minor).optional(),
+      today: queryFlag.optional(),
+      avoid: z
+        .string()
+        .transform(list => list.split(',').filter(Boolean))
+        .pipe(allergens)
+        .describe('Allergens, separated by commas')
+        .optional(),
+      pickupOnly: queryFlag.optional(),
+      quick: queryFlag.optional(),
+      sort: z.enum(SEARCH_SORTS).default('match'),
+    }),
+    response: listOf(searchResult).extend({ timeZone }),
+  },
+  'GET /search/filters': {
+    summary: 'The categories, and the 100 commonest flavours',
+    access: 'public',
+    response: z.object({ categories: z.array(named), flavours: z.array(z.string()) }),
   },
   'GET /products/:id': { summary: 'One product', access: 'public', params: byId, response: product },
   'GET /products/:id/offers': {
-    summary: 'The bakers who can take the order, soonest first',
+    summary: 'The soonest `limit` bakers who can take the order, and how many there are in all',
     access: 'public',
     params: byId,
-    query: pointQuery.extend({
+    query: browsing.extend({
       weightGrams: queryNumber(weightGrams(MAX_DESIGN_GRAMS)).optional(),
       tiers: queryNumber(tiers).default(1),
+      limit: pageQuery.shape.limit,
+      withBakerId: id.describe('Listed even where the limit would leave her out').optional(),
     }),
-    response: listOf(offer).extend({ timeZone: z.string().nullable() }),
+    response: z.object({ items: z.array(offer), total: z.number(), timeZone }),
   },
+  'GET /bakers/:id': {
+    summary: 'A baker’s story, hours and listings',
+    access: 'public',
+    params: byId,
+    query: pointQuery.partial(),
+    response: bakerPage,
+  },
+  'POST /reorders': {
+    summary: 'Finds a kitchen for the items of an earlier order: the same one, or else the soonest',
+    access: 'user',
+    body: point.extend({
+      otherBakerThan: id.optional(),
+      items: z
+        .array(z.object({ productId: id, listingId: id.nullable(), weightGrams: z.int().nullable() }))
+        .min(1)
+        .max(LIMITS.cartLines),
+    }),
+    response: z.object({
+      kitchen: named,
+      /** One for each item; null where this kitchen does not bake it. */
+      listings: z.array(shelfItem.nullable()),
+    }),
+  },
+  'GET /previews/:code': {
+    summary: 'A drawing as the picture of a shared link',
+    access: 'public',
+    params: z.object({ code: z.string().max(200) }),
+    produces: 'image/png',
+  },
+  ...favouriteRoutes,
 } as const satisfies Routes;

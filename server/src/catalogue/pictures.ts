@@ -1,30 +1,47 @@
 import type { Picture } from '@homebaker/domain/contract';
 import { drawingCode, drawingFromCode, drawSvg, type Drawing } from '@homebaker/domain/drawing';
 import { LRUCache } from 'lru-cache';
+import type { Sharp } from 'sharp';
 import type { Api } from '../platform/api';
 
 const CARD_WIDTH = 480;
+const PREVIEW = { width: 1200, height: 630, background: '#FBEBDD' };
 
 export const pictureOf = (drawing: Drawing, photoIds: readonly string[]): Picture => ({
   drawingCode: drawingCode(drawing),
   photoId: photoIds[0] ?? null,
 });
 
-const cardImages = new LRUCache<string, Buffer>({
-  max: 1000,
-  async fetchMethod(code) {
-    // Loaded on first use, to keep it out of the server's start.
-    const { default: sharp } = await import('sharp');
-    return sharp(Buffer.from(drawSvg(drawingFromCode(code))), { density: 96 })
-      .resize(CARD_WIDTH)
-      .webp({ quality: 82 })
-      .toBuffer();
-  },
-});
+const imageCache = (max: number, density: number, encode: (image: Sharp) => Sharp) =>
+  new LRUCache<string, Buffer>({
+    max,
+    // An image that is pushed out while it is being made must still reach whoever asked for it.
+    ignoreFetchAbort: true,
+    async fetchMethod(code) {
+      // Loaded on first use, to keep it out of the server's start.
+      const { default: sharp } = await import('sharp');
+      return encode(sharp(Buffer.from(drawSvg(drawingFromCode(code))), { density })).toBuffer();
+    },
+  });
+
+const IMAGES = [
+  ['GET /drawings/:code', imageCache(1000, 96, image => image.resize(CARD_WIDTH).webp({ quality: 82 }))],
+  [
+    'GET /previews/:code',
+    imageCache(100, 144, image =>
+      image
+        .flatten(PREVIEW)
+        .resize({ ...PREVIEW, fit: 'contain' })
+        .png(),
+    ),
+  ],
+] as const;
 
 export function drawingRoutes(api: Api): void {
-  api.route('GET /drawings/:code', ({ params, reply }) => {
-    reply.header('cache-control', 'public, max-age=2592000');
-    return cardImages.forceFetch(drawingCode(drawingFromCode(params.code)));
-  });
+  for (const [route, images] of IMAGES) {
+    api.route(route, ({ params, reply }) => {
+      reply.header('cache-control', 'public, max-age=2592000');
+      return images.forceFetch(drawingCode(drawingFromCode(params.code)));
+    });
+  }
 }

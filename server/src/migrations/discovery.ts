@@ -17,4 +17,37 @@ create table empty_searches (
   count integer not null,
   primary key (day, city_id, text)
 );
+
+-- Every server keeps what buyers browse in memory, and these triggers tell it what to read again.
+create function announce_market() returns trigger language plpgsql as $$
+begin
+  perform pg_notify('market', tg_argv[0]);
+  return null;
+end $$;
+
+create function announce_kitchen() returns trigger language plpgsql as $$
+begin
+  perform pg_notify('market', coalesce(new.id, old.id)::text);
+  return null;
+end $$;
+
+create function announce_kitchen_of_row() returns trigger language plpgsql as $$
+begin
+  perform pg_notify('market', coalesce(new.baker_id, old.baker_id)::text);
+  if new.baker_id <> old.baker_id then
+    perform pg_notify('market', old.baker_id::text);
+  end if;
+  return null;
+end $$;
+
+create trigger market after insert or update or delete on cities execute function announce_market('all');
+create trigger market after insert or update or delete on categories execute function announce_market('catalogue');
+create trigger market after insert or update or delete on products execute function announce_market('catalogue');
+create trigger market after insert or update or delete on bakers for each row execute function announce_kitchen();
+create trigger market after insert or update or delete on listings
+  for each row execute function announce_kitchen_of_row();
+create trigger market after insert or delete on orders for each row execute function announce_kitchen_of_row();
+create trigger market_moved after update on orders for each row
+  when ((old.baker_id, old.slot_start, old.seat) is distinct from (new.baker_id, new.slot_start, new.seat))
+  execute function announce_kitchen_of_row();
 `;

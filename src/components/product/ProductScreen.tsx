@@ -54,7 +54,14 @@ export default function ProductScreen({ route: { params } }: ScreenProps<'Produc
     money.price(linePriceMinor(offer.pricePerKgMinor ?? offer.priceMinor, amount));
 
   function add({ listingId }: Offer): void {
-    dispatch(cartStarted({ ...amount, listingId, flavour, shape: null, eggless: false, message }));
+    dispatch(
+      cartStarted({
+        kitchen: null,
+        listings: {},
+        preselect: null,
+        lines: [{ ...amount, listingId, flavour, shape: null, eggless: false, message }],
+      }),
+    );
     navigation.navigate('Checkout');
   }
   return (

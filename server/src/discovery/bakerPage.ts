@@ -1,0 +1,40 @@
+import { isTakingOrders, roundDistanceKm, type Point } from '@homebaker/domain';
+import type { ResultOf } from '@homebaker/domain/contract';
+import { publicPhotosOf } from '../media';
+import type { Kitchen } from './market/kitchen';
+import type { Market } from './market/market';
+import { shelfItemOf } from './views';
+
+export function bakerPageOf(
+  market: Market,
+  kitchen: Kitchen,
+  now: Date,
+  place: Point | undefined,
+): ResultOf<'GET /bakers/:id'> {
+  const { baker, city } = kitchen;
+  const listings = new Map(baker.listings.map(listing => [listing.productId, listing]));
+  const shelves = market.catalogue.categories.map(({ id, name, products }) => ({
+    category: id,
+    name,
+    items: products.flatMap(product => {
+      const listing = listings.get(product.id);
+      return listing
+        ? {
+            ...shelfItemOf(product, listing),
+            earliestSlot: isTakingOrders(baker) ? kitchen.earliestSlotMs(listing, now.getTime()) : null,
+          }
+        : [];
+    }),
+  }));
+  return {
+    ...baker,
+    photos: publicPhotosOf(baker.photoIds),
+    timeZone: city.timeZone,
+    isTakingOrders: isTakingOrders(baker),
+    distanceKm: place ? roundDistanceKm(kitchen.distanceKmFrom(place)) : null,
+    inReach: place
+      ? market.seenFrom(place, now).city === city && kitchen.distanceKmFrom(place) <= baker.radiusKm
+      : null,
+    shelves: shelves.filter(shelf => shelf.items.length > 0),
+  };
+}

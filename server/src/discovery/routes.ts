@@ -1,0 +1,106 @@
+import { bySoonestThenBestRated, takesWeight } from '@homebaker/domain';
+import type { Api } from '../platform/api';
+import type { Context } from '../platform/context';
+import { notFound } from '../platform/errors';
+import { bakerPageOf } from './bakerPage';
+import { noteEmptySearch } from './emptySearches';
+import { homeRows, ordersToRepeat } from './home';
+import type { Catalogue, ShownProduct } from './market/catalogue';
+import type { MarketFollower } from './market/follower';
+import { kitchenForReorder } from './reorder';
+import { isNarrowed, search } from './search';
+import { offerOf } from './views';
+
+const FLAVOURS_LISTED = 100;
+
+function productIn(catalogue: Catalogue, id: string): ShownProduct {
+  const product = catalogue.byId.get(id.toLowerCase());
+  if (!product) {
+    throw notFound('product');
+  }
+  return product;
+}
+
+function commonFlavours(catalogue: Catalogue): string[] {
+  const counts = new Map<string, number>();
+  catalogue.byId.forEach(({ flavours }) =>
+    flavours.forEach(name => counts.set(name, (counts.get(name) ?? 0) + 1)),
+  );
+  return [...counts]
+    .sort(([, a], [, b]) => b - a)
+    .slice(0, FLAVOURS_LISTED)
+    .map(([name]) => name)
+    .sort();
+}
+
+export function browsingRoutes(api: Api, ctx: Context, follower: MarketFollower): void {
+  api.route('GET /home', async ({ query, viewer }) => {
+    const market = await follower.current();
+    const outlook = market.seenFrom(query, ctx.clock.now(), viewer?.kitchenId);
+    return {
+      timeZone: outlook.city?.timeZone ?? null,
+      rows: homeRows(market.catalogue, outlook, query.occasion),
+      again: viewer ? await ordersToRepeat(ctx.db, market.catalogue, viewer.id) : [],
+    };
+  });
+
+  api.route('GET /search', async ({ query }) => {
+    const market = await follower.current();
+    const outlook = market.seenFrom(query, ctx.clock.now(), query.exceptBakerId);
+    const { items, nextCursor } = search(market.catalogue, outlook, query);
+    if (items.length === 0 && query.q && outlook.city && !isNarrowed(query)) {
+      noteEmptySearch(ctx, outlook.city, query.q);
+    }
+    return { items, nextCursor, timeZone: outlook.city?.timeZone ?? null };
+  });
+
+  api.route('GET /search/filters', async () => {
+    const { catalogue } = await follower.current();
+    return { categories: catalogue.categories, flavours: commonFlavours(catalogue) };
+  });
+
+  api.route('GET /products/:id', async ({ params }) =>
+    productIn((await follower.current()).catalogue, params.id),
+  );
+
+  api.route('GET /products/:id/offers', async ({ params, query }) => {
+    const { weightGrams, tiers, limit, withBakerId } = query;
+    const market = await follower.current();
+    const product = productIn(market.catalogue, params.id);
+    const outlook = market.seenFrom(query, ctx.clock.now(), query.exceptBakerId);
+    const able = outlook
+      .candidatesFor(product.id)
+      .filter(({ listing }) => !weightGrams || product.soldBy === 'unit' || takesWeight(listing, weightGrams))
+      .sort(bySoonestThenBestRated);
+    return {
+      items: able
+        .filter(({ kitchen }, place) => place < limit || kitchen.baker.id === withBakerId)
+        .map(candidate => offerOf(candidate, weightGrams ?? 1000, tiers)),
+      total: able.length,
+      timeZone: outlook.city?.timeZone ?? null,
+    };
+  });
+
+  api.route('GET /bakers/:id', async ({ params, query: { lat, lng } }) => {
+    const market = await follower.current();
+    const kitchen = market.kitchens.get(params.id.toLowerCase());
+    if (!kitchen) {
+      throw notFound('baker');
+    }
+    return bakerPageOf(
+      market,
+      kitchen,
+      ctx.clock.now(),
+      lat === undefined || lng === undefined ? undefined : { lat, lng },
+    );
+  });
+
+  api.route('POST /reorders', async ({ body, viewer }) => {
+    const market = await follower.current();
+    return kitchenForReorder(
+      market.catalogue,
+      market.seenFrom(body, ctx.clock.now(), viewer.kitchenId),
+      body,
+    );
+  });
+}

@@ -1,0 +1,127 @@
+import { bySoonestThenNearest, DAY_MS, usualGramsFor, wallClockOf, type SearchSort } from '@homebaker/domain';
+import type { ParsedRequestOf, ResultOf } from '@homebaker/domain/contract';
+import { rateMinorOf } from '../kitchens';
+import { pageOf, type Page } from '../platform/pages';
+import type { Catalogue, ShownProduct } from './market/catalogue';
+import type { Candidate, Outlook } from './market/market';
+import { offerOf, summaryOf, type Summary } from './views';
+
+type Query = ParsedRequestOf<'GET /search'>['query'];
+type Result = ResultOf<'GET /search'>['items'][number];
+
+interface Hit extends Summary {
+  id: string;
+  product: ShownProduct;
+  candidates: Candidate[];
+}
+
+const ORDERS: Record<SearchSort, ((a: Hit, b: Hit) => number) | undefined> = {
+  match: undefined,
+  soonest: (a, b) => a.earliestSlot - b.earliestSlot,
+  price: (a, b) => a.fromMinor - b.fromMinor,
+  rating: (a, b) => (b.bestRating ?? 0) - (a.bestRating ?? 0),
+};
+
+const fitsProduct = ({ category, occasion, flavour }: Query, product: ShownProduct): boolean =>
+  (!category || product.category === category) &&
+  (!occasion || product.occasions.includes(occasion)) &&
+  (!flavour || product.flavours.includes(flavour));
+
+/** Judges each baker's own price, allergens and slot, so that one baker meets every filter at once. */
+function bakerFilter(
+  query: Query,
+  { city, nowMs }: Outlook,
+): (product: ShownProduct, candidate: Candidate) => boolean {
+  const { minMinor = 0, maxMinor = Infinity, avoid = [], eggless, pickupOnly } = query;
+  const avoided = eggless ? [...avoid, 'eggs'] : avoid;
+  const toWallClock = query.today && city ? wallClockOf(city.timeZone) : undefined;
+  const midnightMs = toWallClock ? nowMs + DAY_MS - (toWallClock(nowMs) % DAY_MS) : Infinity;
+  return (product, { kitchen, listing, earliestSlotMs }) =>
+    rateMinorOf(listing) >= minMinor &&
+    rateMinorOf(listing) <= maxMinor &&
+    earliestSlotMs < midnightMs &&
+    (!pickupOnly || kitchen.baker.offersPickup) &&
+    (avoided.length === 0 ||
+      listing.allergens.every(
+        allergen =>
+          !avoided.includes(allergen) || (allergen === 'eggs' && eggless && product.egglessPossible),
+      ));
+}
+
+function quickOfferOf(product: ShownProduct, candidate: Candidate, query: Query): Result['quick'] {
+  const { minGrams, maxGrams } = candidate.listing;
+  const byWeight = product.soldBy === 'weight';
+  const tiers = byWeight ? product.drawing.tiers : 1;
+  const grams = Math.min(maxGrams, Math.max(minGrams, usualGramsFor(tiers)));
+  return {
+    ...offerOf(candidate, grams, tiers),
+    weightGrams: byWeight ? grams : null,
+    tiers,
+    eggless: Boolean(query.eggless) && product.egglessPossible,
+  };
+}
+
+function resultOf({ product, candidates, fromMinor, earliestSlot, bestRating }: Hit, query: Query): Result {
+  const soonest = candidates.reduce((best, next) => (bySoonestThenNearest(next, best) < 0 ? next : best));
+  return {
+    id: product.id,
+    name: product.name,
+    category: product.category,
+    picture: product.picture,
+    unit: product.unit,
+    fromMinor,
+    earliestSlot,
+    bestRating,
+    bakerCount: candidates.length,
+    bakerId: soonest.kitchen.baker.id,
+    quick: query.quick ? quickOfferOf(product, soonest, query) : undefined,
+  };
+}
+
+function following<Row extends { id: string }>(
+  rows: readonly Row[],
+  cursor: string | undefined,
+): readonly Row[] {
+  // A cursor that has left the list ends it: starting again would repeat results.
+  return cursor ? rows.slice(rows.findIndex(row => row.id === cursor) + 1 || rows.length) : rows;
+}
+
+export function search(catalogue: Catalogue, outlook: Outlook, query: Query): Page<Result> {
+  const fitsBaker = bakerFilter(query, outlook);
+  function hitsAmong(products: readonly ShownProduct[], enough: number): Hit[] {
+    const hits: Hit[] = [];
+    for (const product of products) {
+      const candidates = fitsProduct(query, product)
+        ? outlook.candidatesFor(product.id).filter(candidate => fitsBaker(product, candidate))
+        : [];
+      if (
+        candidates.length > 0 &&
+        hits.push({ id: product.id, product, candidates, ...summaryOf(candidates) }) >= enough
+      ) {
+        break;
+      }
+    }
+    return hits;
+  }
+  const matches = catalogue.matching(query.q);
+  const order = ORDERS[query.sort];
+  // Matches are already in order, so only one page of them needs its bakers looked up.
+  const hits = order
+    ? following(hitsAmong(matches, Infinity).sort(order), query.cursor)
+    : hitsAmong(following(matches, query.cursor), query.limit + 1);
+  const { items, nextCursor } = pageOf(hits.slice(0, query.limit + 1), query.limit);
+  return { items: items.map(hit => resultOf(hit, query)), nextCursor };
+}
+
+export const isNarrowed = (query: Query): boolean =>
+  [
+    query.cursor,
+    query.category,
+    query.occasion,
+    query.flavour,
+    query.eggless,
+    query.minMinor,
+    query.maxMinor,
+    query.today,
+    query.avoid?.length,
+  ].some(Boolean);
