@@ -1,5 +1,5 @@
 import { LIMITS, linePriceMinor, type Fulfilment } from '@homebaker/domain';
-import type { CartLine, ShelfItem } from '@homebaker/domain/contract';
+import type { CartLine, CartListing } from '@homebaker/domain/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /** Lines from one kitchen. */
@@ -7,7 +7,7 @@ export interface Basket {
   kitchen: { id: string; name: string } | null;
   lines: CartLine[];
   /** By listing id, at the prices that the buyer last saw. */
-  listings: Record<string, ShelfItem>;
+  listings: Record<string, CartListing>;
   /** What Quick order showed, for Checkout to start from. */
   preselect: { slotStart: string; fulfilment: Fulfilment; addressId?: string } | null;
 }
@@ -59,7 +59,7 @@ export const cartSlice = createSlice({
       const lines = state.lines.filter((_line, index) => index !== payload);
       return lines.length > 0 ? { ...state, lines, preselect: null } : initialState;
     },
-    cartRepriced(state, { payload }: PayloadAction<ShelfItem[]>) {
+    cartRepriced(state, { payload }: PayloadAction<CartListing[]>) {
       payload.forEach(item => (state.listings[item.listingId] = item));
     },
     cartEmptied: () => initialState,

@@ -95,7 +95,7 @@ const searchResult = productCard.extend({
 export type SearchResult = z.output<typeof searchResult>;
 
 /** One baker's listing, with what a cart needs to show it. */
-const shelfItem = z.object({
+const cartListing = z.object({
   listingId: z.string(),
   productId: z.string(),
   name: z.string(),
@@ -106,7 +106,7 @@ const shelfItem = z.object({
   minGrams: z.number(),
   maxGrams: z.number(),
 });
-export type ShelfItem = z.output<typeof shelfItem>;
+export type CartListing = z.output<typeof cartListing>;
 
 const bakerPage = kitchenFacts.extend({
   id: z.string(),
@@ -125,7 +125,7 @@ const bakerPage = kitchenFacts.extend({
     z.object({
       category: z.string(),
       name: z.string(),
-      items: z.array(shelfItem.extend({ earliestSlot: instant.nullable() })),
+      items: z.array(cartListing.extend({ earliestSlot: instant.nullable() })),
     }),
   ),
 });
@@ -215,7 +215,7 @@ export const discoveryRoutes = {
     response: z.object({
       kitchen: named,
       /** One for each item; null where this kitchen does not bake it. */
-      listings: z.array(shelfItem.nullable()),
+      listings: z.array(cartListing.nullable()),
     }),
   },
   'GET /previews/:code': {

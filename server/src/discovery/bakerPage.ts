@@ -3,7 +3,7 @@ import type { ResultOf } from '@homebaker/domain/contract';
 import { publicPhotosOf } from '../media';
 import type { Kitchen } from './market/kitchen';
 import type { Market } from './market/market';
-import { shelfItemOf } from './views';
+import { cartListingOf } from './views';
 
 export function bakerPageOf(
   market: Market,
@@ -20,7 +20,7 @@ export function bakerPageOf(
       const listing = listings.get(product.id);
       return listing
         ? {
-            ...shelfItemOf(product, listing),
+            ...cartListingOf(product, listing),
             earliestSlot: isTakingOrders(baker) ? kitchen.earliestSlotMs(listing, now.getTime()) : null,
           }
         : [];

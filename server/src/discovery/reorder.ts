@@ -4,7 +4,7 @@ import { conflict } from '../platform/errors';
 import type { Catalogue } from './market/catalogue';
 import type { Kitchen } from './market/kitchen';
 import type { Outlook } from './market/market';
-import { shelfItemOf } from './views';
+import { cartListingOf } from './views';
 
 /** The kitchen that bakes most of the items; among those the same one as before, or else the soonest. */
 export function kitchenForReorder(
@@ -37,7 +37,7 @@ export function kitchenForReorder(
     listings: candidatesByItem.map(forItem => {
       const listing = forItem.find(({ kitchen }) => kitchen === best.kitchen)?.listing;
       const product = listing && catalogue.byId.get(listing.productId);
-      return listing && product ? shelfItemOf(product, listing) : null;
+      return listing && product ? cartListingOf(product, listing) : null;
     }),
   };
 }

@@ -1,5 +1,5 @@
 import { linePriceMinor, roundDistanceKm } from '@homebaker/domain';
-import type { ResultOf, ShelfItem } from '@homebaker/domain/contract';
+import type { ResultOf, CartListing } from '@homebaker/domain/contract';
 import { rateMinorOf } from '../kitchens';
 import type { ShownProduct } from './market/catalogue';
 import type { Candidate } from './market/market';
@@ -52,7 +52,7 @@ export function summaryOf(candidates: Candidate[]): Summary {
   return { fromMinor, earliestSlot, bestRating: bestRating || null };
 }
 
-export const shelfItemOf = (product: ShownProduct, listing: Listing): ShelfItem => ({
+export const cartListingOf = (product: ShownProduct, listing: Listing): CartListing => ({
   listingId: listing.id,
   productId: product.id,
   name: product.name,
