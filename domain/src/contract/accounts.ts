@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { BAKER_STATUSES } from '../eligibility';
 import { TEXT_LIMITS } from '../limits';
-import { email, requiredText, sixDigitCode } from './fields';
+import { email, requiredText, sixDigitCode, text } from './fields';
 import type { Routes } from './route';
 
 export const account = z.object({
@@ -17,19 +17,80 @@ export type Account = z.output<typeof account>;
 export const session = z.object({ token: z.string(), account });
 export type Session = z.output<typeof session>;
 
+const socialProvider = z.enum(['google', 'apple']);
+export type SocialProvider = z.output<typeof socialProvider>;
+
+const credential = z.string().max(8000);
+
 export const accountRoutes = {
   'POST /auth/email': {
     summary: 'With an address, mails a code; with the code too, returns a session',
     access: 'public',
-    body: z.object({ email, code: sixDigitCode.optional() }),
+    body: z.object({
+      email,
+      code: sixDigitCode.optional(),
+      ticket: credential.optional().describe('From POST /auth/social: joins that identity to this account'),
+    }),
     response: z.object({ session: session.nullable() }),
   },
+  'POST /auth/nonce': {
+    summary: 'A single-use nonce for Apple, whose token must carry its hash',
+    access: 'public',
+    response: z.object({ nonce: z.string(), hash: z.string() }),
+  },
+  'POST /auth/social': {
+    summary: 'Turns a Google or Apple ID token into a session, or asks for an e-mailed code first',
+    access: 'public',
+    body: z.object({
+      provider: socialProvider,
+      idToken: credential,
+      nonce: credential.optional(),
+      authorizationCode: credential.optional(),
+      name: text(TEXT_LIMITS.name)
+        .optional()
+        .catch(undefined)
+        .describe('Apple gives it once, outside the token'),
+    }),
+    response: z.object({
+      session: session.nullable(),
+      /** The code has gone to `email`. Where that is null, the provider gave no address. */
+      confirm: z.object({ ticket: z.string(), email: z.string().nullable() }).nullable(),
+    }),
+  },
+  'POST /auth/return': {
+    summary: 'Where Google and Apple send a browser back; redirects to the page that it left',
+    access: 'public',
+    body: z.object({
+      state: credential,
+      id_token: credential.optional(),
+      code: credential.optional(),
+      user: credential.optional(),
+      error: credential.optional(),
+    }),
+    produces: 'text/plain',
+  },
+  'POST /auth/renew': { summary: 'Gives this session another 30 days', access: 'user', response: session },
   'POST /auth/sign-out': { summary: 'Ends this session', access: 'user' },
+  'POST /auth/sign-out-everywhere': { summary: 'Ends all of this account’s sessions', access: 'user' },
   'GET /me': { summary: 'The signed-in account', access: 'user', response: account },
   'PATCH /me': {
-    summary: 'Changes the profile',
+    summary: 'Changes the profile; an empty phone removes it',
     access: 'user',
-    body: z.object({ name: requiredText(TEXT_LIMITS.name) }),
+    body: z.object({
+      name: requiredText(TEXT_LIMITS.name).optional(),
+      phone: text(TEXT_LIMITS.name).nullish(),
+    }),
     response: account,
   },
+  'GET /me/data': {
+    summary: 'Everything stored about this account',
+    access: 'user',
+    produces: 'application/json',
+  },
+  'GET /me/deletion': {
+    summary: 'What has to end before this account can be deleted',
+    access: 'user',
+    response: z.object({ blockers: z.array(z.string()), mustUnlinkApple: z.boolean() }),
+  },
+  'DELETE /me': { summary: 'Deletes the account; orders keep their amounts and dates', access: 'user' },
 } as const satisfies Routes;

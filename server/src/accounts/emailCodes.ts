@@ -1,7 +1,8 @@
 import { createHmac, randomInt } from 'node:crypto';
-import { after, HOUR_MS, MINUTE_MS } from '@homebaker/domain';
+import { after, DAY_MS, HOUR_MS, MINUTE_MS } from '@homebaker/domain';
 import { sql } from 'kysely';
 import type { Context } from '../platform/context';
+import type { Db } from '../platform/database';
 import { invalid, tooMany } from '../platform/errors';
 import { sendMail } from '../providers/mail';
 import type { CodePurpose } from './tables';
@@ -9,6 +10,7 @@ import type { CodePurpose } from './tables';
 const VALID_FOR_MS = 10 * MINUTE_MS;
 const TRIES = 5;
 const CODES_AN_HOUR = 5;
+const CODES_A_DAY = 20;
 
 const PURPOSE_WORDS: Record<CodePurpose, string> = {
   sign_in: 'sign in to Homebaker',
@@ -18,30 +20,34 @@ const PURPOSE_WORDS: Record<CodePurpose, string> = {
 const hashOf = (ctx: Context, email: string, code: string): string =>
   createHmac('sha256', ctx.config.SESSION_SECRET).update(`code:${email}:${code}`).digest('hex');
 
+async function refuseTooMany(trx: Db, email: string, now: Date): Promise<void> {
+  const sent = await trx
+    .selectFrom('emailCodes')
+    .select('createdAt')
+    .where('email', '=', email)
+    .where('createdAt', '>', after(now, -DAY_MS))
+    .execute();
+  if (sent.length >= CODES_A_DAY) {
+    throw tooMany(`We send at most ${CODES_A_DAY} codes a day. Use the latest one, or try again tomorrow.`);
+  }
+  if (sent.filter(({ createdAt }) => createdAt > after(now, -HOUR_MS)).length >= CODES_AN_HOUR) {
+    throw tooMany(`We send at most ${CODES_AN_HOUR} codes an hour. Use the latest one, or try again later.`);
+  }
+}
+
 /** Replaces any earlier code for the same purpose. */
 export async function sendCode(ctx: Context, email: string, purpose: CodePurpose): Promise<void> {
   const now = ctx.clock.now();
   const code = String(randomInt(1_000_000)).padStart(6, '0');
-  await ctx.db.transaction().execute(async trx => {
+  const { id } = await ctx.db.transaction().execute(async trx => {
     await sql`select pg_advisory_xact_lock(hashtext(${email}))`.execute(trx);
-    const recent = await trx
-      .selectFrom('emailCodes')
-      .select('id')
-      .where('email', '=', email)
-      .where('createdAt', '>', after(now, -HOUR_MS))
-      .execute();
-    if (recent.length >= CODES_AN_HOUR) {
-      throw tooMany(
-        `We send at most ${CODES_AN_HOUR} codes an hour. Use the latest one, or try again later.`,
-      );
-    }
+    await refuseTooMany(trx, email, now);
     await trx
       .updateTable('emailCodes')
       .set({ triesLeft: 0 })
-      .where('email', '=', email)
-      .where('purpose', '=', purpose)
+      .where(eb => eb.and({ email, purpose }))
       .execute();
-    await trx
+    return trx
       .insertInto('emailCodes')
       .values({
         email,
@@ -51,14 +57,24 @@ export async function sendCode(ctx: Context, email: string, purpose: CodePurpose
         createdAt: now,
         expiresAt: after(now, VALID_FOR_MS),
       })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+  });
+  try {
+    // Sent at once rather than by a job, which would store the code.
+    await sendMail(ctx, {
+      to: email,
+      subject: `${code} is your Homebaker code`,
+      text: `Enter ${code} to ${PURPOSE_WORDS[purpose]}. It works once, for 10 minutes.\n\nIf you did not ask for it, ignore this message.`,
+    });
+  } catch (error) {
+    // Our outage must not use up her codes. One that was guessed at still counts.
+    await ctx.db
+      .deleteFrom('emailCodes')
+      .where(eb => eb.and({ id, triesLeft: TRIES }))
       .execute();
-  });
-  // Sent at once rather than by a job, which would store the code.
-  await sendMail(ctx, {
-    to: email,
-    subject: `${code} is your Homebaker code`,
-    text: `Enter ${code} to ${PURPOSE_WORDS[purpose]}. It works once, for 10 minutes.\n\nIf you did not ask for it, ignore this message.`,
-  });
+    throw error;
+  }
 }
 
 /** Call it outside a transaction, so that a wrong guess still counts. */

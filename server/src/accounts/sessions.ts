@@ -4,27 +4,69 @@ import type { Session } from '@homebaker/domain/contract';
 import { jwtVerify, SignJWT } from 'jose';
 import type { Viewer } from '../platform/api';
 import { perServer, type Context } from '../platform/context';
+import type { Db } from '../platform/database';
+import { ApiError, signedOut } from '../platform/errors';
+import { announce } from '../platform/live';
 import { accountOf } from './users';
 
 const SESSION_MS = 30 * DAY_MS;
 
 const keyOf = perServer(ctx => createSecretKey(ctx.config.SESSION_SECRET, 'utf8'));
 
-export async function startSession(ctx: Context, userId: string): Promise<Session> {
-  const createdAt = ctx.clock.now();
-  const expiresAt = after(createdAt, SESSION_MS);
-  const { id } = await ctx.db
-    .insertInto('sessions')
-    .values({ userId, createdAt, expiresAt })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+async function sessionWithToken(
+  ctx: Context,
+  { id, userId, expiresAt }: { id: string; userId: string; expiresAt: Date },
+): Promise<Session> {
   const token = await new SignJWT({ sid: id })
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(userId)
-    .setIssuedAt(createdAt)
+    .setIssuedAt(ctx.clock.now())
     .setExpirationTime(expiresAt)
     .sign(keyOf(ctx));
   return { token, account: await accountOf(ctx.db, userId) };
+}
+
+/** Call it only once she has proved who she is, since its refusal says that the account exists. */
+export async function startSession(ctx: Context, userId: string): Promise<Session> {
+  const { blockedAt } = await ctx.db
+    .selectFrom('users')
+    .select('blockedAt')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  if (blockedAt) {
+    throw new ApiError(
+      403,
+      'blocked',
+      'This account has been blocked. If you think that is a mistake, contact us through Help.',
+    );
+  }
+  const createdAt = ctx.clock.now();
+  const row = await ctx.db
+    .insertInto('sessions')
+    .values({ userId, createdAt, expiresAt: after(createdAt, SESSION_MS) })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return sessionWithToken(ctx, row);
+}
+
+/** It stays the same session, so its push token is kept and a lost reply does no harm. */
+export async function renewSession(ctx: Context, sessionId: string): Promise<Session> {
+  const row = await ctx.db
+    .updateTable('sessions')
+    .set({ expiresAt: after(ctx.clock.now(), SESSION_MS) })
+    .where('id', '=', sessionId)
+    .returningAll()
+    .executeTakeFirstOrThrow(signedOut);
+  return sessionWithToken(ctx, row);
+}
+
+/** All of them, unless one is named. Her open apps refetch the account, and so learn of it at once. */
+export async function endSessions(db: Db, userId: string, sessionId?: string): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where(eb => eb.and({ userId, id: sessionId }))
+    .execute();
+  await announce(db, [userId], ['Account']);
 }
 
 export async function authenticate(ctx: Context, token: string): Promise<Viewer | null> {

@@ -1,4 +1,6 @@
 import type { Generated } from 'kysely';
+import type { Json } from '../platform/database';
+import type { AppleGrant } from '../providers/apple';
 
 interface UserTable {
   id: Generated<string>;
@@ -16,6 +18,13 @@ interface IdentityTable {
   provider: 'email' | 'google' | 'apple';
   subject: string;
   userId: string;
+  /** Kept only so that it can be revoked when the account is deleted. */
+  appleGrant: Json<AppleGrant | null>;
+}
+
+interface SignInNonceTable {
+  hash: string;
+  expiresAt: Date;
 }
 
 interface SessionTable {
@@ -42,6 +51,7 @@ declare module '../platform/database' {
     users: UserTable;
     identities: IdentityTable;
     sessions: SessionTable;
+    signInNonces: SignInNonceTable;
     emailCodes: EmailCodeTable;
   }
 }

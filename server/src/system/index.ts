@@ -2,6 +2,8 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Feature } from '../platform/feature';
 import { serveLiveUpdates } from '../platform/live';
+import { publicAppleSettings } from '../providers/apple';
+import { publicGoogleSettings } from '../providers/google';
 import { publicMapSettings } from '../providers/mapbox';
 import { forgetOldCounts } from './rateLimits';
 
@@ -27,8 +29,8 @@ export const system: Feature = {
       isDemo: ctx.config.isDemo,
       minAppVersion: versionSettings.parse(ctx.env).MIN_APP_VERSION,
       ...publicMapSettings(ctx),
-      googleSignIn: null,
-      appleSignIn: null,
+      googleSignIn: publicGoogleSettings(ctx),
+      appleSignIn: publicAppleSettings(ctx),
     };
     api.route('GET /settings', () => settings);
     api.route('GET /help', () => ctx.db.selectFrom('siteSettings').selectAll().executeTakeFirstOrThrow());

@@ -1,0 +1,60 @@
+import formbody from '@fastify/formbody';
+import { MINUTE_MS } from '@homebaker/domain';
+import type { Api } from '../platform/api';
+import type { Context } from '../platform/context';
+import { countAgainst, type RateLimit } from '../system';
+import { sendCode, spendCode } from './emailCodes';
+import { joinIdentity, readTicket, signInSocially } from './identities';
+import { issueNonce } from './nonces';
+import { endSessions, renewSession, startSession } from './sessions';
+import { userIdFor } from './users';
+
+/** Generous, since a carrier puts many phones behind one address. Each e-mail address has tighter limits. */
+const BY_NETWORK: RateLimit = {
+  name: 'sign-in',
+  max: 300,
+  windowMs: 10 * MINUTE_MS,
+  message: 'Too many sign-in attempts from this network. Try again in ten minutes.',
+};
+
+export async function signInRoutes(api: Api, ctx: Context): Promise<void> {
+  api.route('POST /auth/email', async ({ body: { email, code, ticket }, request }) => {
+    await countAgainst(ctx, BY_NETWORK, request.ip);
+    const identity = ticket ? await readTicket(ctx, ticket, email) : undefined;
+    if (code === undefined) {
+      await sendCode(ctx, email, 'sign_in');
+      return { session: null };
+    }
+    await spendCode(ctx, email, 'sign_in', code);
+    const userId = await userIdFor(ctx.db, email, ctx.clock.now());
+    if (identity) {
+      await joinIdentity(ctx.db, userId, identity);
+    }
+    return { session: await startSession(ctx, userId) };
+  });
+
+  api.route('POST /auth/nonce', async ({ request }) => {
+    await countAgainst(ctx, BY_NETWORK, request.ip);
+    return issueNonce(ctx);
+  });
+
+  api.route('POST /auth/social', async ({ body, request }) => {
+    await countAgainst(ctx, BY_NETWORK, request.ip);
+    return signInSocially(ctx, body);
+  });
+
+  await api.scoped(async scope => {
+    await scope.app.register(formbody);
+    // `state` is a random value and then the page's path. The answer goes in the fragment, which no log sees.
+    scope.route('POST /auth/return', ({ body, reply }) => {
+      const page = new URL(`${ctx.config.PUBLIC_URL}/${body.state.replace(/^[^/]*\/*/, '')}`);
+      page.hash = String(new URLSearchParams(body));
+      void reply.code(303).header('location', page.href);
+      return '';
+    });
+  });
+
+  api.route('POST /auth/renew', ({ viewer }) => renewSession(ctx, viewer.sessionId));
+  api.route('POST /auth/sign-out', ({ viewer }) => endSessions(ctx.db, viewer.id, viewer.sessionId));
+  api.route('POST /auth/sign-out-everywhere', ({ viewer }) => endSessions(ctx.db, viewer.id));
+}
