@@ -11,6 +11,7 @@ import { startSandbox } from '..';
 import { CITIES } from '../demo/places';
 import { freshDatabase } from './database.test-kit';
 
+export { freePort } from '../freePort';
 export { createPostgresDatabase, onPostgres } from './database.test-kit';
 
 export const YABA = { lat: 6.5095, lng: 3.3711 };
@@ -20,13 +21,18 @@ export const lagosTime = text => fromWallClock(text, 'Africa/Lagos');
  * The real server on a real database and the stand-ins, with Lagos live and a clock that moves only when told.
  * It starts on Friday 12 February 2027 at 09:00, and closes when the test ends.
  */
-export async function openBakery({ now = '2027-02-12 09:00', env = {} } = {}) {
-  const database = await freshDatabase();
+export async function openBakery({
+  now = '2027-02-12 09:00',
+  env = {},
+  database = undefined,
+  baseClock = { now: () => lagosTime(now) },
+} = {}) {
+  database ??= await freshDatabase();
   const { db } = database;
   const folder = mkdtempSync(join(tmpdir(), 'homebaker-'));
   const sandbox = await startSandbox({
     publicUrl: 'http://localhost',
-    baseClock: { now: () => lagosTime(now) },
+    baseClock,
   });
   const logs = [];
   const { http, ctx } = await buildApp({

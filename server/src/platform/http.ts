@@ -52,6 +52,18 @@ function refusalFor(thrown: FastifyError): [status: number, problem: Problem] | 
   return status < 500 ? [status, { code: 'bad_request', message: error.message }] : undefined;
 }
 
+const DRAIN_MS = 20_000;
+
+/** A connection that was busy when closing began would otherwise be kept alive for another minute. */
+function drainOnClose(app: FastifyInstance): void {
+  app.addHook('preClose', done => {
+    const idle = setInterval(() => app.server.closeIdleConnections(), 100).unref();
+    const all = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS).unref();
+    app.server.once('close', () => [idle, all].forEach(clearTimeout));
+    done();
+  });
+}
+
 export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = ctx.log;
 
@@ -99,6 +111,7 @@ export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
     reply.header('cache-control', 'no-store').header('x-server-time', ctx.clock.now().getTime());
     done();
   });
+  drainOnClose(app);
   addSecurityHeaders(app, ctx.config.PUBLIC_URL);
   // After the route's own check, which finds the account.
   app.addHook('preParsing', (request, _reply, payload, done) => {
