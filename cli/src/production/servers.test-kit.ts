@@ -18,7 +18,10 @@ export async function launch(args, env, command = undefined) {
   const child = spawn(process.execPath, [command ?? `${folder}/homebaker.mjs`, ...args], { env });
   const run = { output: '', exited: once(child, 'close').then(([code]) => code) };
   [child.stdout, child.stderr].forEach(stream => stream.on('data', chunk => (run.output += chunk)));
-  run.stop = signal => (child.kill(signal), run.exited);
+  run.stop = signal => {
+    child.kill(signal);
+    return run.exited;
+  };
   run.listening = () =>
     new Promise((resolve, reject) => {
       child.stdout.on('data', () => run.output.includes('listening') && resolve());
