@@ -8,7 +8,7 @@ import { useAccount } from '../hooks/useAccount';
 import { usePush } from '../hooks/usePush';
 import { useServerSync } from '../hooks/useServerSync';
 import { noteScreen, setCrashUser } from '../services/crashes';
-import { navigationRef, openLink } from './container';
+import { isShowing, navigationRef, openLink } from './container';
 import { linking } from './linking';
 import { ROUTES } from './routes';
 
@@ -16,7 +16,7 @@ const Stack = createStackNavigator<RootParamList>();
 
 export function RootNavigator() {
   useServerSync();
-  usePush(openLink);
+  usePush(openLink, isShowing);
   const userId = useAccount()?.id;
   useEffect(() => setCrashUser(userId), [userId]);
   const { accent, page, card, text, line } = useTheme();

@@ -40,7 +40,7 @@ create table messages (
   unique (sender_id, order_id, idempotency_key)
 );
 create index on messages (order_id, position);
-create index on messages (recipient_id, order_id) where read_at is null;
+create index on messages (recipient_id, order_id);
 
 alter table reviews
   add column position bigint generated always as identity,
@@ -48,7 +48,6 @@ alter table reviews
   add column reply text,
   add column replied_at timestamptz,
   add column hidden_at timestamptz;
-create index on reviews (baker_id, position);
 create index on reviews (buyer_id);
 
 create table reminders (

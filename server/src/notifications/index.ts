@@ -1,8 +1,19 @@
 import type { Feature } from '../platform/feature';
+import { fcmSettings } from '../providers/fcm';
 import { mailSettings } from '../providers/mail';
 import { deliverMail } from './mail';
+import { pushNotice } from './push';
+import { forgetOld, personalData } from './retention';
+import { routes } from './routes';
 
 export { mailUser } from './mail';
-export { notify, type Notice } from './notify';
+export { notify, withdrawNotices, type Notice } from './notify';
+export { mutedKindsOf } from './settings';
 
-export const notifications: Feature = { settings: [mailSettings], jobs: [deliverMail] };
+export const notifications: Feature = {
+  settings: [mailSettings, fcmSettings],
+  routes,
+  jobs: [deliverMail, pushNotice],
+  sweeps: [forgetOld],
+  personalData,
+};

@@ -1,8 +1,9 @@
+import type { NotificationKind } from '@homebaker/domain/contract';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import { announce } from '../platform/live';
 import { mailUser } from './mail';
-import type { NotificationKind } from './tables';
+import { queuePushes } from './push';
 
 export interface Notice {
   userId: string;
@@ -15,19 +16,31 @@ export interface Notice {
   byEmail?: boolean;
 }
 
+/** Puts it in the inbox, and pushes it to the person's phones once the transaction commits. */
 export async function notify(ctx: Context, trx: Db, { byEmail, ...notice }: Notice): Promise<void> {
-  await trx
+  const { userId, title, body, link } = notice;
+  const recipient = await trx
+    .selectFrom('users')
+    .select('deletedAt')
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  if (recipient?.deletedAt) {
+    return;
+  }
+  const { id } = await trx
     .insertInto('notifications')
     .values({ ...notice, createdAt: ctx.clock.now() })
-    .execute();
-  await announce(trx, [notice.userId], ['Notification']);
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await announce(trx, [userId], ['Notification']);
+  await queuePushes(ctx, trx, userId, id);
   if (byEmail) {
-    await mailUser(
-      ctx,
-      trx,
-      notice.userId,
-      notice.title,
-      `${notice.body}\n\n${ctx.config.PUBLIC_URL}${notice.link}`,
-    );
+    await mailUser(ctx, trx, userId, title, `${body}\n\n${ctx.config.PUBLIC_URL}${link}`);
   }
+}
+
+/** Takes back what a person was told about a screen, pushes still waiting included. */
+export async function withdrawNotices(trx: Db, userId: string, link: string): Promise<void> {
+  await trx.deleteFrom('notifications').where('userId', '=', userId).where('link', '=', link).execute();
+  await announce(trx, [userId], ['Notification']);
 }

@@ -1,6 +1,5 @@
+import type { NotificationKind } from '@homebaker/domain/contract';
 import type { Generated } from 'kysely';
-
-export type NotificationKind = 'orders' | 'refunds' | 'messages' | 'quotes' | 'reminders' | 'kitchen';
 
 interface NotificationTable {
   id: Generated<string>;

@@ -1,3 +1,32 @@
-import type { Feature } from '../platform/feature';
+import type { Db } from '../platform/database';
+import type { Feature, PersonalData } from '../platform/feature';
+import { routes } from './routes';
 
-export const reviews: Feature = {};
+export { hideReview } from './writing';
+
+const kitchenOf = (db: Db, userId: string) =>
+  db.selectFrom('bakers').select('id').where('userId', '=', userId);
+
+const personalData: PersonalData = {
+  download: async ({ db }, userId) => ({
+    reviews: await db
+      .selectFrom('reviews')
+      .select(['stars', 'text', 'createdAt'])
+      .where('buyerId', '=', userId)
+      .execute(),
+    reviewReplies: await db
+      .selectFrom('reviews')
+      .select(['reply', 'repliedAt'])
+      .where('bakerId', 'in', kitchenOf(db, userId))
+      .where('reply', 'is not', null)
+      .execute(),
+  }),
+  /** The stars stay, so that ratings hold. The words of both sides go, since each may name the other. */
+  async erase(_ctx, trx, userId) {
+    const blank = trx.updateTable('reviews').set({ text: '', photoIds: [], reply: null });
+    await blank.where('buyerId', '=', userId).execute();
+    await blank.where('bakerId', 'in', kitchenOf(trx, userId)).execute();
+  },
+};
+
+export const reviews: Feature = { routes, personalData };

@@ -1,4 +1,4 @@
-import type { ScreenRoute } from '../screens';
+import { lazyScreen, type ScreenRoute } from '../screens';
 
 declare module '../../helpers/routes' {
   interface RootParams {
@@ -6,7 +6,33 @@ declare module '../../helpers/routes' {
     NotificationSettings: undefined;
     Reminders: undefined;
     Conversation: { orderId: string };
+    Reviews: { bakerId: string };
   }
 }
 
-export const inboxRoutes: ScreenRoute[] = [];
+export const inboxRoutes: ScreenRoute[] = [
+  {
+    name: 'Inbox',
+    path: 'notifications',
+    title: 'Notifications',
+    component: lazyScreen(() => import('../../components/inbox/InboxScreen'), 'user'),
+  },
+  {
+    name: 'NotificationSettings',
+    path: 'notifications/settings',
+    title: 'Notification settings',
+    component: lazyScreen(() => import('../../components/inbox/NotificationSettingsScreen'), 'user'),
+  },
+  {
+    name: 'Reminders',
+    path: 'reminders',
+    title: 'Occasion reminders',
+    component: lazyScreen(() => import('../../components/reminders/RemindersScreen'), 'user'),
+  },
+  {
+    name: 'Reviews',
+    path: 'reviews/:bakerId',
+    title: 'Reviews',
+    component: lazyScreen(() => import('../../components/reviews/ReviewsScreen')),
+  },
+];

@@ -1,0 +1,82 @@
+import { after, HOUR_MS, plural } from '@homebaker/domain';
+import type { ParsedRequestOf } from '@homebaker/domain/contract';
+import { claimPhotos } from '../media';
+import { notify, withdrawNotices } from '../notifications';
+import { lockOrder } from '../orders';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/database';
+import { conflict, notFound, tooMany } from '../platform/errors';
+import { announce } from '../platform/live';
+import { linkTo, partiesOf } from './conversation';
+import type { MessageRow } from './tables';
+
+const MESSAGES_AN_HOUR = 60;
+
+type Draft = ParsedRequestOf<'POST /orders/:id/messages'>['body'];
+
+export async function writeMessage(
+  ctx: Context,
+  trx: Db,
+  orderId: string,
+  senderId: string,
+  draft: Draft,
+): Promise<MessageRow> {
+  // One writer at a time, so that a retry finds the first try and messages commit in their order.
+  await lockOrder(trx, { id: orderId });
+  const { order, otherId, ownName, isOpen } = await partiesOf(trx, orderId, senderId);
+  const createdAt = ctx.clock.now();
+  const sent = trx.selectFrom('messages').where('orderId', '=', orderId).where('senderId', '=', senderId);
+
+  const repeated =
+    draft.idempotencyKey &&
+    (await sent.selectAll().where('idempotencyKey', '=', draft.idempotencyKey).executeTakeFirst());
+  if (repeated) {
+    return repeated;
+  }
+  if (!isOpen) {
+    throw conflict(
+      'conversation_closed',
+      order.paymentId
+        ? 'This order is closed, so it takes no more messages.'
+        : 'You can write once the order is paid.',
+    );
+  }
+  const recent = await sent
+    .select('id')
+    .where('createdAt', '>', after(createdAt, -HOUR_MS))
+    .limit(MESSAGES_AN_HOUR)
+    .execute();
+  if (recent.length === MESSAGES_AN_HOUR) {
+    throw tooMany(`You can send ${MESSAGES_AN_HOUR} messages an hour on an order. Please wait a little.`);
+  }
+
+  await claimPhotos(trx, senderId, draft.photoIds, 'private');
+  const message = await trx
+    .insertInto('messages')
+    .values({ ...draft, orderId, senderId, recipientId: otherId, createdAt })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  // The inbox keeps one line for each conversation.
+  await withdrawNotices(trx, otherId, linkTo(order.id));
+  await notify(ctx, trx, {
+    userId: otherId,
+    kind: 'messages',
+    title: `${ownName} wrote about order ${order.number}`,
+    body: draft.text || `Sent ${plural(draft.photoIds.length, 'photo')}.`,
+    link: linkTo(order.id),
+  });
+  await announce(trx, [senderId, otherId], ['Message']);
+  return message;
+}
+
+/** For operators. Both sides then see that a message was removed, and the row stays as evidence. */
+export async function hideMessage(ctx: Context, trx: Db, messageId: string): Promise<void> {
+  const message = await trx
+    .updateTable('messages')
+    .set({ hiddenAt: ctx.clock.now() })
+    .where('id', '=', messageId)
+    .returningAll()
+    .executeTakeFirstOrThrow(() => notFound('message'));
+  await withdrawNotices(trx, message.recipientId, linkTo(message.orderId));
+  await announce(trx, [message.senderId, message.recipientId], ['Message']);
+}

@@ -1,0 +1,67 @@
+import { DAY_MS } from '@homebaker/domain';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/database';
+import type { Job } from '../platform/jobs';
+import { isPushConfigured, sendPush } from '../providers/fcm';
+import { mutedKindsOf } from './settings';
+
+/** After this a push would only confuse, and the inbox still has it. */
+const LIFETIME_MS = DAY_MS;
+const WAITS_WHEN_BUSY = 5;
+const PHONES_A_PERSON = 10;
+
+/** One job for each phone, so that a retry never repeats a push on the others. */
+export const pushNotice: Job<{ notificationId: string; sessionId: string; waits: number }> = {
+  name: 'push notice',
+  async run(ctx, payload) {
+    const due = await ctx.db
+      .selectFrom('notifications')
+      .innerJoin('deviceTokens', 'deviceTokens.userId', 'notifications.userId')
+      .selectAll('notifications')
+      .select('deviceTokens.token')
+      .where('notifications.id', '=', payload.notificationId)
+      .where('deviceTokens.sessionId', '=', payload.sessionId)
+      .where('readAt', 'is', null)
+      .executeTakeFirst();
+    if (!due) {
+      return;
+    }
+    const { id, token, title, body, link } = due;
+    const lifetimeMs = due.createdAt.getTime() + LIFETIME_MS - ctx.clock.now().getTime();
+    if (lifetimeMs <= 0 || (await mutedKindsOf(ctx.db, due.userId)).includes(due.kind)) {
+      return;
+    }
+    const outcome = await sendPush(ctx, { token, title, body, data: { id, link }, tag: id, lifetimeMs });
+    if (outcome.kind === 'dead_token') {
+      await ctx.db.deleteFrom('deviceTokens').where('token', '=', token).execute();
+    } else if (outcome.kind === 'busy' && payload.waits < WAITS_WHEN_BUSY) {
+      const seconds = Math.ceil(outcome.waitSeconds * (2 ** payload.waits + Math.random()));
+      await ctx.jobs.enqueue(ctx.db, pushNotice, { ...payload, waits: payload.waits + 1 }, seconds);
+    } else if (outcome.kind !== 'sent') {
+      ctx.log.warn({ outcome }, 'push given up');
+    }
+  },
+};
+
+export async function queuePushes(
+  ctx: Context,
+  trx: Db,
+  userId: string,
+  notificationId: string,
+): Promise<void> {
+  if (!isPushConfigured(ctx)) {
+    return;
+  }
+  const phones = await trx
+    .selectFrom('deviceTokens')
+    .innerJoin('sessions', 'sessions.id', 'deviceTokens.sessionId')
+    .select('sessionId')
+    .where('deviceTokens.userId', '=', userId)
+    .where('sessions.expiresAt', '>', ctx.clock.now())
+    .orderBy('registeredAt', 'desc')
+    .limit(PHONES_A_PERSON)
+    .execute();
+  for (const { sessionId } of phones) {
+    await ctx.jobs.enqueue(trx, pushNotice, { notificationId, sessionId, waits: 0 });
+  }
+}

@@ -1,0 +1,60 @@
+import type { Api } from '../platform/api';
+import type { Context } from '../platform/context';
+import { conflict, notFound } from '../platform/errors';
+import { nextNudge, nextOccasion } from './dates';
+import type { ReminderRow } from './tables';
+
+const MOST_REMINDERS = 50;
+
+export function routes(api: Api, ctx: Context): void {
+  const viewOf = (row: ReminderRow) => ({ ...row, ...nextOccasion(row, ctx.clock.now()) });
+
+  api.route('GET /reminders', async ({ viewer }) => {
+    const rows = await ctx.db
+      .selectFrom('reminders')
+      .selectAll()
+      .where('userId', '=', viewer.id)
+      .orderBy('name')
+      .execute();
+    return { items: rows.map(viewOf).sort((one, other) => one.daysAway - other.daysAway) };
+  });
+
+  api.route('PUT /reminders/:id', ({ viewer, params: { id }, body }) =>
+    ctx.db.transaction().execute(async trx => {
+      await trx.selectFrom('users').select('id').where('id', '=', viewer.id).forNoKeyUpdate().execute();
+      const others = await trx
+        .selectFrom('reminders')
+        .select('id')
+        .where('userId', '=', viewer.id)
+        .where('id', '!=', id)
+        .execute();
+      if (others.length >= MOST_REMINDERS) {
+        throw conflict('too_many_reminders', `You can keep ${MOST_REMINDERS} reminders. Delete one first.`);
+      }
+      // A deployment serves one country, and each country that it can serve has one time zone.
+      const city = await trx
+        .selectFrom('cities')
+        .select('timeZone')
+        .orderBy('isLive', 'desc')
+        .limit(1)
+        .executeTakeFirst();
+      const yearly = { ...body, timeZone: city?.timeZone ?? 'UTC' };
+      const values = { ...yearly, nudgeAt: nextNudge(yearly, ctx.clock.now()) };
+      const saved = await trx
+        .insertInto('reminders')
+        .values({ ...values, id, userId: viewer.id })
+        .onConflict(clash => clash.column('id').doUpdateSet(values).where('reminders.userId', '=', viewer.id))
+        .returningAll()
+        .executeTakeFirstOrThrow(() => notFound('reminder'));
+      return viewOf(saved);
+    }),
+  );
+
+  api.route('DELETE /reminders/:id', async ({ viewer, params }) => {
+    await ctx.db
+      .deleteFrom('reminders')
+      .where('id', '=', params.id)
+      .where('userId', '=', viewer.id)
+      .execute();
+  });
+}

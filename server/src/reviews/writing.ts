@@ -1,0 +1,105 @@
+import type { ParsedRequestOf } from '@homebaker/domain/contract';
+import { claimPhotos, unpublishPhotos } from '../media';
+import { notify } from '../notifications';
+import { findOrder } from '../orders';
+import type { BakerViewer } from '../platform/api';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/database';
+import { conflict, forbidden, notFound } from '../platform/errors';
+import { announce } from '../platform/live';
+
+type Draft = ParsedRequestOf<'POST /orders/:id/review'>['body'];
+
+/** Only the sum and count are kept, and the database works out the average from them. Gives the baker's user id. */
+async function changeRating(trx: Db, bakerId: string, stars: number, sign: 1 | -1): Promise<string> {
+  const { userId } = await trx
+    .updateTable('bakers')
+    .set(eb => ({ ratingSum: eb('ratingSum', '+', sign * stars), ratingCount: eb('ratingCount', '+', sign) }))
+    .where('id', '=', bakerId)
+    .returning('userId')
+    .executeTakeFirstOrThrow();
+  return userId;
+}
+
+export async function writeReview(
+  ctx: Context,
+  trx: Db,
+  orderId: string,
+  buyerId: string,
+  draft: Draft,
+): Promise<void> {
+  const { bakerId, status, number } = await findOrder(trx, { id: orderId, buyerId });
+  if (status !== 'completed') {
+    throw conflict('not_completed', 'You can review an order once it is completed.');
+  }
+  const bakerUserId = await changeRating(trx, bakerId, draft.stars, 1);
+  await trx
+    .insertInto('reviews')
+    .values({ ...draft, orderId, bakerId, buyerId, createdAt: ctx.clock.now() })
+    .onConflict(clash => clash.column('orderId').doNothing())
+    .returning('id')
+    .executeTakeFirstOrThrow(() => conflict('already_reviewed', 'You have already reviewed this order.'));
+  await claimPhotos(trx, buyerId, draft.photoIds, 'public');
+  await notify(ctx, trx, {
+    userId: bakerUserId,
+    kind: 'kitchen',
+    title: `New ${draft.stars}-star review`,
+    body: `For order ${number}. You can reply once, in public.`,
+    link: `/reviews/${bakerId}`,
+  });
+  await announce(trx, [buyerId, bakerUserId], ['Review', 'Catalogue', 'Kitchen']);
+}
+
+export async function replyToReview(
+  ctx: Context,
+  trx: Db,
+  reviewId: string,
+  baker: BakerViewer,
+  reply: string,
+): Promise<void> {
+  const review = await trx
+    .selectFrom('reviews')
+    .innerJoin('bakers', 'bakers.id', 'reviews.bakerId')
+    .select(['buyerId', 'orderId', 'repliedAt', 'kitchenName'])
+    .where('reviews.id', '=', reviewId)
+    .where('bakerId', '=', baker.kitchenId)
+    .where('reviews.hiddenAt', 'is', null)
+    .forNoKeyUpdate('reviews')
+    .executeTakeFirstOrThrow(() => notFound('review'));
+  if (baker.kitchenStatus !== 'approved') {
+    throw forbidden('You can reply once your kitchen is open again.');
+  }
+  if (review.repliedAt) {
+    throw conflict('already_replied', 'You have already replied to this review.');
+  }
+  await trx
+    .updateTable('reviews')
+    .set({ reply, repliedAt: ctx.clock.now() })
+    .where('id', '=', reviewId)
+    .execute();
+  await notify(ctx, trx, {
+    userId: review.buyerId,
+    kind: 'messages',
+    title: `${review.kitchenName} replied to your review`,
+    body: 'Read the reply on your order.',
+    link: `/orders/${review.orderId}`,
+  });
+  await announce(trx, [review.buyerId, baker.id], ['Review']);
+}
+
+/** For operators. Takes the review, its reply and its photos out of public view, and its stars out of the rating. */
+export async function hideReview(ctx: Context, trx: Db, reviewId: string): Promise<void> {
+  const review = await trx
+    .selectFrom('reviews')
+    .selectAll()
+    .where('id', '=', reviewId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => notFound('review'));
+  if (review.hiddenAt) {
+    return;
+  }
+  await trx.updateTable('reviews').set({ hiddenAt: ctx.clock.now() }).where('id', '=', reviewId).execute();
+  const bakerUserId = await changeRating(trx, review.bakerId, review.stars, -1);
+  await unpublishPhotos(trx, review.buyerId, review.photoIds);
+  await announce(trx, [review.buyerId, bakerUserId], ['Review', 'Catalogue', 'Kitchen']);
+}

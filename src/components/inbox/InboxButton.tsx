@@ -1,0 +1,22 @@
+import Bell from 'lucide-react-native/icons/bell';
+import { useAccount } from '../../hooks/useAccount';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useUnreadNotificationsQuery } from '../../stores/inboxApi';
+import { IconButton } from '../ui/IconButton';
+
+/** The bell, with its unread count. A guest has no inbox, and sees nothing. */
+export function InboxButton() {
+  const navigation = useAppNavigation();
+  const account = useAccount();
+  const { currentData } = useUnreadNotificationsQuery(undefined, { skip: !account });
+  return (
+    account && (
+      <IconButton
+        icon={Bell}
+        label="Notifications"
+        count={currentData?.count}
+        onPress={() => navigation.navigate('Inbox')}
+      />
+    )
+  );
+}

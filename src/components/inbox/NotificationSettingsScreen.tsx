@@ -1,0 +1,43 @@
+import type { NotificationKind } from '@homebaker/domain/contract';
+import { useAccount } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import { useNotificationSettingsQuery, useSetAlertsMutation } from '../../stores/inboxApi';
+import { Card } from '../ui/Card';
+import { Loaded } from '../ui/Loaded';
+import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { Toggle } from '../ui/Toggle';
+import { KINDS } from './kinds';
+import { PushPrompt } from './PushPrompt';
+
+export default function NotificationSettingsScreen() {
+  const settings = useNotificationSettingsQuery();
+  const hasKitchen = Boolean(useAccount()?.kitchen);
+  const kinds = (Object.keys(KINDS) as NotificationKind[]).filter(kind => hasKitchen || kind !== 'kitchen');
+  return (
+    <Screen title="Notification settings">
+      <PushPrompt />
+      <Text colour="quiet">Choose what alerts you. Everything still appears under Notifications.</Text>
+      <Loaded query={settings}>
+        {({ muted }) => (
+          <Card>
+            {kinds.map(kind => (
+              <KindToggle key={kind} kind={kind} isOn={!muted.includes(kind)} reload={settings.refetch} />
+            ))}
+          </Card>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function KindToggle({ kind, isOn, reload }: { kind: NotificationKind; isOn: boolean; reload(): unknown }) {
+  const [setAlerts, { originalArgs }] = useSetAlertsMutation();
+  const save = useAction(async (wanted: boolean) => {
+    await setAlerts({ params: { kind }, body: { isOn: wanted } }).unwrap();
+    await reload();
+  });
+  // Moves at once, and moves back if the server never hears of it.
+  const value = save.busy && originalArgs ? originalArgs.body.isOn : isOn;
+  return <Toggle label={KINDS[kind].label} hint={KINDS[kind].hint} value={value} onChange={save.run} />;
+}

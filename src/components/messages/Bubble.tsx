@@ -1,0 +1,47 @@
+import { formatTime } from '@homebaker/domain';
+import type { Conversation, OrderMessage } from '@homebaker/domain/contract';
+import { dotted } from '../../helpers/format';
+import { PhotoStrip } from '../photos/PhotoStrip';
+import { Stack } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { makeStyles, radius, space } from '../ui/theme';
+
+const LONE_PHOTO_SIDE = 180;
+
+export function Bubble({ message, conversation }: { message: OrderMessage; conversation: Conversation }) {
+  const styles = useStyles();
+  const { isMine, isHidden, isRead, photos, text, createdAt } = message;
+  return (
+    <Stack
+      gap="xs"
+      role="group"
+      aria-label={isMine ? 'You' : conversation.otherName}
+      style={[styles.bubble, isMine ? styles.mine : styles.theirs]}
+    >
+      <PhotoStrip photos={photos} size={photos.length === 1 ? LONE_PHOTO_SIDE : undefined} />
+      {isHidden && <Text colour="quiet">Homebaker removed this message.</Text>}
+      {text ? <Text selectable>{text}</Text> : null}
+      <Text variant="small" colour="quiet" style={styles.time}>
+        {dotted(formatTime(createdAt, conversation.timeZone), isMine && (isRead ? 'Read' : 'Sent'))}
+      </Text>
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(theme => ({
+  bubble: {
+    maxWidth: '85%',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.card,
+  },
+  mine: { alignSelf: 'flex-end', borderBottomRightRadius: space.xs, backgroundColor: theme.accentSoft },
+  theirs: {
+    alignSelf: 'flex-start',
+    borderBottomLeftRadius: space.xs,
+    borderWidth: 1,
+    borderColor: theme.line,
+    backgroundColor: theme.card,
+  },
+  time: { alignSelf: 'flex-end' },
+}));

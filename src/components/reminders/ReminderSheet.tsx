@@ -1,0 +1,115 @@
+import { TEXT_LIMITS } from '@homebaker/domain';
+import type { Reminder, ReminderOccasion } from '@homebaker/domain/contract';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import { number, object, string, type InferType } from 'yup';
+import { showFieldErrors, textField } from '../../helpers/forms';
+import { useAction } from '../../hooks/useAction';
+import { useDeleteReminderMutation, useSaveReminderMutation } from '../../stores/remindersApi';
+import { Button } from '../ui/Button';
+import { Chips } from '../ui/Chips';
+import { FormField } from '../ui/FormField';
+import { Row, Stack } from '../ui/Layout';
+import { Select } from '../ui/Select';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+
+const OCCASIONS: { value: ReminderOccasion; label: string }[] = [
+  { value: 'birthday', label: 'Birthday' },
+  { value: 'anniversary', label: 'Anniversary' },
+  { value: 'other', label: 'Other' },
+];
+const MONTHS = 'January February March April May June July August September October November December'
+  .split(' ')
+  .map((label, index) => ({ value: index + 1, label }));
+
+const NO_DAY = 'Enter a day from 1 to 31.';
+
+const schema = object({
+  name: textField(TEXT_LIMITS.name, 'Enter a name.'),
+  occasion: string<ReminderOccasion>().required(),
+  day: number().typeError(NO_DAY).required(NO_DAY).integer(NO_DAY).min(1, NO_DAY).max(31, NO_DAY),
+  month: number().required('Choose the month.'),
+});
+
+/** Needs only to be unique: the server checks who owns an id. */
+const newId = (): string =>
+  'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () => Math.floor(Math.random() * 16).toString(16));
+
+export function ReminderSheet({ reminder, onClose }: { reminder?: Reminder; onClose(): void }) {
+  const [id] = useState(() => reminder?.id ?? newId());
+  const [isLeaving, setIsLeaving] = useState(false);
+  const form = useForm<InferType<typeof schema>>({
+    resolver: yupResolver(schema),
+    defaultValues: {
+      name: reminder?.name ?? '',
+      occasion: reminder?.occasion ?? 'birthday',
+      day: reminder?.day,
+      month: reminder?.month,
+    },
+  });
+  const {
+    control,
+    formState: { isDirty },
+  } = form;
+  const [occasion, day, month] = useWatch({ control, name: ['occasion', 'day', 'month'] });
+  const [put] = useSaveReminderMutation();
+  const [remove] = useDeleteReminderMutation();
+  const save = useAction(
+    (body: InferType<typeof schema>) => put({ params: { id }, body }).unwrap().then(onClose),
+    failure => showFieldErrors(form, failure),
+  );
+  const forget = useAction(() => remove({ params: { id } }).unwrap().then(onClose));
+
+  return (
+    <Sheet
+      title={reminder ? 'Edit reminder' : 'Add a reminder'}
+      onClose={isDirty && !isLeaving ? () => setIsLeaving(true) : onClose}
+    >
+      <Chips
+        label="Occasion"
+        options={OCCASIONS}
+        selected={occasion}
+        onPress={value => form.setValue('occasion', value, { shouldDirty: true })}
+      />
+      <FormField
+        control={control}
+        name="name"
+        label={occasion === 'other' ? 'What is the occasion?' : 'Whose is it?'}
+        placeholder={occasion === 'other' ? 'Office party' : 'Mum'}
+        autoCapitalize="words"
+      />
+      <Row align="flex-start" gap="md">
+        <Stack grow>
+          <FormField control={control} name="day" label="Day" inputMode="numeric" />
+        </Stack>
+        <Stack grow>
+          <Controller
+            control={control}
+            name="month"
+            render={({ field, fieldState }) => (
+              <Select
+                label="Month"
+                options={MONTHS}
+                value={field.value}
+                onChange={field.onChange}
+                error={fieldState.error?.message}
+              />
+            )}
+          />
+        </Stack>
+      </Row>
+      {month === 2 && Number(day) === 29 && (
+        <Text variant="small" colour="quiet">
+          In years without 29 February, we count it as the 28th.
+        </Text>
+      )}
+      <Button label="Save reminder" busy={save.busy} onPress={form.handleSubmit(save.run)} />
+      {isLeaving && <Button variant="secondary" label="Close without saving" onPress={onClose} />}
+      {reminder && (
+        <Button variant="danger" label="Delete reminder" busy={forget.busy} onPress={forget.run} />
+      )}
+    </Sheet>
+  );
+}
