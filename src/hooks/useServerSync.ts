@@ -1,9 +1,12 @@
+import { isDueForRenewal } from '@homebaker/domain';
 import NetInfo from '@react-native-community/netinfo';
 import { setupListeners } from '@reduxjs/toolkit/query';
+import { jwtDecode } from 'jwt-decode';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { watchChanges } from '../services/live';
-import { useMeQuery } from '../stores/accountApi';
+import { serverNowMs } from '../services/serverClock';
+import { accountApi, useMeQuery } from '../stores/accountApi';
 import { api } from '../stores/api';
 import { useSettingsQuery } from '../stores/settings';
 import { useAppDispatch, useAppSelector } from './useStore';
@@ -13,7 +16,14 @@ export function useServerSync(): void {
   const dispatch = useAppDispatch();
   const token = useAppSelector(state => state.session.token);
   useSettingsQuery();
-  useMeQuery(undefined, { skip: !token });
+  const { fulfilledTimeStamp: checkedAt } = useMeQuery(undefined, { skip: !token });
+
+  // After each look at the account, by when the server's clock is known. A failure is tried again at the next.
+  useEffect(() => {
+    if (token && checkedAt && isDueForRenewal((jwtDecode(token).exp ?? 0) * 1000, serverNowMs())) {
+      void dispatch(accountApi.endpoints.renewSession.initiate());
+    }
+  }, [token, checkedAt, dispatch]);
 
   useEffect(
     () => (token ? watchChanges(token, topics => dispatch(api.util.invalidateTags([...topics]))) : undefined),

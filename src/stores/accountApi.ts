@@ -3,9 +3,10 @@ import { api, mutation, query } from './api';
 export const accountApi = api.injectEndpoints({
   endpoints: build => ({
     me: query(build, 'GET /me', ['Account', 'Kitchen']),
-    emailSignIn: mutation(build, 'POST /auth/email', []),
-    signOut: mutation(build, 'POST /auth/sign-out', []),
+    changeProfile: mutation(build, 'PATCH /me', ['Account']),
+    renewSession: mutation(build, 'POST /auth/renew', []),
+    deletion: query(build, 'GET /me/deletion', ['Account', 'Order', 'Earnings']),
   }),
 });
 
-export const { useMeQuery, useEmailSignInMutation, useSignOutMutation } = accountApi;
+export const { useMeQuery, useChangeProfileMutation, useDeletionQuery } = accountApi;

@@ -1,10 +1,12 @@
-import { configureStore, type Reducer } from '@reduxjs/toolkit';
+import { TOPICS } from '@homebaker/domain';
+import { configureStore } from '@reduxjs/toolkit';
 import { createMigrate, createTransform, persistReducer, persistStore } from 'redux-persist';
 import { connectSession } from '../services/http';
 import { loadToken, saveToken, stateStorage } from '../services/storage';
 import { api } from './api';
-import { signedOut, tokenLoaded } from './session';
-import { slices, type AppState } from './slices';
+import { slicesAcrossUsers } from './changeOfUser';
+import { sessionLapsed, tokenLoaded } from './session';
+import type { AppState } from './slices';
 
 /** Raise it, and add a migration with its test, whenever the shape of saved state changes. */
 const SAVED_STATE_VERSION = 1;
@@ -12,9 +14,6 @@ const SAVED_STATE_VERSION = 1;
 const withoutToken = createTransform((session: AppState['session']) => ({ ...session, token: null }), null, {
   whitelist: ['session'],
 });
-
-const forgettingOnSignOut: Reducer<AppState> = (state, action) =>
-  slices(signedOut.match(action) ? { settings: state?.settings, api: state?.api } : state, action);
 
 export function createStore() {
   const reducer = persistReducer<AppState>(
@@ -28,7 +27,7 @@ export function createStore() {
       // The default gives up on a slow phone after five seconds, and then overwrites what was saved.
       timeout: 0,
     },
-    forgettingOnSignOut,
+    slicesAcrossUsers,
   );
   const store = configureStore({
     reducer,
@@ -36,19 +35,26 @@ export function createStore() {
       defaults({ serializableCheck: false, immutableCheck: false }).concat(api.middleware),
   });
   const getToken = (): string | null => store.getState().session.token;
-  connectSession({ getToken, onSignedOut: () => store.dispatch(signedOut()) });
+  connectSession({ getToken, onSignedOut: () => store.dispatch(sessionLapsed()) });
 
   async function restore(): Promise<void> {
     let [token] = await Promise.all([
       loadToken().catch(() => null),
       new Promise<void>(done => persistStore(store, null, done)),
     ]);
-    store.dispatch(tokenLoaded(token));
+    if (token) {
+      store.dispatch(tokenLoaded(token));
+    } else if (store.getState().session.account) {
+      store.dispatch(sessionLapsed());
+    }
     store.subscribe(() => {
-      if (getToken() !== token) {
-        token = getToken();
+      const previous = token;
+      token = getToken();
+      if (token !== previous) {
         void saveToken(token);
-        store.dispatch(token ? api.util.invalidateTags(['Account', 'Catalogue']) : api.util.resetApiState());
+      }
+      if (Boolean(token) !== Boolean(previous)) {
+        store.dispatch(token ? api.util.invalidateTags([...TOPICS]) : api.util.resetApiState());
       }
     });
   }

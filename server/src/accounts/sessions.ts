@@ -1,5 +1,5 @@
 import { createSecretKey } from 'node:crypto';
-import { after, DAY_MS } from '@homebaker/domain';
+import { after, SESSION_MS } from '@homebaker/domain';
 import type { Session } from '@homebaker/domain/contract';
 import { jwtVerify, SignJWT } from 'jose';
 import type { Viewer } from '../platform/api';
@@ -8,8 +8,6 @@ import type { Db } from '../platform/database';
 import { ApiError, signedOut } from '../platform/errors';
 import { announce } from '../platform/live';
 import { accountOf } from './users';
-
-const SESSION_MS = 30 * DAY_MS;
 
 const keyOf = perServer(ctx => createSecretKey(ctx.config.SESSION_SECRET, 'utf8'));
 

@@ -1,36 +1,107 @@
+import type { Account } from '@homebaker/domain/contract';
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
+import FileText from 'lucide-react-native/icons/file-text';
+import Heart from 'lucide-react-native/icons/heart';
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Lock from 'lucide-react-native/icons/lock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Palette from 'lucide-react-native/icons/palette';
+import ShieldUser from 'lucide-react-native/icons/shield-user';
 import { useAccount } from '../../hooks/useAccount';
-import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useAppDispatch } from '../../hooks/useStore';
-import { useSignOutMutation } from '../../stores/accountApi';
-import { signedOut } from '../../stores/session';
-import { Button } from '../ui/Button';
+import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
+import { Row, Stack } from '../ui/Layout';
 import { LinkRow } from '../ui/LinkRow';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
+import { SignOut } from './SignOut';
+
+const OWN_THINGS = [
+  { screen: 'Addresses', label: 'Addresses', icon: MapPin },
+  { screen: 'Favourites', label: 'Favourites', icon: Heart },
+  { screen: 'DesignRequests', label: 'Design requests', icon: Palette },
+  { screen: 'Reminders', label: 'Reminders', icon: CalendarHeart },
+  { screen: 'NotificationSettings', label: 'Notification settings', icon: Bell },
+] as const;
+
+const SUPPORT = [
+  { screen: 'Help', label: 'Help', icon: LifeBuoy },
+  { screen: 'YourData', label: 'Download or delete your data', icon: ShieldUser },
+  { screen: 'Terms', label: 'Terms', icon: FileText },
+  { screen: 'Privacy', label: 'Privacy', icon: Lock },
+] as const;
+
+function Menu({ links }: { links: typeof OWN_THINGS | typeof SUPPORT }) {
+  const navigation = useAppNavigation();
+  return (
+    <Card>
+      <Stack gap="xs">
+        {links.map(({ screen, ...row }) => (
+          <LinkRow key={screen} {...row} onPress={() => navigation.navigate(screen)} />
+        ))}
+      </Stack>
+    </Card>
+  );
+}
+
+function ProfileCard({ account: { name, email } }: { account: Account }) {
+  const navigation = useAppNavigation();
+  return (
+    <Card onPress={() => navigation.navigate('Profile')}>
+      <Row gap="md">
+        <Avatar name={name || email} />
+        <Stack grow gap="none">
+          <Text variant="strong" numberOfLines={2}>
+            {name || 'Add your name'}
+          </Text>
+          <Text variant="small" colour="quiet" numberOfLines={1}>
+            {email}
+          </Text>
+        </Stack>
+        <Text variant="label" colour="accent">
+          Edit
+        </Text>
+      </Row>
+    </Card>
+  );
+}
+
+function Roles({ account: { kitchen, role } }: { account: Account }) {
+  const navigation = useAppNavigation();
+  return (
+    <Card>
+      <LinkRow
+        icon={ChefHat}
+        label={kitchen ? 'Switch to baking' : 'Sell your baking'}
+        detail={kitchen?.name ?? 'Open your own kitchen on Homebaker'}
+        onPress={() => navigation.navigate(kitchen ? 'Kitchen' : 'KitchenApplication')}
+      />
+      {role === 'operator' && (
+        <LinkRow
+          icon={LayoutDashboard}
+          label="Operator desk"
+          onPress={() => navigation.navigate('Operator')}
+        />
+      )}
+    </Card>
+  );
+}
 
 export default function AccountScreen() {
   const account = useAccount();
-  const navigation = useAppNavigation();
-  const dispatch = useAppDispatch();
-  const [endSession] = useSignOutMutation();
-  const signOut = useAction(() => endSession().then(() => dispatch(signedOut())));
   return (
-    <Screen title="Account">
-      <Card>
-        <Text colour="quiet">{account?.email}</Text>
-        {account?.kitchen && (
-          <LinkRow
-            icon={ChefHat}
-            label="Switch to baking"
-            detail={account.kitchen.name}
-            onPress={() => navigation.navigate('Kitchen')}
-          />
-        )}
-      </Card>
-      <Button variant="secondary" label="Sign out" busy={signOut.busy} onPress={signOut.run} />
-    </Screen>
+    account && (
+      <Screen title="Account">
+        <ProfileCard account={account} />
+        <Roles account={account} />
+        <Menu links={OWN_THINGS} />
+        <Menu links={SUPPORT} />
+        <SignOut />
+      </Screen>
+    )
   );
 }

@@ -4,8 +4,9 @@ import { lazy, type ReactNode } from 'react';
 import { useAccount } from '../../hooks/useAccount';
 import { useGoBack } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useStore';
+import { useMeQuery } from '../../stores/accountApi';
 import { EmptyState } from '../ui/EmptyState';
-import { Skeleton } from '../ui/Loaded';
+import { Loaded, Skeleton } from '../ui/Loaded';
 import { Screen } from '../ui/Screen';
 
 const SignInScreen = lazy(() => import('../signIn/SignInScreen'));
@@ -26,13 +27,23 @@ export function LoadingScreen() {
   );
 }
 
+/** There is a token, but its account has not arrived yet. */
+function AccountLoading() {
+  const me = useMeQuery();
+  return (
+    <Screen title="">
+      <Loaded query={me}>{() => null}</Loaded>
+    </Screen>
+  );
+}
+
 /** Asks a guest to sign in, and then shows the screen that she was opening. The server checks rights again. */
 export function Gate({ audience, children }: { audience: Audience; children: ReactNode }) {
   const account = useAccount();
   const hasToken = useAppSelector(state => state.session.token !== null);
   const goBack = useGoBack();
   if (!account) {
-    return hasToken ? <LoadingScreen /> : <SignInScreen />;
+    return hasToken ? <AccountLoading /> : <SignInScreen />;
   }
   if (!ADMITS[audience](account)) {
     return (

@@ -1,39 +1,77 @@
-import { useEmailSignIn } from '../../hooks/useEmailSignIn';
+import { useState } from 'react';
+import { PROVIDER_NAMES } from '../../helpers/socialProviders';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useSignIn } from '../../hooks/useSignIn';
 import { useAppSelector } from '../../hooks/useStore';
 import { Button } from '../ui/Button';
-import { FormField } from '../ui/FormField';
+import { Row, Stack } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
+import { SocialButtons } from './SocialButtons';
+import { Welcome } from './Welcome';
 
-export default function SignInScreen() {
-  const { control, sentTo, busy, submit, signInWithDemoCode } = useEmailSignIn();
-  const isDemo = useAppSelector(state => state.settings.isDemo);
+function SmallPrint() {
+  const navigation = useAppNavigation();
+  return (
+    <Stack gap="none" align="center">
+      <Text variant="small" colour="quiet" centred>
+        By signing in you accept our terms.
+      </Text>
+      <Row gap="xl">
+        {(['Terms', 'Privacy', 'Help'] as const).map(page => (
+          <Button key={page} variant="link" label={page} onPress={() => navigation.navigate(page)} />
+        ))}
+      </Row>
+    </Stack>
+  );
+}
+
+/** With `onLookAround` it is the app's welcome. */
+export default function SignInScreen({ onLookAround }: { onLookAround?(): void }) {
+  const { challenge, setChallenge, finish, offered, isAsking, continueWith } = useSignIn();
+  const hasLapsed = useAppSelector(state => state.session.setAside !== undefined);
+  const [lastEmail, setLastEmail] = useState('');
+
+  function codeSent(email: string): void {
+    setLastEmail(email);
+    setChallenge({ ...challenge, email });
+  }
   return (
     <Screen
-      title="Sign in"
-      footer={<Button label={sentTo ? 'Sign in' : 'Send me a code'} busy={busy} onPress={submit} />}
+      title={onLookAround ? undefined : 'Sign in'}
+      footer={
+        onLookAround &&
+        !challenge.email && <Button variant="link" label="Look around first" onPress={onLookAround} />
+      }
     >
-      <FormField
-        control={control}
-        name="email"
-        label="E-mail"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        onSubmitEditing={() => submit()}
-      />
-      {sentTo && (
-        <FormField
-          control={control}
-          name="code"
-          label="Code"
-          hint={`We sent six digits to ${sentTo}.`}
-          inputMode="numeric"
-          autoComplete="one-time-code"
+      {onLookAround && <Welcome isBrief={challenge.email !== null} />}
+      {challenge.email ? (
+        <CodeStep
+          {...challenge}
+          email={challenge.email}
+          onSession={finish}
+          onRestart={() => setChallenge({ email: null })}
         />
+      ) : (
+        <Stack>
+          {hasLapsed && <Notice>You were signed out. Sign in again to pick up where you left off.</Notice>}
+          {!onLookAround && !hasLapsed && (
+            <Text colour="quiet">
+              Sign in to order and follow your cakes. New here? This makes your account.
+            </Text>
+          )}
+          {challenge.provider ? (
+            <Notice>{`${PROVIDER_NAMES[challenge.provider]} did not share your address. We need one for your receipts.`}</Notice>
+          ) : (
+            <SocialButtons offered={offered} busy={isAsking} onPress={continueWith} />
+          )}
+          <EmailStep firstEmail={lastEmail} onSent={codeSent} />
+        </Stack>
       )}
-      {sentTo && isDemo && (
-        <Button variant="secondary" label="Use the demo’s code" onPress={() => signInWithDemoCode(sentTo)} />
-      )}
+      <SmallPrint />
     </Screen>
   );
 }

@@ -5,11 +5,51 @@ declare module '../../helpers/routes' {
     SignIn: undefined;
     Location: undefined;
     Addresses: undefined;
+    Profile: undefined;
+    YourData: undefined;
     Help: undefined;
+    Terms: undefined;
+    Privacy: undefined;
   }
 }
 
 export const accountRoutes: ScreenRoute[] = [
+  {
+    name: 'SignIn',
+    path: 'sign-in',
+    title: 'Sign in',
+    component: lazyScreen(() => import('../../components/signIn/SignedInReturn'), 'user'),
+  },
+  {
+    name: 'Profile',
+    path: 'profile',
+    title: 'Profile',
+    component: lazyScreen(() => import('../../components/account/ProfileScreen'), 'user'),
+  },
+  {
+    name: 'YourData',
+    path: 'your-data',
+    title: 'Your data',
+    component: lazyScreen(() => import('../../components/account/YourDataScreen'), 'user'),
+  },
+  {
+    name: 'Help',
+    path: 'help',
+    title: 'Help',
+    component: lazyScreen(() => import('../../components/account/HelpScreen')),
+  },
+  {
+    name: 'Terms',
+    path: 'terms',
+    title: 'Terms',
+    component: lazyScreen(() => import('../../components/account/LegalScreen')),
+  },
+  {
+    name: 'Privacy',
+    path: 'privacy',
+    title: 'Privacy',
+    component: lazyScreen(() => import('../../components/account/LegalScreen')),
+  },
   {
     name: 'Location',
     path: 'location',

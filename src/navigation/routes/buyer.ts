@@ -3,6 +3,7 @@ import Palette from 'lucide-react-native/icons/palette';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Search from 'lucide-react-native/icons/search';
 import User from 'lucide-react-native/icons/user';
+import { afterFirstRun } from '../../components/signIn/FirstRun';
 import type { BuyerTabParams } from '../../helpers/routes';
 import { lazyScreen, pathsOf, type ScreenRoute } from '../screens';
 import { createTabs, type TabRoute } from '../tabs';
@@ -46,5 +47,11 @@ const tabs: TabRoute<keyof BuyerTabParams>[] = [
 ];
 
 export const buyerRoutes: ScreenRoute[] = [
-  { name: 'Buyer', path: '', title: 'Homebaker', component: createTabs(tabs), screens: pathsOf(tabs) },
+  {
+    name: 'Buyer',
+    path: '',
+    title: 'Homebaker',
+    component: afterFirstRun(createTabs(tabs)),
+    screens: pathsOf(tabs),
+  },
 ];

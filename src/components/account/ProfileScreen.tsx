@@ -1,0 +1,30 @@
+import { useAccount } from '../../hooks/useAccount';
+import { useGoBack } from '../../hooks/useAppNavigation';
+import { useProfileForm } from '../../hooks/useProfileForm';
+import { Button } from '../ui/Button';
+import { Field } from '../ui/Field';
+import { FormField } from '../ui/FormField';
+import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
+
+export default function ProfileScreen() {
+  const account = useAccount();
+  const { control, busy, submit } = useProfileForm(useGoBack());
+  return (
+    <Screen title="Profile" footer={<Button label="Save" busy={busy} onPress={submit} />}>
+      <FormField control={control} name="name" label="Name" autoComplete="name" autoCapitalize="words" />
+      <FormField
+        control={control}
+        name="phone"
+        label="Phone (optional)"
+        hint="A baker sees it only while she has your order."
+        inputMode="tel"
+        autoComplete="tel"
+        onSubmitEditing={() => submit()}
+      />
+      <Field label="E-mail" hint="You sign in with it, and receipts go to it.">
+        <Text>{account?.email}</Text>
+      </Field>
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import type { Session } from '@homebaker/domain/contract';
+import { PROVIDER_NAMES } from '../../helpers/socialProviders';
+import { useCodeStep, type Challenge } from '../../hooks/useEmailSignIn';
+import { useAppSelector } from '../../hooks/useStore';
+import { Button } from '../ui/Button';
+import { FormField } from '../ui/FormField';
+import { Row, Stack } from '../ui/Layout';
+import { Text } from '../ui/Text';
+
+interface Props extends Challenge {
+  email: string;
+  onSession(session: Session): void;
+  onRestart(): void;
+}
+
+export function CodeStep({ email, ticket, provider, onSession, onRestart }: Props) {
+  const { control, busy, submit, resend, wasResent, fillDemoCode } = useCodeStep(email, ticket, onSession);
+  const isDemo = useAppSelector(state => state.settings.isDemo);
+  return (
+    <Stack>
+      <Text variant="title">Check your inbox</Text>
+      <Text aria-live="polite" colour="quiet">
+        {`We sent ${wasResent ? 'a new code' : 'six digits'} to ${email}.`}
+        {provider && ` Enter them once, and next time ${PROVIDER_NAMES[provider]} alone will do.`}
+      </Text>
+      <FormField
+        control={control}
+        name="code"
+        label="Code"
+        hint="It works for 10 minutes. If it is slow, look in spam."
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        onSubmitEditing={() => submit()}
+      />
+      <Button label="Sign in" busy={busy} onPress={submit} />
+      {isDemo && <Button variant="secondary" label="Use the demo’s code" onPress={fillDemoCode} />}
+      <Row spread wrap>
+        <Button variant="link" label="Send a new code" busy={resend.busy} onPress={resend.run} />
+        <Button variant="link" label="Use another address" onPress={onRestart} />
+      </Row>
+    </Stack>
+  );
+}

@@ -1,0 +1,32 @@
+import { useIsFocused } from '@react-navigation/native';
+import { lazy, Suspense, useState, type ComponentType } from 'react';
+import { useAppSelector } from '../../hooks/useStore';
+import { LoadingScreen } from '../app/Gate';
+
+const SignInScreen = lazy(() => import('./SignInScreen'));
+const FirstLocationScreen = lazy(() => import('./FirstLocationScreen'));
+
+function FirstRun() {
+  const hasToken = useAppSelector(state => state.session.token !== null);
+  const [isGuest, setGuest] = useState(false);
+  // Under a screen opened by a link, it waits until she comes back to it.
+  const isFocused = useIsFocused();
+  const [hasStarted, setStarted] = useState(isFocused);
+  if (isFocused && !hasStarted) {
+    setStarted(true);
+  }
+  return (
+    hasStarted && (
+      <Suspense fallback={<LoadingScreen />}>
+        {hasToken || isGuest ? <FirstLocationScreen /> : <SignInScreen onLookAround={() => setGuest(true)} />}
+      </Suspense>
+    )
+  );
+}
+
+/** Puts sign-in and the question of where she is before the tabs, until there is a destination. */
+export function afterFirstRun(Tabs: ComponentType): ComponentType {
+  return function BuyerTabs() {
+    return useAppSelector(state => state.place.destination !== null) ? <Tabs /> : <FirstRun />;
+  };
+}

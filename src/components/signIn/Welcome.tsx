@@ -1,0 +1,30 @@
+import { drawingFromCode } from '@homebaker/domain/drawing';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Stack } from '../ui/Layout';
+import { LiveDrawing } from '../ui/LiveDrawing';
+import { Text } from '../ui/Text';
+import { space } from '../ui/theme';
+
+const CAKE = drawingFromCode('cake_round_1_drip_chocolate_berries_1');
+
+/** `isBrief` leaves room for the keyboard. */
+export function Welcome({ isBrief }: { isBrief: boolean }) {
+  const { height } = useWindowDimensions();
+  return (
+    <Stack style={styles.top}>
+      <LiveDrawing
+        drawing={CAKE}
+        message="Homebaker"
+        label="A chocolate cake that says Homebaker"
+        height={height * (isBrief ? 0.16 : 0.23)}
+      />
+      {!isBrief && (
+        <Text variant="display" centred>
+          Cakes from home bakers near you
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ top: { paddingTop: space.md } });

@@ -1,0 +1,30 @@
+import { MARKETS, TEXT_LIMITS } from '@homebaker/domain';
+import { readPhone } from '@homebaker/domain/phone';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { object } from 'yup';
+import { optionalField, showFieldErrors, textField } from '../helpers/forms';
+import { useChangeProfileMutation } from '../stores/accountApi';
+import { useAccount } from './useAccount';
+import { useAction } from './useAction';
+import { useMoney } from './useMoney';
+
+export function useProfileForm(onSaved: () => void) {
+  const account = useAccount();
+  const { country } = MARKETS[useMoney().currency];
+  const [changeProfile] = useChangeProfileMutation();
+  const form = useForm({
+    resolver: yupResolver(
+      object({
+        name: textField(TEXT_LIMITS.name, 'Enter your name.'),
+        phone: optionalField(typed => readPhone(typed, country)),
+      }),
+    ),
+    defaultValues: { name: account?.name ?? '', phone: account?.phone ?? '' },
+  });
+  const save = useAction(
+    (body: { name: string; phone: string | null }) => changeProfile({ body }).unwrap().then(onSaved),
+    failure => showFieldErrors(form, failure),
+  );
+  return { control: form.control, busy: save.busy, submit: form.handleSubmit(values => save.run(values)) };
+}
