@@ -1,4 +1,16 @@
 import type { OrderStatus } from './lifecycle';
+import { formatWeight } from './weights';
+
+interface Titled {
+  name: string;
+  quantity: number;
+  weightGrams: number | null;
+  unit: string | null;
+}
+
+/** "Chocolate fudge, 2.5 kg" or "2 × Truffles, box of 12" */
+export const itemTitle = (item: Titled): string =>
+  `${item.quantity > 1 ? `${item.quantity} × ` : ''}${item.name}, ${item.weightGrams === null ? item.unit : formatWeight(item.weightGrams)}`;
 
 export const SIDES = ['buyer', 'baker'] as const;
 export type Side = (typeof SIDES)[number];

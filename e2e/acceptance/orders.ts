@@ -1,1 +1,49 @@
-export {};
+import { formatMoney } from '@homebaker/domain';
+import { button, expect, newEmail, test, words } from '../support/fixtures';
+
+const naira = minor => formatMoney(minor, 'NGN');
+
+test('check 6: an order that the baker leaves for 30 minutes is refunded, and the buyer is notified', async ({
+  openAs,
+  paidOrder,
+  advanceClock,
+}) => {
+  const email = newEmail();
+  const order = await paidOrder(email);
+  const page = await openAs(email, `/orders/${order.id}`);
+  await advanceClock(28);
+  await expect(words(page, /^Placed$/)).toBeVisible();
+  await advanceClock(2);
+  await expect(words(page, /^Refunded$/).first()).toBeVisible();
+  await expect(page.getByTestId('refund')).toContainText(`Refund of ${naira(order.totalMinor)}`);
+
+  await page.goto('/');
+  await button(page, /^(Inbox|Notifications)/).click();
+  await expect(button(page, /Ada’s Oven did not answer in time/)).toContainText(naira(order.totalMinor));
+});
+
+test('check 7: cancelling an accepted order refunds half, and once baking there is no cancel button', async ({
+  openAs,
+  apiAs,
+  paidOrder,
+}) => {
+  const email = newEmail();
+  const [cancelled, baked] = [await paidOrder(email), await paidOrder(email)];
+  const ada = await apiAs('ada@example.com');
+  const step = (order, action) => ada(`POST /kitchen/orders/${order.id}/steps`, { action });
+  await step(cancelled, 'accept');
+  await step(baked, 'accept');
+
+  const page = await openAs(email, `/orders/${cancelled.id}`);
+  const half = naira(cancelled.totalMinor / 2);
+  await button(page, 'Cancel order').click();
+  await button(page, `Cancel and refund ${half}`).click();
+  await expect(words(page, /^Cancelled$/).first()).toBeVisible();
+  await expect(page.getByTestId('refund')).toContainText(`Refund of ${half}`);
+
+  await page.goto(`/orders/${baked.id}`);
+  await expect(button(page, 'Cancel order')).toBeVisible();
+  await step(baked, 'start_baking');
+  await expect(words(page, 'Your cake is in the oven')).toBeVisible();
+  await expect(button(page, 'Cancel order')).toBeHidden();
+});

@@ -32,7 +32,7 @@ export type Dispute = z.output<typeof dispute>;
 
 const statement = z.object({
   text: requiredText(TEXT_LIMITS.message),
-  photoIds: photoIds(DISPUTE_PHOTOS),
+  photoIds: photoIds(DISPUTE_PHOTOS).default([]),
 });
 
 export const disputeRoutes = {

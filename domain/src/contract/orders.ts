@@ -100,6 +100,9 @@ export const buyerOrder = orderDetail.extend({
   cancelRefundMinor: z.number().nullable(),
   /** Owed back, and held until a chargeback is settled. */
   refundWaitingMinor: z.number(),
+  /** Of the payment that placed it: refunds begun, and what her bank took back. */
+  refundedMinor: z.number(),
+  paymentId: z.string().nullable(),
   paidBy: z.string().nullable(),
   refunds: z.array(z.object({ id: z.string(), amountMinor: z.number(), status: z.enum(REFUND_STATUSES) })),
 });
@@ -128,7 +131,7 @@ const slotChange = z.object({
 
 export const orderRoutes = {
   'GET /orders': {
-    summary: 'The buyer’s orders, newest first',
+    summary: 'The buyer’s orders: active ones, then past ones, newest first in each',
     access: 'user',
     query: orderListQuery,
     response: listOf(orderSummary),

@@ -2,7 +2,7 @@ import { after, canChangeSlot, formatMoney, HOUR_MS } from '@homebaker/domain';
 import { z } from 'zod';
 import { owedMinor, post } from '../ledger';
 import { lockOrder, refundFromEscrow, transition, updateOrder, type OrderRow } from '../orders';
-import { type PaymentRow } from '../payments';
+import { withdrawRefunds, type PaymentRow } from '../payments';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import { conflict } from '../platform/errors';
@@ -102,7 +102,8 @@ export async function settleChargeback(
     other => other.id === dispute.id || other.status !== 'open' || other.paymentId !== paymentId,
   );
   const payment = await changeChargedBack(trx, paymentId, lostMinor - claimedMinor, !isLast);
-  const droppedMinor = 0;
+  // Refunds that had not gone out, and that the bank has now made for us.
+  const droppedMinor = await withdrawRefunds(trx, paymentId, lostMinor);
   await post(trx, {
     kind: 'chargeback_settled',
     reference: dispute.id,

@@ -58,11 +58,14 @@ export const flagOverdue: Sweep = {
 };
 
 /** Whether the buyer may have cancelled because of the baker, and so be owed the other half. */
-async function wasLetDown(trx: Db, order: OrderRow): Promise<boolean> {
-  const cancellation = (await historyOf(trx, [order.id])).find(entry => entry.status === 'cancelled');
-  return (
-    (cancellation !== undefined && cancellation.at >= order.slotStart) || isSuspended(trx, order.bakerId)
+async function wasLetDown(trx: Db, order: OrderRow, disputes: DisputeRow[]): Promise<boolean> {
+  const history = await historyOf(trx, [order.id]);
+  const cancelledAt = history.find(entry => entry.status === 'cancelled')?.at ?? order.createdAt;
+  // She may have been reinstated since.
+  const wasSuspended = disputes.some(
+    ({ kind, resolvedAt }) => kind === 'baker_suspended' && (!resolvedAt || resolvedAt >= cancelledAt),
   );
+  return cancelledAt >= order.slotStart || wasSuspended || isSuspended(trx, order.bakerId);
 }
 
 export const reviewEndedOrder: Job<OrderChange> = {
@@ -74,7 +77,7 @@ export const reviewEndedOrder: Job<OrderChange> = {
       const order = await lockOrder(trx, { id: orderId });
       const disputes = await disputesOf(trx, orderId);
       const isNew = disputes.every(dispute => dispute.kind !== 'late_cancel');
-      if (action === 'cancel' && isNew && (await wasLetDown(trx, order))) {
+      if (action === 'cancel' && isNew && (await wasLetDown(trx, order, disputes))) {
         await openDispute(ctx, trx, order, { kind: 'late_cancel' });
       }
       await clear(ctx, trx, disputes.filter(isAlert));

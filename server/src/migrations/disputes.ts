@@ -8,6 +8,8 @@ alter table orders
   add is_reminded boolean not null default false,
   add is_overdue boolean not null default false,
   add receipt_resent_at timestamptz;
+create index buyer_orders_active_first on orders
+  (buyer_id, (status not in ('completed', 'cancelled', 'refunded')), position);
 create index on orders (slot_end)
   where status in ('accepted', 'baking', 'ready', 'out_for_delivery') and not is_overdue;
 

@@ -1,47 +1,17 @@
-import { after, FINAL_STATUSES, formatMoney, MINUTE_MS } from '@homebaker/domain';
+import { after, formatMoney, MINUTE_MS } from '@homebaker/domain';
 import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
 import { conflict, tooMany } from '../platform/errors';
-import { pageOf } from '../platform/pages';
+import { listOrders } from './list';
 import { findOrder, lockOrder, updateOrder } from './queries';
 import { mailReceipt } from './receipt';
 import { transition } from './transition';
-import { actionsFor, buyerView, cancelRefundMinor } from './views';
+import { buyerView, cancelRefundMinor } from './views';
 
 const RECEIPT_EVERY_MINUTES = 10;
 
-// prettier-ignore
-const SUMMARY_COLUMNS = [
-  'id', 'number', 'status', 'fulfilment', 'bakerId', 'kitchenName', 'area', 'items', 'slotStart', 'slotEnd',
-  'timeZone', 'leadTimeHours', 'totalMinor', 'currency', 'acceptBy', 'lateMinutes', 'proposedBy', 'createdAt',
-] as const;
-
 export function buyerRoutes(api: Api, ctx: Context): void {
-  api.route('GET /orders', async ({ viewer, query: { when, cursor, limit } }) => {
-    const now = ctx.clock.now();
-    const orders = await ctx.db
-      .selectFrom('orders')
-      .select(SUMMARY_COLUMNS)
-      .where('buyerId', '=', viewer.id)
-      .$if(when !== undefined, query =>
-        query.where('status', when === 'past' ? 'in' : 'not in', FINAL_STATUSES),
-      )
-      .$if(cursor !== undefined, query =>
-        query.where('position', '<', eb =>
-          eb
-            .selectFrom('orders')
-            .select('position')
-            .where('id', '=', cursor ?? null),
-        ),
-      )
-      .orderBy('position', 'desc')
-      .limit(limit + 1)
-      .execute();
-    return pageOf(
-      orders.map(order => ({ ...order, actions: actionsFor(order, 'buyer', now) })),
-      limit,
-    );
-  });
+  api.route('GET /orders', ({ viewer, query }) => listOrders(ctx, viewer.id, query));
 
   api.route('GET /orders/:id', async ({ viewer, params }) =>
     buyerView(ctx, await findOrder(ctx.db, { id: params.id, buyerId: viewer.id })),
@@ -50,7 +20,7 @@ export function buyerRoutes(api: Api, ctx: Context): void {
   api.route('POST /orders/:id/cancel', async ({ viewer, params, body }) => {
     const cancelled = await ctx.db.transaction().execute(async trx => {
       const order = await lockOrder(trx, { id: params.id, buyerId: viewer.id });
-      const refundMinor = cancelRefundMinor(order, ctx.clock.now());
+      const refundMinor = await cancelRefundMinor(trx, order, ctx.clock.now());
       if (refundMinor !== null && refundMinor !== body.expectedRefundMinor) {
         throw conflict(
           'refund_changed',

@@ -12,7 +12,6 @@ export { ordersOfParty } from './personalData';
 export { markRunningLate, setReadyPhoto } from './progress';
 export { bakerUserIdOf, findAsParty, findOrder, lockOrder, updateOrder } from './queries';
 export { findSeat } from './seats';
-export { slotMoved } from './slotChanges';
 export type { OrderRow } from './tables';
 export { announceOrder, tell } from './tell';
 export { orderChanged, statusChanged, transition, type OrderChange } from './transition';

@@ -3,7 +3,7 @@ import { owedMinor, post } from '../ledger';
 import { startRefund } from '../payments';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
-import { updateOrder } from './queries';
+import { paymentOf, updateOrder } from './queries';
 import type { OrderRow } from './tables';
 import { announceOrder } from './tell';
 
@@ -25,14 +25,10 @@ export async function refundFromEscrow(
   order: OrderRow,
   dueMinor: number,
 ): Promise<EscrowRefund> {
-  if (dueMinor === 0) {
+  const payment = dueMinor > 0 ? await paymentOf(trx, order) : undefined;
+  if (!payment) {
     return NO_REFUND;
   }
-  const payment = await trx
-    .selectFrom('payments')
-    .select(['id', 'isFrozen', 'chargedBackMinor'])
-    .where('id', '=', order.paymentId)
-    .executeTakeFirstOrThrow();
   if (payment.isFrozen) {
     await updateOrder(trx, order, { refundWaitingMinor: dueMinor });
     return { startedMinor: 0, waitingMinor: dueMinor };

@@ -2,6 +2,7 @@ import {
   formatDateTime,
   formatMoney,
   formatTime,
+  itemTitle,
   type Actor,
   type OrderAction,
   type Side,
@@ -9,7 +10,7 @@ import {
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import type { EscrowRefund } from './money';
-import { describeItem, mailReceipt } from './receipt';
+import { mailReceipt } from './receipt';
 import type { OrderRow } from './tables';
 import { tell, type Words } from './tell';
 
@@ -62,7 +63,7 @@ function buyerWords(news: News): WordsByAction {
 function bakerWords({ order }: News): WordsByAction {
   const { number, timeZone } = order;
   const slot = formatDateTime(order.slotStart, timeZone);
-  const [first, ...others] = order.items.map(describeItem);
+  const [first, ...others] = order.items.map(itemTitle);
   const what = others.length > 0 ? `${first} and ${others.length} more` : first;
   const answerBy = order.acceptBy && formatTime(order.acceptBy, timeZone);
   const stop = { body: `Do not make the order for ${slot}.`, byEmail: true };

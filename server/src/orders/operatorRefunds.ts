@@ -4,6 +4,7 @@ import { refundableMinor, startRefund } from '../payments';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import { conflict, invalid } from '../platform/errors';
+import { paymentOf } from './queries';
 import type { OrderRow } from './tables';
 import { announceOrder, tell } from './tell';
 import { transition } from './transition';
@@ -13,13 +14,6 @@ export interface OperatorRefund {
   borneBy: RefundBearer;
   reason: string;
 }
-
-const paymentOf = (db: Db, order: OrderRow) =>
-  db
-    .selectFrom('payments')
-    .select(['id', 'paidMinor', 'isFrozen'])
-    .where('id', '=', order.paymentId)
-    .executeTakeFirst();
 
 /** The order's total, less refunds and chargebacks. */
 export async function leftToRefundMinor(db: Db, order: OrderRow): Promise<number> {

@@ -1,5 +1,6 @@
 import type { Side } from '@homebaker/domain';
 import type { Updateable } from 'kysely';
+import type { PaymentRow } from '../payments';
 import type { Viewer } from '../platform/api';
 import type { Db, Tables } from '../platform/database';
 import { notFound } from '../platform/errors';
@@ -52,6 +53,10 @@ export const updateOrder = (
   changes: Omit<Updateable<Tables['orders']>, 'status'>,
 ): Promise<OrderRow> =>
   trx.updateTable('orders').set(changes).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
+
+/** The one that placed it. */
+export const paymentOf = (db: Db, order: OrderRow): Promise<PaymentRow | undefined> =>
+  db.selectFrom('payments').selectAll().where('id', '=', order.paymentId).executeTakeFirst();
 
 export async function bakerUserIdOf(db: Db, order: Pick<OrderRow, 'bakerId'>): Promise<string> {
   const { userId } = await db

@@ -1,12 +1,8 @@
-import { formatDateTime, formatMoney, formatWeight } from '@homebaker/domain';
-import type { OrderItem } from '@homebaker/domain/contract';
+import { formatDateTime, formatMoney, itemTitle } from '@homebaker/domain';
 import { mailUser } from '../notifications';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import type { OrderRow } from './tables';
-
-export const describeItem = (item: OrderItem): string =>
-  `${item.quantity > 1 ? `${item.quantity} × ` : ''}${item.name}, ${item.weightGrams === null ? item.unit : formatWeight(item.weightGrams)}`;
 
 /** Leaves out the pick-up code and the address, since a receipt is often passed on. */
 export async function mailReceipt(ctx: Context, trx: Db, order: OrderRow): Promise<void> {
@@ -23,7 +19,7 @@ export async function mailReceipt(ctx: Context, trx: Db, order: OrderRow): Promi
     `Ordered ${formatDateTime(order.createdAt, order.timeZone)}`,
     `${isDelivery ? 'Delivery' : 'Pick-up'} ${formatDateTime(order.slotStart, order.timeZone)}, ${order.area}`,
     '',
-    ...order.items.map(item => line(describeItem(item), item.priceMinor)),
+    ...order.items.map(item => line(itemTitle(item), item.priceMinor)),
     isDelivery ? line('Delivery', order.deliveryFeeMinor) : 'Pick-up: free',
     line('Total paid', order.totalMinor),
     ...refunds.map(refund => line('Refund', refund.amountMinor)),

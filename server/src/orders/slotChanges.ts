@@ -17,13 +17,10 @@ import type { Api, Viewer } from '../platform/api';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import { conflict, forbidden, invalid } from '../platform/errors';
-import type { Event } from '../platform/jobs';
 import { findAsParty, lockOrder, updateOrder } from './queries';
 import { diaryWithout, findSeat } from './seats';
 import type { OrderRow } from './tables';
 import { announceOrder, tell } from './tell';
-
-export const slotMoved: Event<{ orderId: string; bakerId: string }> = { name: 'slot moved' };
 
 const SHOWN_MS = 14 * DAY_MS;
 const NO_PROPOSAL = { proposedSlotStart: null, proposedBy: null };
@@ -139,7 +136,6 @@ export function slotChangeRoutes(api: Api, ctx: Context): void {
         throw forbidden('The other side has to agree to the new time.');
       }
       const seat = await findSeat(trx, kitchen, windowFor(order, ctx.clock.now(), 0), slotStart, order);
-      await ctx.jobs.emit(trx, slotMoved, { orderId: order.id, bakerId: order.bakerId });
       const slotEnd = after(slotStart, HOUR_MS);
       return {
         changes: { ...NO_PROPOSAL, slotStart, slotEnd, seat, lateMinutes: null, isOverdue: false },

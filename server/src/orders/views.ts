@@ -9,8 +9,10 @@ import {
 } from '@homebaker/domain';
 import type { Photo, ResultOf } from '@homebaker/domain/contract';
 import { photosOf } from '../media';
+import type { PaymentRow } from '../payments';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
+import { paymentOf } from './queries';
 import type { OrderRow } from './tables';
 
 export interface HistoryEntry {
@@ -41,10 +43,19 @@ export const sharesContact = (order: OrderRow, history: HistoryEntry[]): boolean
 export const readyPhotoOf = (ctx: Context, { readyPhotoId }: OrderRow): Photo | null =>
   photosOf(ctx, readyPhotoId ? [readyPhotoId] : [])[0] ?? null;
 
-export function cancelRefundMinor(order: OrderRow, now: Date): number | null {
+/** What a chargeback has returned for good. */
+const lostMinorOf = (payment: PaymentRow | undefined): number =>
+  payment?.isFrozen === false ? payment.chargedBackMinor : 0;
+
+function cancelRefundOf(order: OrderRow, payment: PaymentRow | undefined, now: Date): number | null {
   const cancellation = findTransition(order, 'cancel', 'buyer', now);
-  return cancellation ? refundMinorFor(cancellation, order.totalMinor) : null;
+  return cancellation
+    ? Math.max(0, refundMinorFor(cancellation, order.totalMinor) - lostMinorOf(payment))
+    : null;
 }
+
+export const cancelRefundMinor = async (db: Db, order: OrderRow, now: Date): Promise<number | null> =>
+  cancelRefundOf(order, await paymentOf(db, order), now);
 
 export async function buyerView(ctx: Context, order: OrderRow): Promise<ResultOf<'GET /orders/:id'>> {
   const { db } = ctx;
@@ -56,11 +67,7 @@ export async function buyerView(ctx: Context, order: OrderRow): Promise<ResultOf
     .where('orderId', '=', order.id)
     .orderBy('createdAt')
     .execute();
-  const payment = await db
-    .selectFrom('payments')
-    .select('method')
-    .where('id', '=', order.paymentId)
-    .executeTakeFirst();
+  const payment = await paymentOf(db, order);
   const shared = sharesContact(order, history);
   const baker = shared
     ? await db.selectFrom('bakers').select('phone').where('id', '=', order.bakerId).executeTakeFirst()
@@ -69,12 +76,18 @@ export async function buyerView(ctx: Context, order: OrderRow): Promise<ResultOf
     ...order,
     history,
     refunds,
+    refundedMinor: Math.min(
+      order.totalMinor,
+      refunds
+        .filter(refund => refund.paymentId === order.paymentId)
+        .reduce((sum, refund) => sum + refund.amountMinor, lostMinorOf(payment)),
+    ),
     readyPhoto: readyPhotoOf(ctx, order),
     actions: actionsFor(order, 'buyer', now),
     address: shared || order.fulfilment === 'delivery' ? order.address : null,
     contactPhone: baker?.phone || null,
     pickupCode: order.fulfilment === 'pickup' ? order.pickupCode : null,
-    cancelRefundMinor: cancelRefundMinor(order, now),
+    cancelRefundMinor: cancelRefundOf(order, payment, now),
     paidBy: payment?.method ?? null,
   };
 }

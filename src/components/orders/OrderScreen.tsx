@@ -1,66 +1,99 @@
-import { formatCode, formatTime } from '@homebaker/domain';
-import { dotted, formatSlot, ORDER_STATUS_LABELS } from '../../helpers/format';
+import { LIVE_STATUSES } from '@homebaker/domain';
+import type { BuyerOrder } from '@homebaker/domain/contract';
+import { hasReached } from '../../helpers/orderStory';
 import type { ScreenProps } from '../../helpers/routes';
-import { useAction } from '../../hooks/useAction';
-import { useNow } from '../../hooks/useNow';
-import { openPaymentPage } from '../../services/paymentPage';
-import { usePayOrderMutation } from '../../stores/checkoutApi';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useOrderAgain } from '../../hooks/useOrderAgain';
 import { useOrderQuery } from '../../stores/ordersApi';
+import { OrderDesign } from '../designs/OrderDesign';
+import { DisputePanel } from '../disputes/DisputePanel';
+import { ReportProblem } from '../disputes/ReportProblem';
+import { MessageButton } from '../messages/MessageButton';
+import { PayOrder } from '../payment/PayOrder';
+import { RefundProgress } from '../payment/RefundProgress';
+import { OrderReview } from '../reviews/OrderReview';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Fact } from '../ui/Fact';
+import { Row, Stack } from '../ui/Layout';
+import { LinkRow } from '../ui/LinkRow';
 import { Loaded } from '../ui/Loaded';
 import { Screen } from '../ui/Screen';
-import { Text } from '../ui/Text';
-import { OrderItemRow } from './OrderItemRow';
-import { OrderStatusBadge } from './OrderStatusBadge';
+import { CallButton } from './CallButton';
+import { CancelOrder } from './CancelOrder';
+import { OrderDetails } from './OrderDetails';
+import { OrderHero } from './OrderHero';
+import { OrderNotices } from './OrderNotices';
+import { OrderPrices } from './OrderPrices';
+import { PickupCode } from './PickupCode';
+import { ReadyPhoto } from './ReadyPhoto';
+import { RouteButton } from './RouteButton';
+import { SlotChange } from './SlotChange';
+import { Timeline } from './Timeline';
 
-export default function OrderScreen({
-  route: {
-    params: { id },
-  },
-}: ScreenProps<'Order'>) {
-  const now = useNow();
-  const query = useOrderQuery({ params: { id } });
-  const [payOrder] = usePayOrderMutation();
-  const pay = useAction(async () => {
-    const { authorizationUrl } = await payOrder({ params: { id }, body: {} }).unwrap();
-    return authorizationUrl && openPaymentPage(authorizationUrl);
-  });
+function Tracking({ order }: { order: BuyerOrder }) {
+  const navigation = useAppNavigation();
+  const { id, pickupCode, address } = order;
+  const isLive = LIVE_STATUSES.some(status => status === order.status);
+  const isPaid = hasReached(order, 'placed');
+  const awaitsAnswer = order.proposedBy === 'baker';
+  return (
+    <Stack>
+      <OrderHero order={order} />
+      <OrderNotices order={order} />
+      {awaitsAnswer && <SlotChange orderId={id} />}
+      {isLive && pickupCode && <PickupCode code={pickupCode} />}
+      <RefundProgress order={order} />
+      <DisputePanel orderId={id} side="buyer" />
+      {order.status === 'completed' && <OrderReview orderId={id} />}
+      <Timeline order={order} />
+      {isPaid && (
+        <Row wrap>
+          <MessageButton orderId={id} />
+          {order.contactPhone && <CallButton phone={order.contactPhone} />}
+          {isLive && order.fulfilment === 'pickup' && address && <RouteButton point={address} />}
+        </Row>
+      )}
+      {order.readyPhoto && <ReadyPhoto photo={order.readyPhoto} kitchenName={order.kitchenName} />}
+      <Card>
+        <OrderPrices order={order} />
+        {isPaid && <LinkRow label="Receipt" onPress={() => navigation.navigate('Receipt', { id })} />}
+      </Card>
+      <OrderDetails order={order} />
+      <OrderDesign order={order} />
+      {!awaitsAnswer && <SlotChange orderId={id} />}
+      <ReportProblem orderId={id} />
+      <CancelOrder order={order} />
+    </Stack>
+  );
+}
+
+export default function OrderScreen({ route }: ScreenProps<'Order'>) {
+  const navigation = useAppNavigation();
+  const query = useOrderQuery({ params: { id: route.params.id } });
+  const order = query.currentData;
+  const again = useOrderAgain(order);
   return (
     <Screen
-      title={`Order ${query.data?.number ?? ''}`}
+      title={`Order ${order?.number ?? ''}`}
+      actions={<Button variant="link" label="Help" onPress={() => navigation.navigate('Help')} />}
       onRefresh={query.refetch}
       footer={
-        query.data?.status === 'pending_payment' && (
-          <Button label="Pay now" busy={pay.busy} onPress={pay.run} />
+        order?.status === 'pending_payment' ? (
+          <PayOrder order={order} />
+        ) : (
+          again && (
+            <Button
+              variant={again.isUrgent ? 'primary' : 'secondary'}
+              label={again.label}
+              busy={again.busy}
+              onPress={again.run}
+            />
+          )
         )
       }
     >
-      <Loaded query={query}>
-        {order => (
-          <>
-            <OrderStatusBadge status={order.status} />
-            <Text colour="quiet">{dotted(formatSlot(order, now), order.area)}</Text>
-            {order.items.map((item, index) => (
-              <OrderItemRow key={index} item={item} />
-            ))}
-            {order.pickupCode && (
-              <Text variant="figure" testID="pickup-code">
-                {formatCode(order.pickupCode)}
-              </Text>
-            )}
-            <Card>
-              {order.history.map(({ status, at }) => (
-                <Fact
-                  key={status}
-                  label={ORDER_STATUS_LABELS[status]}
-                  value={formatTime(at, order.timeZone)}
-                />
-              ))}
-            </Card>
-          </>
-        )}
+      <Loaded query={{ ...query, data: order }}>
+        {loaded => <Tracking key={loaded.id} order={loaded} />}
       </Loaded>
     </Screen>
   );

@@ -1,20 +1,24 @@
+import { isFinal } from '@homebaker/domain';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { dotted, formatSlot } from '../../helpers/format';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNow } from '../../hooks/useNow';
 import { useOrdersInfiniteQuery } from '../../stores/ordersApi';
-import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
+import { Stack } from '../ui/Layout';
 import { PagedList } from '../ui/PagedList';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
-import { OrderItemRow } from './OrderItemRow';
-import { OrderStatusBadge } from './OrderStatusBadge';
+import { OrderCard } from './OrderCard';
 
 export default function OrdersScreen() {
   const navigation = useAppNavigation();
   const now = useNow();
   const orders = useOrdersInfiniteQuery({ query: {} });
+  const loaded = orders.data?.pages.flatMap(page => page.items) ?? [];
+  const headings = new Map([
+    [loaded.find(order => !isFinal(order.status))?.id, 'Active'],
+    [loaded.find(order => isFinal(order.status))?.id, 'Past'],
+  ]);
   return (
     <Screen title="Orders" scroll={false}>
       <PagedList
@@ -23,19 +27,15 @@ export default function OrdersScreen() {
           <EmptyState
             icon={ReceiptText}
             title="Your orders will appear here"
+            body="Follow each one from the oven to your table."
             action={{ label: 'Find a cake', run: () => navigation.navigate('Buyer', { screen: 'Home' }) }}
           />
         }
         renderItem={order => (
-          <Card onPress={() => navigation.navigate('Order', { id: order.id })}>
-            <OrderStatusBadge status={order.status} />
-            {order.items.map((item, index) => (
-              <OrderItemRow key={index} item={item} />
-            ))}
-            <Text variant="small" colour="quiet">
-              {dotted(order.kitchenName, formatSlot(order, now))}
-            </Text>
-          </Card>
+          <Stack gap="sm">
+            {headings.has(order.id) && <Text variant="heading">{headings.get(order.id)}</Text>}
+            <OrderCard order={order} nowMs={now} />
+          </Stack>
         )}
       />
     </Screen>

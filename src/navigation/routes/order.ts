@@ -3,6 +3,7 @@ import { lazyScreen, type ScreenRoute } from '../screens';
 declare module '../../helpers/routes' {
   interface RootParams {
     Order: { id: string };
+    Receipt: { id: string };
   }
 }
 
@@ -12,5 +13,11 @@ export const orderRoutes: ScreenRoute[] = [
     path: 'orders/:id',
     title: 'Order',
     component: lazyScreen(() => import('../../components/orders/OrderScreen'), 'user'),
+  },
+  {
+    name: 'Receipt',
+    path: 'orders/:id/receipt',
+    title: 'Receipt',
+    component: lazyScreen(() => import('../../components/orders/ReceiptScreen'), 'user'),
   },
 ];

@@ -1,0 +1,48 @@
+import { canRunLate, formatTime, MINUTE_MS } from '@homebaker/domain';
+import type { BuyerOrder } from '@homebaker/domain/contract';
+import Timer from 'lucide-react-native/icons/timer';
+import { formatCountdown } from '../../helpers/format';
+import { useMoney } from '../../hooks/useMoney';
+import { useNow } from '../../hooks/useNow';
+import { useAppSelector } from '../../hooks/useStore';
+import { DemoBakersSwitch } from '../app/DemoBakersSwitch';
+import { Card } from '../ui/Card';
+import { Notice } from '../ui/Notice';
+
+function AnswerCountdown({ until }: { until: string }) {
+  const leftMs = Date.parse(until) - useNow(1000);
+  return (
+    <Notice icon={Timer}>
+      {formatCountdown(leftMs)} left for the baker to accept. If not, you get everything back.
+    </Notice>
+  );
+}
+
+/** What the buyer is waiting for, and until when. */
+export function OrderNotices({ order }: { order: BuyerOrder }) {
+  const money = useMoney();
+  const isDemo = useAppSelector(state => state.settings.isDemo);
+  const { status, acceptBy, lateMinutes } = order;
+  return (
+    <>
+      {status === 'placed' && acceptBy && <AnswerCountdown until={acceptBy} />}
+      {status === 'placed' && isDemo && (
+        <Card>
+          <DemoBakersSwitch />
+        </Card>
+      )}
+      {lateMinutes !== null && canRunLate(status) && (
+        <Notice tone="warning">
+          {order.kitchenName} is running late. Expect it by{' '}
+          {formatTime(Date.parse(order.slotEnd) + lateMinutes * MINUTE_MS, order.timeZone)}.
+        </Notice>
+      )}
+      {order.refundWaitingMinor > 0 && (
+        <Notice tone="warning">
+          Your refund of {money.exact(order.refundWaitingMinor)} waits until the dispute at your bank is
+          settled.
+        </Notice>
+      )}
+    </>
+  );
+}

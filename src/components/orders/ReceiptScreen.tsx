@@ -1,0 +1,78 @@
+import { inZone } from '@homebaker/domain';
+import type { BuyerOrder } from '@homebaker/domain/contract';
+import Mail from 'lucide-react-native/icons/mail';
+import type { ScreenProps } from '../../helpers/routes';
+import { useAccount } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import { useMoney } from '../../hooks/useMoney';
+import { showAlert } from '../../services/alerts';
+import { useMailReceiptMutation, useOrderQuery } from '../../stores/ordersApi';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Fact } from '../ui/Fact';
+import { Stack } from '../ui/Layout';
+import { Loaded } from '../ui/Loaded';
+import { Notice } from '../ui/Notice';
+import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { OrderPrices } from './OrderPrices';
+
+function Receipt({ order }: { order: BuyerOrder }) {
+  const money = useMoney();
+  const when = (at: string): string => inZone(at, order.timeZone).format('D MMM YYYY, HH:mm');
+  const paidAt = order.history.find(entry => entry.status === 'placed')?.at;
+  if (!paidAt) {
+    return <Notice>This order has not been paid for, so it has no receipt.</Notice>;
+  }
+  return (
+    <>
+      <Card>
+        <Text variant="title">Homebaker</Text>
+        <Stack gap="sm">
+          <Fact label="Order" value={order.number} />
+          <Fact label="Baker" value={order.kitchenName} />
+          <Fact label="Paid on" value={when(paidAt)} />
+          <Fact
+            label={order.fulfilment === 'pickup' ? 'Pick-up on' : 'Delivery on'}
+            value={when(order.slotStart)}
+          />
+        </Stack>
+      </Card>
+      <Card>
+        <OrderPrices order={order} />
+        {order.refundedMinor > 0 && (
+          <Stack gap="sm">
+            <Fact label="Refunds" value={money.exact(-order.refundedMinor)} />
+            <Fact strong label="After refunds" value={money.exact(order.totalMinor - order.refundedMinor)} />
+          </Stack>
+        )}
+      </Card>
+      <Text selectable variant="small" colour="quiet">
+        Payment reference, for your bank: {order.paymentId}
+      </Text>
+    </>
+  );
+}
+
+export default function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
+  const params = { id: route.params.id };
+  const email = useAccount()?.email;
+  const query = useOrderQuery({ params });
+  const [mailReceipt] = useMailReceiptMutation();
+  const mail = useAction(async () => {
+    await mailReceipt({ params }).unwrap();
+    showAlert({ tone: 'good', title: 'Receipt sent', message: email });
+  });
+  return (
+    <Screen
+      title="Receipt"
+      footer={
+        query.data?.paymentId && (
+          <Button icon={Mail} label="E-mail me this receipt" busy={mail.busy} onPress={mail.run} />
+        )
+      }
+    >
+      <Loaded query={query}>{order => <Receipt order={order} />}</Loaded>
+    </Screen>
+  );
+}
