@@ -1,60 +1,99 @@
-import { nanoid } from '@reduxjs/toolkit';
-import { useState } from 'react';
-import { itemTitle } from '../../helpers/format';
-import { useAction } from '../../hooks/useAction';
-import { useMoney } from '../../hooks/useMoney';
-import { useAppSelector } from '../../hooks/useStore';
-import { openPaymentPage } from '../../services/paymentPage';
-import { useCheckoutPreviewQuery, usePlaceOrderMutation } from '../../stores/checkoutApi';
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { Fact } from '../ui/Fact';
-import { Loaded } from '../ui/Loaded';
+import { TEXT_LIMITS } from '@homebaker/domain';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { asFailure } from '../../helpers/failure';
+import type { ScreenProps } from '../../helpers/routes';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCheckout } from '../../hooks/useCheckout';
+import { PaymentMethods } from '../payment/PaymentMethods';
+import { PaymentWindow } from '../payment/PaymentWindow';
+import { EmptyState } from '../ui/EmptyState';
+import { FormField } from '../ui/FormField';
+import { Loaded, Skeleton } from '../ui/Loaded';
 import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
-import { SlotPicker } from './SlotPicker';
+import { BasketCard } from './BasketCard';
+import { GiftFields } from './GiftFields';
+import { HandoverSection } from './HandoverSection';
+import { OrderTotals } from './OrderTotals';
+import { PayBar } from './PayBar';
+import { WhenSection } from './WhenSection';
 
-export default function CheckoutScreen() {
-  const money = useMoney();
-  const [idempotencyKey] = useState(nanoid);
-  const basket = { lines: useAppSelector(state => state.cart.lines), idempotencyKey };
-  const preview = useCheckoutPreviewQuery({ body: basket });
-  const [placeOrder] = usePlaceOrderMutation();
-  const [chosenSlot, setChosenSlot] = useState<string>();
-  const slotStart = chosenSlot ?? preview.data?.slots.find(slot => !slot.full)?.start;
-  const totalMinor = preview.data?.totalMinor ?? 0;
+const CART_FAULTS = ['item_unavailable', 'baker_unavailable', 'forbidden', 'invalid'];
+const QUOTE_FAULTS = ['quote_unavailable', 'design_ordered', 'baker_unavailable', 'not_found', 'invalid'];
 
-  const pay = useAction(async (start: string) => {
-    const { authorizationUrl } = await placeOrder({
-      body: { ...basket, slotStart: start, expectedTotalMinor: totalMinor, paymentMethod: 'card' },
-    }).unwrap();
-    return authorizationUrl && openPaymentPage(authorizationUrl);
-  });
+export default function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>) {
+  const quoteId = params?.quoteId;
+  const navigation = useAppNavigation();
+  const { choices, form, pay, isOver, page, showOrder, ...checkout } = useCheckout(quoteId);
+  const failure = choices.query.error ? asFailure(choices.query.error) : undefined;
+
+  if (isOver) {
+    return (
+      <Screen title="Checkout">
+        <Skeleton />
+        {page && <PaymentWindow page={page} onExit={() => showOrder(page.orderId)} />}
+      </Screen>
+    );
+  }
+  if (choices.isEmpty) {
+    const action = { label: 'Find a cake', run: () => navigation.popTo('Buyer', { screen: 'Home' }) };
+    return (
+      <Screen title="Checkout">
+        <EmptyState icon={ShoppingBag} title="Your cart is empty" action={action} />
+      </Screen>
+    );
+  }
+  if (failure && !pay.busy && (quoteId ? QUOTE_FAULTS : CART_FAULTS).includes(failure.kind)) {
+    const action = quoteId
+      ? { label: 'See my orders', run: () => navigation.popTo('Buyer', { screen: 'Orders' }) }
+      : { label: 'Change my cart', run: () => navigation.popTo('Cart') };
+    return (
+      <Screen title="Checkout">
+        <EmptyState icon={TriangleAlert} title={failure.message} action={action} />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title="Checkout"
       footer={
-        slotStart && (
-          <Button
-            label={`Pay ${money.exact(totalMinor)}`}
-            busy={pay.busy}
-            onPress={() => pay.run(slotStart)}
-          />
-        )
+        choices.query.data && <PayBar choices={choices} priceChanges={checkout.priceChanges} pay={pay} />
       }
     >
-      <Loaded query={preview}>
-        {({ items, slots, timeZone, pickupArea }) => (
+      <Loaded query={choices.query}>
+        {preview => (
           <>
-            <Section title={`Pick up in ${pickupArea}`}>
-              <SlotPicker slots={slots} timeZone={timeZone} value={slotStart} onChange={setChosenSlot} />
+            <BasketCard preview={preview} />
+            <HandoverSection preview={preview} choices={choices} />
+            <WhenSection preview={preview} choices={choices} />
+            <Section title="For the baker">
+              <GiftFields control={form.control} />
+              <FormField
+                control={form.control}
+                name="buyerPhone"
+                label="Your phone"
+                hint="Optional. Shared once the order is accepted."
+                inputMode="tel"
+                autoComplete="tel"
+              />
+              <FormField
+                control={form.control}
+                name="allergyNote"
+                label="Allergy note"
+                hint="Optional. The baker reads it before accepting."
+                maxCharacters={TEXT_LIMITS.note}
+                multiline
+              />
             </Section>
-            <Card>
-              {items.map((item, index) => (
-                <Fact key={index} label={itemTitle(item)} value={money.exact(item.priceMinor)} />
-              ))}
-              <Fact strong label="Total" value={money.exact(totalMinor)} />
-            </Card>
+            <Section title="Payment">
+              <PaymentMethods value={checkout.paymentMethod} onChange={checkout.choosePaymentMethod} />
+            </Section>
+            <OrderTotals
+              preview={preview}
+              fulfilment={choices.basket.fulfilment}
+              isPriced={choices.query.currentData !== undefined}
+            />
           </>
         )}
       </Loaded>

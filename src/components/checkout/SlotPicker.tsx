@@ -1,5 +1,5 @@
 import { formatDay, formatTime, localDate } from '@homebaker/domain';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useNow } from '../../hooks/useNow';
 import { Chips } from '../ui/Chips';
 import { Stack } from '../ui/Layout';
@@ -13,28 +13,45 @@ interface Props {
 
 export function SlotPicker({ slots, timeZone, value, onChange }: Props) {
   const now = useNow();
-  const [chosenDay, setChosenDay] = useState<string>();
-  const dated = slots.map(slot => ({ ...slot, date: localDate(slot.start, timeZone) }));
+  const dated = useMemo(
+    () =>
+      slots.map(slot => ({
+        ...slot,
+        date: localDate(slot.start, timeZone),
+        time: formatTime(slot.start, timeZone),
+      })),
+    [slots, timeZone],
+  );
   const days = dated.filter((slot, index) => slot.date !== dated[index - 1]?.date);
-  const day = chosenDay ?? (value ? localDate(value, timeZone) : days[0]?.date);
+  const chosen = dated.find(slot => slot.start === value);
+  // The day of the chosen slot, until she looks at another. It stays when the slot is lost.
+  const [shown, setShown] = useState<{ date?: string; besideSlot?: string }>({});
+  if (chosen && shown.besideSlot !== value) {
+    setShown({ date: chosen.date, besideSlot: value });
+  }
+  const day = days.find(({ date }) => date === shown.date) ?? days[0];
+  const options = days.map(({ date, start }) => ({ value: date, label: formatDay(start, timeZone, now) }));
+
+  /** The slot follows the day, so that she never pays for a time on a day other than the one she sees. */
+  function showDay(date: string): void {
+    const open = dated.filter(slot => slot.date === date && !slot.full);
+    const next = chosen && (open.find(slot => slot.time >= chosen.time) ?? open.at(-1));
+    setShown({ date, besideSlot: next?.start ?? value });
+    if (next) {
+      onChange(next.start);
+    }
+  }
   return (
     <Stack>
-      <Chips
-        scroll
-        label="Day"
-        options={days.map(({ date, start }) => ({ value: date, label: formatDay(start, timeZone, now) }))}
-        selected={day}
-        onPress={setChosenDay}
-      />
+      <Chips scroll label="Day" options={options} selected={day?.date} onPress={showDay} />
       <Chips
         label="Time"
         options={dated
-          .filter(slot => slot.date === day)
-          .map(({ start, full }) => ({
-            value: start,
-            label: `${formatTime(start, timeZone)}${full ? ' Full' : ''}`,
-            disabled: full,
-          }))}
+          .filter(slot => slot.date === day?.date)
+          .map(({ start, time, full }) => {
+            const isFull = full && start !== value;
+            return { value: start, label: isFull ? `${time} Full` : time, disabled: isFull };
+          })}
         selected={value}
         onPress={onChange}
       />

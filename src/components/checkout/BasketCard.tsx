@@ -1,0 +1,23 @@
+import { ALLERGENS } from '@homebaker/domain';
+import type { CheckoutPreview } from '@homebaker/domain/contract';
+import { OrderItemRow } from '../orders/OrderItemRow';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+
+export function BasketCard({ preview: { items, kitchenName } }: { preview: CheckoutPreview }) {
+  const allergens = ALLERGENS.filter(allergen => items.some(item => item.allergens.includes(allergen)));
+  return (
+    <Card>
+      <Text variant="label" colour="quiet">
+        From {kitchenName}
+      </Text>
+      {items.map((item, index) => (
+        <OrderItemRow key={index} item={item} />
+      ))}
+      <Text variant="small" colour="quiet">
+        {allergens.length > 0 && `Contains ${allergens.join(', ')}. `}Home kitchens may carry traces of other
+        allergens.
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,52 @@
+import { TEXT_LIMITS } from '@homebaker/domain';
+import { useController } from 'react-hook-form';
+import type { CheckoutForm } from '../../hooks/useCheckoutForm';
+import { Card } from '../ui/Card';
+import { FormField } from '../ui/FormField';
+import { Toggle } from '../ui/Toggle';
+
+export function GiftFields({ control }: Pick<CheckoutForm, 'control'>) {
+  const isGift = useController({ control, name: 'isGift' }).field;
+  const isSurprise = useController({ control, name: 'isSurprise' }).field;
+  return (
+    <Card>
+      <Toggle
+        label="This is a gift"
+        hint="Add a note and who it is for"
+        value={isGift.value}
+        onChange={isGift.onChange}
+      />
+      {isGift.value && (
+        <>
+          <FormField
+            control={control}
+            name="recipientName"
+            label="Recipient’s name"
+            autoCapitalize="words"
+            autoComplete="off"
+          />
+          <FormField
+            control={control}
+            name="recipientPhone"
+            label="Recipient’s phone"
+            inputMode="tel"
+            autoComplete="off"
+          />
+          <FormField
+            control={control}
+            name="giftNote"
+            label="Gift note"
+            maxCharacters={TEXT_LIMITS.note}
+            multiline
+          />
+          <Toggle
+            label="Keep it a surprise"
+            hint="The baker calls you first"
+            value={isSurprise.value}
+            onChange={isSurprise.onChange}
+          />
+        </>
+      )}
+    </Card>
+  );
+}

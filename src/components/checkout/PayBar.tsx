@@ -1,0 +1,59 @@
+import { HOUR_MS } from '@homebaker/domain';
+import { dotted, formatSlot } from '../../helpers/format';
+import type { CheckoutChoices } from '../../hooks/useCheckoutChoices';
+import { useMoney } from '../../hooks/useMoney';
+import { useNow } from '../../hooks/useNow';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+
+const CHANGES_SHOWN = 2;
+
+interface Props {
+  choices: CheckoutChoices;
+  priceChanges: string[];
+  pay: { run(): unknown; busy: boolean };
+}
+
+/** Says what pressing Pay agrees to, or what is still missing. */
+export function PayBar({ choices: { query, basket, slotStart, hasLostSlot }, priceChanges, pay }: Props) {
+  const money = useMoney();
+  const now = useNow();
+  const totalMinor = query.currentData?.totalMinor ?? null;
+  const isDelivery = basket.fulfilment === 'delivery';
+  const timeZone = query.data?.timeZone;
+  const slot =
+    slotStart &&
+    timeZone &&
+    formatSlot({ slotStart, slotEnd: Date.parse(slotStart) + HOUR_MS, timeZone }, now);
+  const needsAddress =
+    isDelivery &&
+    (!basket.addressId ||
+      Boolean(query.currentData?.obstacle && query.currentData.obstacle.code !== 'provider_down'));
+  const moreChanges = priceChanges.length > CHANGES_SHOWN ? ' Other prices have changed too.' : '';
+  return (
+    <>
+      {priceChanges.length > 0 && (
+        <Notice tone="warning">{priceChanges.slice(0, CHANGES_SHOWN).join(' ') + moreChanges}</Notice>
+      )}
+      {hasLostSlot && (
+        <Notice tone="warning">
+          {slot
+            ? 'That time has gone, so this is the next one.'
+            : 'That time has gone. Please choose another.'}
+        </Notice>
+      )}
+      <Text variant="label" colour="quiet" centred aria-live="polite">
+        {needsAddress
+          ? 'Choose an address for delivery'
+          : dotted(isDelivery ? 'Delivery' : 'Pick-up', slot || 'choose a time')}
+      </Text>
+      <Button
+        label={totalMinor === null ? 'Pay' : `Pay ${money.exact(totalMinor)}`}
+        busy={pay.busy || (query.isFetching && !query.currentData)}
+        disabled={totalMinor === null || !slotStart}
+        onPress={pay.run}
+      />
+    </>
+  );
+}

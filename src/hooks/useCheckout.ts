@@ -1,0 +1,93 @@
+import type { PaymentMethod } from '@homebaker/domain';
+import { useEffect, useRef, useState } from 'react';
+import { isRetryable } from '../helpers/failure';
+import { showFieldErrors } from '../helpers/forms';
+import { cartEmptied } from '../stores/cart';
+import { keyRenewed, orderMade, paymentMethodChosen, savedToDevice } from '../stores/checkout';
+import { useAction } from './useAction';
+import { useAppNavigation } from './useAppNavigation';
+import { useCheckoutChoices } from './useCheckoutChoices';
+import { useCheckoutForm, type OrderNotes } from './useCheckoutForm';
+import { isPayable, type OpenPaymentPage } from './useOrderPayment';
+import { usePlaceOrder } from './usePlaceOrder';
+import { usePriceChanges } from './usePriceChanges';
+import { useAppDispatch, useAppSelector } from './useStore';
+
+/** From a cart or an accepted quote to the payment page. */
+export function useCheckout(quoteId: string | undefined) {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const hasKey = useAppSelector(state => Boolean(state.checkout.idempotencyKey));
+  const paymentMethod = useAppSelector(state => state.checkout.paymentMethod);
+  const [isOver, setIsOver] = useState(false);
+  const [page, setPage] = useState<OpenPaymentPage>();
+  const form = useCheckoutForm();
+  const choices = useCheckoutChoices(quoteId, isOver);
+  const { basket, slotStart } = choices;
+  const preview = choices.query.currentData;
+  const prices = usePriceChanges(preview, basket.addressId, !quoteId);
+  const placeOrder = usePlaceOrder();
+
+  useEffect(() => {
+    if (!hasKey && !isOver) {
+      dispatch(keyRenewed());
+    }
+  }, [hasKey, isOver, dispatch]);
+
+  // Back from the order leads to her orders, past the cart that is now empty.
+  const showOrder = (id: string): void =>
+    navigation.reset({
+      routes: [
+        { name: 'Buyer', params: { screen: 'Orders' } },
+        { name: 'Order', params: { id } },
+      ],
+    });
+
+  async function submit(notes: OrderNotes): Promise<void> {
+    if (!slotStart || !preview || preview.totalMinor === null || isOver) {
+      return;
+    }
+    prices.accept(preview);
+    choices.markSlotSent(slotStart);
+    const made = await placeOrder({
+      ...basket,
+      ...notes,
+      slotStart,
+      paymentMethod,
+      expectedTotalMinor: preview.totalMinor,
+    });
+    setIsOver(true);
+    dispatch(orderMade());
+    if (!quoteId) {
+      dispatch(cartEmptied());
+    }
+    await savedToDevice(dispatch);
+    return isPayable(made) ? setPage(made) : showOrder(made.orderId);
+  }
+
+  // The banner's Retry outlives a render, and must send what is on the screen when it is pressed.
+  const latest = useRef({ submit, choices });
+  useEffect(() => void (latest.current = { submit, choices }));
+  const pay = useAction(
+    () => form.handleSubmit(latest.current.submit)(),
+    failure => {
+      const { slotStart: sent, chooseSlot } = latest.current.choices;
+      if (sent && !isRetryable(failure)) {
+        chooseSlot(sent);
+      }
+      return showFieldErrors(form, failure);
+    },
+  );
+
+  return {
+    choices,
+    form,
+    pay,
+    isOver,
+    page,
+    showOrder,
+    priceChanges: prices.changes,
+    paymentMethod,
+    choosePaymentMethod: (method: PaymentMethod) => void dispatch(paymentMethodChosen(method)),
+  };
+}

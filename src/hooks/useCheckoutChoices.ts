@@ -1,0 +1,81 @@
+import type { Fulfilment } from '@homebaker/domain';
+import type { CheckoutPreview } from '@homebaker/domain/contract';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useState } from 'react';
+import { useCheckoutPreviewQuery } from '../stores/checkoutApi';
+import { useDestination } from './useDestination';
+import { useAppSelector } from './useStore';
+
+interface SlotChoice {
+  start: string;
+  /** A `hint` gives way to the next open slot. One that was `sent` may look full because of her own order. */
+  how: 'hint' | 'chosen' | 'sent';
+}
+
+function slotFor(choice: SlotChoice | undefined, preview: CheckoutPreview | undefined): string | undefined {
+  const stands =
+    choice?.how === 'sent' || preview?.slots.some(slot => slot.start === choice?.start && !slot.full);
+  if (stands) {
+    return choice?.start;
+  }
+  // A time that she chose is never swapped for another behind her back.
+  return choice?.how === 'chosen' ? undefined : (preview?.suggestedSlot ?? undefined);
+}
+
+/** How, where and when, each with a default, and the server's price for them. */
+export function useCheckoutChoices(quoteId: string | undefined, isOver: boolean) {
+  const { lines, preselect } = useAppSelector(state => state.cart);
+  const idempotencyKey = useAppSelector(state => state.checkout.idempotencyKey);
+  const hint = quoteId ? null : preselect;
+  const destination = useDestination();
+  const [addressId, setAddressId] = useState(hint?.addressId ?? destination?.addressId ?? null);
+  const [fulfilment, setFulfilment] = useState<Fulfilment>(
+    hint?.fulfilment ?? (addressId ? 'delivery' : 'pickup'),
+  );
+  const [slot, setSlot] = useState<SlotChoice | undefined>(
+    hint ? { start: hint.slotStart, how: 'hint' } : undefined,
+  );
+  const [showDayOf, setShowDayOf] = useState(hint?.slotStart);
+
+  const isEmpty = !quoteId && lines.length === 0;
+  const basket = {
+    ...(quoteId ? { quoteId } : { lines }),
+    fulfilment,
+    addressId: fulfilment === 'delivery' ? addressId : null,
+  };
+  const query = useCheckoutPreviewQuery(
+    idempotencyKey && !isEmpty && !isOver ? { body: { ...basket, idempotencyKey, showDayOf } } : skipToken,
+    { refetchOnMountOrArgChange: true },
+  );
+  const current = query.currentData;
+  if (
+    current?.obstacle?.code === 'fulfilment_unavailable' &&
+    (current.offersDelivery || current.offersPickup)
+  ) {
+    const offered = current.offersDelivery ? 'delivery' : 'pickup';
+    if (offered !== fulfilment) {
+      setFulfilment(offered);
+    }
+  }
+  const slotStart = slotFor(slot, query.data);
+
+  return {
+    isEmpty,
+    query,
+    basket,
+    slotStart,
+    /** The time she wanted has filled up or come too near. */
+    hasLostSlot: slot !== undefined && current !== undefined && slotStart !== slot.start,
+    setFulfilment,
+    setAddressId,
+    chooseSlot: (start: string) => setSlot({ start, how: 'chosen' }),
+    markSlotSent: (start: string) => setSlot({ start, how: 'sent' }),
+    /** For a day whose slots have not been fetched. */
+    chooseDay(start: string) {
+      setShowDayOf(start);
+      setSlot({ start, how: 'chosen' });
+    },
+  };
+}
+
+export type CheckoutChoices = ReturnType<typeof useCheckoutChoices>;

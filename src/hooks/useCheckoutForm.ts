@@ -1,0 +1,56 @@
+import { MARKETS, SURPRISE_NEEDS_PHONE, TEXT_LIMITS, type Country } from '@homebaker/domain';
+import { readPhone } from '@homebaker/domain/phone';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect, useState } from 'react';
+import { useForm, type Resolver, type UseFormReturn } from 'react-hook-form';
+import { useStore } from 'react-redux';
+import { boolean, object, type InferType } from 'yup';
+import { optionalField, textField } from '../helpers/forms';
+import { notesTyped, type CheckoutNotes } from '../stores/checkout';
+import type { AppState } from '../stores/slices';
+import { useMoney } from './useMoney';
+
+function schemaFor(country: Country) {
+  const phone = optionalField(typed => readPhone(typed, country));
+  return object({
+    allergyNote: textField(TEXT_LIMITS.note),
+    recipientName: textField(TEXT_LIMITS.name),
+    recipientPhone: phone,
+    giftNote: textField(TEXT_LIMITS.note),
+    isSurprise: boolean().defined(),
+    buyerPhone: phone.test(
+      'surprise',
+      SURPRISE_NEEDS_PHONE,
+      (value, { parent }) => value !== null || !parent.isSurprise,
+    ),
+  });
+}
+
+export type OrderNotes = InferType<ReturnType<typeof schemaFor>>;
+export type CheckoutForm = UseFormReturn<CheckoutNotes, unknown, OrderNotes>;
+
+const NO_GIFT = { recipientName: '', recipientPhone: '', giftNote: '', isSurprise: false };
+
+/** What she types is saved as she goes. Gift fields that are switched off are kept, but neither checked nor sent. */
+export function useCheckoutForm(): CheckoutForm {
+  const store = useStore<AppState>();
+  const { country } = MARKETS[useMoney().currency];
+  const [defaultValues] = useState(() => {
+    const { checkout, session } = store.getState();
+    return { ...checkout.notes, buyerPhone: checkout.notes.buyerPhone || (session.account?.phone ?? '') };
+  });
+  const check = yupResolver(schemaFor(country), { stripUnknown: true }) as unknown as Resolver<
+    CheckoutNotes,
+    unknown,
+    OrderNotes
+  >;
+  const form = useForm<CheckoutNotes, unknown, OrderNotes>({
+    defaultValues,
+    resolver: (values, ...rest) => check(values.isGift ? values : { ...values, ...NO_GIFT }, ...rest),
+  });
+  useEffect(
+    () => form.watch(() => store.dispatch(notesTyped({ ...form.getValues() }))).unsubscribe,
+    [form, store],
+  );
+  return form;
+}
