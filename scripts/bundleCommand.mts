@@ -1,3 +1,4 @@
+import { cp } from 'node:fs/promises';
 import { build } from 'esbuild';
 import manifest from '../package.json' with { type: 'json' };
 
@@ -14,4 +15,10 @@ export async function bundleCommand(folder: string): Promise<void> {
     target: 'node20',
     external: Object.keys(manifest.dependencies),
   });
+}
+
+/** For tests and benchmarks of the server, which need a page to serve but not the web app's scripts. */
+export async function bundleServerOnly(folder: string): Promise<void> {
+  await bundleCommand(folder);
+  await cp('web/index.html', `${folder}/web/index.html`);
 }

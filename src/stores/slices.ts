@@ -5,6 +5,7 @@ import { catalogueSlice } from './catalogue';
 import { checkoutSlice } from './checkout';
 import { designDraftSlice } from './designDraft';
 import { kitchenSlice } from './kitchen';
+import { messageDraftsSlice } from './messageDrafts';
 import { placeSlice } from './place';
 import { sessionSlice } from './session';
 import { settingsSlice } from './settings';
@@ -20,6 +21,7 @@ export const slices = combineSlices(
   checkoutSlice,
   designDraftSlice,
   kitchenSlice,
+  messageDraftsSlice,
 );
 
 export type AppState = ReturnType<typeof slices>;

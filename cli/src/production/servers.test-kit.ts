@@ -6,7 +6,7 @@ import { HOUR_MS } from '@homebaker/domain';
 import { createPostgresDatabase, freePort, openBakery } from '@homebaker/sandbox/testing';
 import { connectPostgres, migrate, systemClock } from '@homebaker/server';
 import { afterAll, onTestFinished } from 'vitest';
-import { bundleCommand } from '../../../scripts/bundleCommand.mts';
+import { bundleServerOnly } from '../../../scripts/bundleCommand.mts';
 
 const folder = `node_modules/.cache/command-${randomUUID()}`;
 let bundled;
@@ -14,7 +14,7 @@ afterAll(() => rmSync(folder, { recursive: true, force: true }));
 
 /** Runs the bundled command, or an installed one, with exactly these settings. */
 export async function launch(args, env, command = undefined) {
-  await (bundled ??= bundleCommand(folder));
+  await (bundled ??= bundleServerOnly(folder));
   const child = spawn(process.execPath, [command ?? `${folder}/homebaker.mjs`, ...args], { env });
   const run = { output: '', exited: once(child, 'close').then(([code]) => code) };
   [child.stdout, child.stderr].forEach(stream => stream.on('data', chunk => (run.output += chunk)));

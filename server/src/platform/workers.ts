@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from './context';
 import { ApiError } from './errors';
@@ -12,6 +13,7 @@ const sweepsOf = (ctx: Context): Sweep[] => ctx.features.flatMap(feature => feat
 /** Starts jobs and sweeps, and gives a function that stops them once their current work is done. */
 export function startWorkers(ctx: Context): () => Promise<void> {
   const stopping = new AbortController();
+  setMaxListeners(0, stopping.signal);
   const rest = (ms: number): Promise<void> =>
     sleep(ms, undefined, { signal: stopping.signal }).catch(() => {});
 
