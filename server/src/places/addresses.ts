@@ -3,7 +3,7 @@ import type { ParsedRequestOf } from '@homebaker/domain/contract';
 import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
-import { conflict, notFound } from '../platform/errors';
+import { conflict, notFound, signedOut } from '../platform/errors';
 import type { PersonalData } from '../platform/feature';
 import { announce } from '../platform/live';
 import { areaAt } from './areas';
@@ -39,7 +39,13 @@ export function addressRoutes(api: Api, ctx: Context): void {
   api.route('POST /addresses', async ({ viewer, body }) => {
     const address = await withArea(ctx, body);
     return ctx.db.transaction().execute(async trx => {
-      await trx.selectFrom('users').select('id').where('id', '=', viewer.id).forNoKeyUpdate().execute();
+      await trx
+        .selectFrom('users')
+        .select('id')
+        .where('id', '=', viewer.id)
+        .where('deletedAt', 'is', null)
+        .forNoKeyUpdate()
+        .executeTakeFirstOrThrow(signedOut);
       const saved = await addressesOf(trx, viewer.id);
       // A retry after a lost reply.
       const same = saved.find(row => OWN_FIELDS.every(field => row[field] === body[field]));

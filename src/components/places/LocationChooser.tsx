@@ -1,11 +1,13 @@
-import type { Address } from '@homebaker/domain/contract';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
 import { useCurrentPlace } from '../../hooks/useCurrentPlace';
 import { useDestination } from '../../hooks/useDestination';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { destinationAt, destinationChosen, type Destination } from '../../stores/place';
 import { Button } from '../ui/Button';
+import { Stack } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { AddressPicker } from './AddressPicker';
@@ -14,12 +16,20 @@ import { PlaceSearch } from './PlaceSearch';
 
 const DEMO_DESTINATION: Destination = { label: 'Yaba, Lagos', lat: 6.5095, lng: 3.3711 };
 
+interface Props {
+  /** Gives way once she has to type, so that the suggestions fit above the keyboard. */
+  intro: ReactNode;
+  onChosen?(): void;
+}
+
 /** Every way of setting the destination. None of them saves an address unasked. */
-export function LocationChooser({ onChosen }: { onChosen?(): void }) {
+export function LocationChooser({ intro, onChosen }: Props) {
   const dispatch = useAppDispatch();
   const account = useAccount();
   const destination = useDestination();
   const isDemo = useAppSelector(state => state.settings.isDemo);
+  const [hasTyped, setTyped] = useState(false);
+  const field = useRef<TextInput>(null);
 
   function choose(chosen: Destination | null): void {
     if (chosen) {
@@ -27,20 +37,19 @@ export function LocationChooser({ onChosen }: { onChosen?(): void }) {
       onChosen?.();
     }
   }
-  const here = useCurrentPlace('rough', choose);
-  return (
-    <>
-      {here.fault && (
-        <Notice tone="warning" action={here.fault.action}>
-          {here.fault.message}
-        </Notice>
-      )}
+  const { find, busy, fault } = useCurrentPlace('rough', choose);
+  const hasFault = fault !== undefined;
+  useEffect(() => (hasFault ? field.current?.focus() : undefined), [hasFault]);
+
+  const isTyping = hasTyped || hasFault;
+  const shortcuts = (
+    <Stack gap="sm">
       <Button
-        variant={here.fault ? 'secondary' : 'primary'}
+        variant={isTyping ? 'secondary' : 'primary'}
         icon={LocateFixed}
         label="Use my location"
-        busy={here.busy}
-        onPress={here.find}
+        busy={busy}
+        onPress={find}
       />
       {isDemo && (
         <Button
@@ -49,12 +58,24 @@ export function LocationChooser({ onChosen }: { onChosen?(): void }) {
           onPress={() => choose(DEMO_DESTINATION)}
         />
       )}
-      <PlaceSearch label="Type an address" onChoose={choose} />
+    </Stack>
+  );
+  return (
+    <>
+      {!isTyping && intro}
+      {!isTyping && shortcuts}
+      {fault && (
+        <Notice tone="warning" action={fault.action}>
+          {fault.message}
+        </Notice>
+      )}
+      <PlaceSearch ref={field} label="Type an address" onStart={() => setTyped(true)} onChoose={choose} />
+      {isTyping && shortcuts}
       {account && destination && (
         <Section title="Saved addresses">
           <AddressPicker
             value={destination.addressId ?? null}
-            onChange={(address: Address) => choose(destinationAt(address))}
+            onChange={address => choose(destinationAt(address))}
           />
         </Section>
       )}

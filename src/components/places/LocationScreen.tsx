@@ -7,10 +7,14 @@ export default function LocationScreen() {
   const goBack = useGoBack();
   return (
     <Screen title="Where is the cake going?">
-      <Text colour="quiet">
-        We show the bakers who can reach it. For a gift, use the recipient’s address.
-      </Text>
-      <LocationChooser onChosen={goBack} />
+      <LocationChooser
+        intro={
+          <Text colour="quiet">
+            We show the bakers who can reach it. For a gift, use the recipient’s address.
+          </Text>
+        }
+        onChosen={goBack}
+      />
     </Screen>
   );
 }

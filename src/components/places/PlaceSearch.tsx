@@ -1,7 +1,7 @@
 import type { Place } from '@homebaker/domain/contract';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useState, type Ref } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
 import { asFailure } from '../../helpers/failure';
 import { usePlaceSuggestions } from '../../hooks/usePlaceSuggestions';
 import { Card } from '../ui/Card';
@@ -15,11 +15,13 @@ interface Props {
   label: string;
   onChoose(place: Place): void;
   error?: string;
-  autoFocus?: boolean;
+  /** Called when she starts typing. */
+  onStart?(): void;
+  ref?: Ref<TextInput>;
 }
 
 /** A typed address with suggestions under it. */
-export function PlaceSearch({ onChoose, ...field }: Props) {
+export function PlaceSearch({ onChoose, onStart, ...field }: Props) {
   const [typed, setTyped] = useState('');
   const search = usePlaceSuggestions(typed);
 
@@ -34,7 +36,10 @@ export function PlaceSearch({ onChoose, ...field }: Props) {
         {...field}
         placeholder="Street, area or city"
         value={typed}
-        onChangeText={setTyped}
+        onChangeText={text => {
+          setTyped(text);
+          onStart?.();
+        }}
         autoCorrect={false}
         enterKeyHint="search"
       />

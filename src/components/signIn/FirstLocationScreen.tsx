@@ -1,19 +1,22 @@
-import MapPinHouse from 'lucide-react-native/icons/map-pin-house';
 import { NamePrompt } from '../account/NamePrompt';
 import { LocationChooser } from '../places/LocationChooser';
-import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
 
 export default function FirstLocationScreen() {
   return (
-    <Screen>
-      <EmptyState
-        icon={MapPinHouse}
-        title="Find bakers near you"
-        body="Home bakers serve their own part of town. We use your location once, to show who can reach you."
+    <Screen isRoot title="Find bakers near you">
+      <LocationChooser
+        intro={
+          <>
+            <Text colour="quiet">
+              Home bakers serve their own part of town. We use your location once, to show who can reach you,
+              and never track it.
+            </Text>
+            <NamePrompt />
+          </>
+        }
       />
-      <NamePrompt />
-      <LocationChooser />
     </Screen>
   );
 }

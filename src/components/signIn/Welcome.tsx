@@ -5,7 +5,7 @@ import { LiveDrawing } from '../ui/LiveDrawing';
 import { Text } from '../ui/Text';
 import { space } from '../ui/theme';
 
-const CAKE = drawingFromCode('cake_round_1_drip_chocolate_berries_1');
+const CAKE = drawingFromCode('cake_round_1_drip_chocolate-cocoa_swirls-berries_1');
 
 /** `isBrief` leaves room for the keyboard. */
 export function Welcome({ isBrief }: { isBrief: boolean }) {
