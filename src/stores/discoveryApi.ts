@@ -22,6 +22,7 @@ export const {
   useProductQuery,
   useOffersQuery,
   useBakerPageQuery,
+  useLazyBakerPageQuery,
   useFindReorderMutation,
   useFavouritesQuery,
   useSaveFavouriteMutation,

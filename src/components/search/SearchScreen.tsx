@@ -1,5 +1,14 @@
+import { useState } from 'react';
+import type { SearchFilters } from '../../hooks/useProductSearch';
+import { CartButton } from '../cart/CartButton';
 import { Screen } from '../ui/Screen';
+import { Finder } from './Finder';
 
 export default function SearchScreen() {
-  return <Screen title="Search">{null}</Screen>;
+  const [filters, setFilters] = useState<SearchFilters>({});
+  return (
+    <Screen wide scroll={false} title="Search" actions={<CartButton />}>
+      <Finder autoFocus filters={filters} onFilter={setFilters} />
+    </Screen>
+  );
 }

@@ -1,0 +1,79 @@
+import { plural } from '@homebaker/domain';
+import type { BakerPage } from '@homebaker/domain/contract';
+import { handoverWords, hoursLines } from '../../helpers/catalogueWords';
+import { dotted, formatRating } from '../../helpers/format';
+import type { ScreenProps } from '../../helpers/routes';
+import { useAccount } from '../../hooks/useAccount';
+import { useBakerPage } from '../../hooks/useCatalogue';
+import { ShareAndSave } from '../favourites/ShareAndSave';
+import { PhotoStrip } from '../photos/PhotoStrip';
+import { BakerReviews } from '../reviews/BakerReviews';
+import { Avatar } from '../ui/Avatar';
+import { Card } from '../ui/Card';
+import { Fact } from '../ui/Fact';
+import { Row, Stack } from '../ui/Layout';
+import { Loaded } from '../ui/Loaded';
+import { Notice } from '../ui/Notice';
+import { Screen } from '../ui/Screen';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+import { BakerShelves } from './BakerShelves';
+
+function Standing({ baker }: { baker: BakerPage }) {
+  if (useAccount()?.kitchen?.id === baker.id) {
+    return <Notice>This is your page as buyers see it. You cannot order from your own kitchen.</Notice>;
+  }
+  if (!baker.isTakingOrders) {
+    return <Notice tone="warning">{`${baker.kitchenName} is not taking orders right now.`}</Notice>;
+  }
+  return (
+    baker.inReach === false && (
+      <Notice tone="warning">{`This kitchen serves ${baker.radiusKm} km around ${baker.pickupArea}, which does not reach your location.`}</Notice>
+    )
+  );
+}
+
+export default function BakerScreen({ route: { params } }: ScreenProps<'Baker'>) {
+  const page = useBakerPage(params.id);
+  return (
+    <Screen
+      title=""
+      onRefresh={page.refetch}
+      actions={page.data && <ShareAndSave kind="bakers" id={page.data.id} name={page.data.kitchenName} />}
+    >
+      <Loaded query={page}>
+        {baker => (
+          <>
+            <Row gap="md">
+              <Avatar name={baker.kitchenName} />
+              <Stack grow gap="none">
+                <Text variant="title">{baker.kitchenName}</Text>
+                <Text variant="small" colour="quiet">
+                  {dotted(
+                    formatRating(baker.ratingAvg, baker.ratingCount),
+                    baker.pickupArea,
+                    baker.distanceKm !== null && `${baker.distanceKm} km`,
+                    handoverWords(baker),
+                  )}
+                </Text>
+              </Stack>
+            </Row>
+            <Standing baker={baker} />
+            {baker.story ? <Text>{baker.story}</Text> : null}
+            {baker.photos.length > 0 && <PhotoStrip photos={baker.photos} />}
+            <BakerShelves baker={baker} firstCategory={params.category} />
+            <Section title="Hours">
+              <Card>
+                {hoursLines(baker.hours).map(({ days, times }) => (
+                  <Fact key={days} label={days} value={times} />
+                ))}
+                <Fact label="Notice needed" value={plural(baker.leadTimeHours, 'hour')} />
+              </Card>
+            </Section>
+            <BakerReviews bakerId={baker.id} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import type { BakerPage } from '@homebaker/domain/contract';
+import { perUnit } from '../../helpers/catalogueWords';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useMoney } from '../../hooks/useMoney';
+import { useSoonest } from '../../hooks/useSoonest';
+import { ProductShelf } from '../home/ProductShelf';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+
+export function BakerShelves({ baker, firstCategory }: { baker: BakerPage; firstCategory?: string }) {
+  const navigation = useAppNavigation();
+  const money = useMoney();
+  const soonest = useSoonest(baker.timeZone);
+  if (baker.shelves.length === 0) {
+    return <Text colour="quiet">This kitchen has not listed anything yet.</Text>;
+  }
+  return [...baker.shelves]
+    .sort((a, b) => Number(b.category === firstCategory) - Number(a.category === firstCategory))
+    .map(({ category, name, items }) => (
+      <Section key={category} title={name}>
+        <ProductShelf
+          tiles={items.map(item => ({
+            ...item,
+            id: item.listingId,
+            detail: perUnit(money.price(item.rateMinor), item.unit),
+            when: soonest(item.earliestSlot),
+            open: () => navigation.navigate('Product', { id: item.productId, bakerId: baker.id }),
+          }))}
+        />
+      </Section>
+    ));
+}

@@ -1,0 +1,67 @@
+import { LIMITS, linePriceMinor } from '@homebaker/domain';
+import type { CartLine, CartListing } from '@homebaker/domain/contract';
+import { drawingCode, drawingFromCode } from '@homebaker/domain/drawing';
+import Trash from 'lucide-react-native/icons/trash';
+import { dotted, itemOptions, itemTitle } from '../../helpers/format';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useMoney } from '../../hooks/useMoney';
+import { useAppDispatch } from '../../hooks/useStore';
+import { lineChanged, lineRemoved } from '../../stores/cart';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { Row, Stack } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+import { PictureTile } from '../ui/PictureTile';
+import { Stepper } from '../ui/Stepper';
+import { Text } from '../ui/Text';
+
+interface Props {
+  index: number;
+  line: CartLine;
+  listing: CartListing;
+  /** The price for a kilogram or a unit when the cart was opened. */
+  formerRateMinor?: number;
+  fault?: string;
+}
+
+export function CartLineCard({ index, line, listing, formerRateMinor = listing.rateMinor, fault }: Props) {
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const money = useMoney();
+  const { name, picture, rateMinor } = listing;
+  const priceAt = (rate: number): string => money.price(linePriceMinor(rate, line));
+  const drawn = drawingFromCode(picture.drawingCode);
+  const chosen = line.shape ? drawingCode({ ...drawn, shape: line.shape, tiers: line.tiers }) : picture.drawingCode;
+  const options = dotted(itemOptions({ ...line, flavours: line.flavour ? [line.flavour] : [] }), line.message && `“${line.message}”`);
+  return (
+    <Card testID="cart-line">
+      <Row gap="md" align="flex-start">
+        <PictureTile picture={{ ...picture, drawingCode: chosen }} width={76} />
+        <Stack grow gap="none">
+          <Text variant="strong">{itemTitle({ ...listing, ...line })}</Text>
+          <Text variant="small" colour="quiet">
+            {options}
+          </Text>
+          <Text variant="strong">{priceAt(rateMinor)}</Text>
+        </Stack>
+      </Row>
+      {formerRateMinor !== rateMinor && (
+        <Notice tone="warning">{`The price changed from ${priceAt(formerRateMinor)} to ${priceAt(rateMinor)}.`}</Notice>
+      )}
+      {fault ? <Notice tone="danger">{fault}</Notice> : null}
+      <Stepper
+        noun={name}
+        value={line.quantity}
+        min={1}
+        max={LIMITS.quantity}
+        onChange={quantity => dispatch(lineChanged({ index, line: { ...line, quantity } }))}
+      >
+        <Row gap="md">
+          <IconButton icon={Trash} label={`Remove ${name}`} onPress={() => dispatch(lineRemoved(index))} />
+          <Button variant="link" label="Edit" spokenLabel={`Edit ${name}`} onPress={() => navigation.navigate('Product', { id: listing.productId, line: index })} />
+        </Row>
+      </Stepper>
+    </Card>
+  );
+}

@@ -1,0 +1,88 @@
+import Cookie from 'lucide-react-native/icons/cookie';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useMoney } from '../../hooks/useMoney';
+import { useRepricedCart } from '../../hooks/useRepricedCart';
+import { useAppSelector } from '../../hooks/useStore';
+import { cartSubtotalMinor } from '../../stores/cart';
+import { Avatar } from '../ui/Avatar';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Fact } from '../ui/Fact';
+import { Row, Stack } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { CartLineCard } from './CartLineCard';
+import { NewCartSheet } from './NewCartSheet';
+
+function FilledCart({ kitchen }: { kitchen: { id: string; name: string } }) {
+  const navigation = useAppNavigation();
+  const money = useMoney();
+  const cart = useAppSelector(state => state.cart);
+  const { page, isUnchecked, reprice, formerRates, faultOf, kitchenFault, canCheckOut } = useRepricedCart(kitchen);
+  const subtotalMinor = cartSubtotalMinor(cart);
+  const hasCookies = page?.shelves.some(shelf => shelf.category === 'cookies');
+  return (
+    <Screen
+      title="Cart"
+      onRefresh={reprice}
+      footer={<Button label={`Checkout · ${money.price(subtotalMinor)}`} disabled={!canCheckOut} onPress={() => navigation.navigate('Checkout', undefined, { pop: true })} />}
+    >
+      <Touchable onPress={() => navigation.navigate('Baker', { id: kitchen.id })}>
+        <Row gap="md">
+          <Avatar name={kitchen.name} />
+          <Text variant="strong">{`From ${kitchen.name}`}</Text>
+        </Row>
+      </Touchable>
+      {kitchenFault && <Notice tone="danger">{kitchenFault}</Notice>}
+      {page?.inReach === false && <Notice tone="warning">This kitchen does not reach the location you are browsing from.</Notice>}
+      {isUnchecked && (
+        <Notice tone="warning" action={{ label: 'Retry', run: reprice }}>
+          We could not check these prices just now. Checkout confirms them before you pay.
+        </Notice>
+      )}
+      {cart.lines.map((line, index) => {
+        const listing = cart.listings[line.listingId];
+        return (
+          listing && (
+            <CartLineCard key={index} index={index} line={line} listing={listing} formerRateMinor={formerRates[line.listingId]} fault={faultOf(line)} />
+          )
+        );
+      })}
+      {page?.isTakingOrders && (
+        <Button
+          variant="secondary"
+          icon={Cookie}
+          label={`Add ${hasCookies ? 'cookies' : 'more'} from the same kitchen`}
+          onPress={() => navigation.navigate('Baker', { id: kitchen.id, category: 'cookies' })}
+        />
+      )}
+      <Stack gap="xs">
+        <Fact strong label="Subtotal" value={money.exact(subtotalMinor)} />
+        <Text variant="small" colour="quiet">
+          One time slot and one delivery fee cover the whole cart. Pick-up is free.
+        </Text>
+      </Stack>
+      {cart.waiting && <NewCartSheet kitchenName={kitchen.name} waiting={cart.waiting} />}
+    </Screen>
+  );
+}
+
+export default function CartScreen() {
+  const navigation = useAppNavigation();
+  const kitchen = useAppSelector(state => state.cart.kitchen);
+  return kitchen ? (
+    <FilledCart key={kitchen.id} kitchen={kitchen} />
+  ) : (
+    <Screen title="Cart">
+      <EmptyState
+        icon={ShoppingBag}
+        title="Your cart is empty"
+        body="Choose a cake and a baker, and it will wait for you here."
+        action={{ label: 'Browse cakes', run: () => navigation.navigate('Buyer', { screen: 'Home' }, { pop: true }) }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppDispatch } from '../../hooks/useStore';
+import { cartStarted, otherKitchenOffered, type Basket } from '../../stores/cart';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+
+export function NewCartSheet({ kitchenName, waiting }: { kitchenName: string; waiting: Basket }) {
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const keep = (): void => void dispatch(otherKitchenOffered(null));
+  const names = Object.values(waiting.listings).map(listing => listing.name).join(', ');
+
+  function replace(): void {
+    dispatch(cartStarted(waiting));
+    if (waiting.preselect) {
+      navigation.navigate('Checkout');
+    }
+  }
+  return (
+    <Sheet title="Start a new cart?" onClose={keep}>
+      <Text>
+        {`${waiting.preselect ? 'A Quick order goes on its own' : 'An order comes from one kitchen'}. ${names} from ${waiting.kitchen?.name} would replace what you have from ${kitchenName}.`}
+      </Text>
+      <Button label="Start a new cart" onPress={replace} />
+      <Button variant="secondary" label="Keep my cart" onPress={keep} />
+    </Sheet>
+  );
+}

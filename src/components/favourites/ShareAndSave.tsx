@@ -1,0 +1,24 @@
+import Heart from 'lucide-react-native/icons/heart';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useAction } from '../../hooks/useAction';
+import { useFavourite, type FavouriteKind } from '../../hooks/useFavourite';
+import { shareLink } from '../../services/shareLink';
+import { IconButton } from '../ui/IconButton';
+import { Row } from '../ui/Layout';
+
+export function ShareAndSave({ kind, id, name }: { kind: FavouriteKind; id: string; name: string }) {
+  const { isFavourite, toggle } = useFavourite(kind, id);
+  const share = useAction(() => shareLink(name, `/${kind}/${id}`));
+  return (
+    <Row>
+      <IconButton variant="raised" icon={Share2} label="Share" onPress={share.run} />
+      <IconButton
+        variant="raised"
+        icon={Heart}
+        filled={isFavourite}
+        label={isFavourite ? 'Remove from favourites' : 'Save to favourites'}
+        onPress={toggle}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,87 @@
+import { plural } from '@homebaker/domain';
+import type { Offer } from '@homebaker/domain/contract';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDestination } from '../../hooks/useDestination';
+import { useMoney } from '../../hooks/useMoney';
+import type { ProductChoices } from '../../hooks/useProductChoices';
+import { useSoonest } from '../../hooks/useSoonest';
+import { OutsideCities } from '../home/OutsideCities';
+import { DestinationChip } from '../places/DestinationChip';
+import { Button } from '../ui/Button';
+import { Stack } from '../ui/Layout';
+import { Loaded } from '../ui/Loaded';
+import { Notice } from '../ui/Notice';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+import { OfferRow } from './OfferRow';
+
+export function BakerList({ picker, onDesign }: { picker: ProductChoices; onDesign(): void }) {
+  const navigation = useAppNavigation();
+  const money = useMoney();
+  const hasDestination = useDestination() !== null;
+  const { offers, able, chosen, unableCount, priceMinorOf } = picker;
+  const soonest = useSoonest(offers.data?.timeZone);
+
+  if (picker.isAboveCatalogue) {
+    return <Notice>Cakes above 50 kg are made to a quote. Send the design, and nearby bakers name their price.</Notice>;
+  }
+  if (!hasDestination) {
+    return (
+      <Section title="Where is it going?">
+        <Text colour="quiet">Set a location to see nearby bakers, their prices and their times.</Text>
+        <DestinationChip />
+      </Section>
+    );
+  }
+  const lowestMinor = Math.min(...able.map(priceMinorOf));
+  const cheapest = able.find(offer => priceMinorOf(offer) === lowestMinor);
+  const badgeOf = (offer: Offer): string | false =>
+    able.length > 1 && (offer === able[0] ? 'Soonest' : offer === cheapest && 'Best price');
+  const askOthers = <Button variant="link" label="Ask other bakers for a quote" onPress={onDesign} />;
+
+  return (
+    <Loaded query={offers}>
+      {({ items, total, timeZone }) => {
+        if (!timeZone) {
+          return <OutsideCities />;
+        }
+        if (!chosen) {
+          return unableCount > 0 ? (
+            <Stack gap="xs">
+              <Notice>No baker here lists it at this weight.</Notice>
+              {askOthers}
+            </Stack>
+          ) : (
+            <Button variant="secondary" label="No baker nearby bakes this — design it instead" onPress={onDesign} />
+          );
+        }
+        const cutTitle = total > items.length && `The ${able.length} soonest of ${total} bakers`;
+        return (
+          <Section title={picker.edited ? 'Your baker' : cutTitle || `${plural(able.length, 'baker')} near you`}>
+            <Stack gap="sm" role="radiogroup" aria-label="Baker">
+              {able.map(offer => (
+                <OfferRow
+                  key={offer.bakerId}
+                  offer={offer}
+                  price={money.price(priceMinorOf(offer))}
+                  when={soonest(offer.earliestSlot)}
+                  badge={badgeOf(offer)}
+                  isEggless={picker.choices.eggless}
+                  selected={offer === chosen}
+                  onPress={() => picker.chooseBaker(offer.bakerId)}
+                />
+              ))}
+            </Stack>
+            <Text variant="small" colour="quiet">
+              Home kitchens may carry traces of any allergen.
+            </Text>
+            <Stack gap="none" align="flex-start">
+              <Button variant="link" label={`More about ${chosen.kitchenName}`} onPress={() => navigation.navigate('Baker', { id: chosen.bakerId })} />
+              {unableCount > 0 && askOthers}
+            </Stack>
+          </Section>
+        );
+      }}
+    </Loaded>
+  );
+}

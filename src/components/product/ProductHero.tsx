@@ -1,0 +1,52 @@
+import type { Product } from '@homebaker/domain/contract';
+import { drawingCode, type Drawing } from '@homebaker/domain/drawing';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { lazy, Suspense } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useGoBack } from '../../hooks/useAppNavigation';
+import { ShareAndSave } from '../favourites/ShareAndSave';
+import { IconButton } from '../ui/IconButton';
+import { Row } from '../ui/Layout';
+import { LiveDrawing } from '../ui/LiveDrawing';
+import { space, useTheme } from '../ui/theme';
+import type { MessageControl } from './MessageField';
+
+const PhotoCarousel = lazy(() => import('./PhotoCarousel'));
+const HEIGHT = 232;
+
+interface Props {
+  product: Product;
+  drawing: Drawing;
+  /** The chosen baker's own photos of it. */
+  bakerPhotoIds: string[];
+  control: MessageControl;
+}
+
+export function ProductHero({ product, drawing, bakerPhotoIds, control }: Props) {
+  const goBack = useGoBack();
+  const backgroundColor = useTheme().backdrops[drawing.backdrop];
+  const message = useWatch({ control, name: 'message' });
+  const photoIds = [...bakerPhotoIds, ...product.photoIds];
+  const live = <LiveDrawing drawing={drawing} message={message} label={`Drawing of ${product.name}`} height={HEIGHT} />;
+  return (
+    <View style={[styles.hero, { backgroundColor }]}>
+      {photoIds.length === 0 ? (
+        live
+      ) : (
+        <Suspense fallback={live}>
+          <PhotoCarousel key={photoIds.join()} name={product.name} photoIds={photoIds} drawing={live} drawingVersion={drawingCode(drawing) + message} />
+        </Suspense>
+      )}
+      <Row spread style={styles.buttons}>
+        <IconButton variant="raised" icon={ArrowLeft} label="Back" onPress={goBack} />
+        <ShareAndSave kind="products" id={product.id} name={product.name} />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { height: HEIGHT, marginTop: -space.xs, marginHorizontal: -space.lg },
+  buttons: { position: 'absolute', top: space.lg, left: space.lg, right: space.lg, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,116 @@
+import type { SearchSort } from '@homebaker/domain';
+import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDestination } from '../../hooks/useDestination';
+import { countFilters, useProductSearch, type SearchFilters } from '../../hooks/useProductSearch';
+import { useSoonest } from '../../hooks/useSoonest';
+import { OutsideCities } from '../home/OutsideCities';
+import { DestinationChip } from '../places/DestinationChip';
+import { Button } from '../ui/Button';
+import type { Option } from '../ui/Chips';
+import { EmptyState } from '../ui/EmptyState';
+import { Row, Stack } from '../ui/Layout';
+import { Loaded } from '../ui/Loaded';
+import { Select } from '../ui/Select';
+import { Toggle } from '../ui/Toggle';
+import { FilterSheet } from './FilterSheet';
+import { ResultRow } from './ResultRow';
+import { SearchBox } from './SearchBox';
+
+const COLUMN_WIDTH = 380;
+const SORTS: Option<SearchSort>[] = [
+  { value: 'match', label: 'Best match' },
+  { value: 'soonest', label: 'Soonest' },
+  { value: 'price', label: 'Lowest price' },
+  { value: 'rating', label: 'Best rated' },
+];
+
+interface Props {
+  filters: SearchFilters;
+  onFilter(filters: SearchFilters): void;
+  autoFocus?: boolean;
+}
+
+/** The search box, its filters and the results. */
+export function Finder({ filters, onFilter, autoFocus = false }: Props) {
+  const navigation = useAppNavigation();
+  const hasDestination = useDestination() !== null;
+  const columns = Math.min(3, Math.max(1, Math.floor(useWindowDimensions().width / COLUMN_WIDTH)));
+  const [text, setText] = useState('');
+  const [sort, setSort] = useState<SearchSort>('match');
+  const [isFiltering, setFiltering] = useState(false);
+  const search = useProductSearch(text, filters, sort);
+  const soonest = useSoonest(search.timeZone);
+  const filterCount = countFilters(filters);
+
+  if (!hasDestination) {
+    return <DestinationChip />;
+  }
+  const nothing = (
+    <EmptyState
+      icon={SearchX}
+      title={text ? `No results for “${text}”` : 'No results'}
+      body={filterCount > 0 ? 'Nothing nearby meets every filter.' : 'Try another word, or describe it and let bakers quote.'}
+      action={
+        filterCount > 0
+          ? { label: 'Clear filters', run: () => onFilter({}) }
+          : { label: 'Design it instead', run: () => navigation.navigate('Studio') }
+      }
+    />
+  );
+  return (
+    <>
+      <Stack gap="sm">
+        <SearchBox onSearch={setText} busy={search.isSearching} autoFocus={autoFocus} />
+        <Row wrap>
+          <Button
+            compact
+            variant="secondary"
+            icon={SlidersHorizontal}
+            label={filterCount > 0 ? `Filters (${filterCount})` : 'Filters'}
+            onPress={() => setFiltering(true)}
+          />
+          <Select hideLabel label="Sort by" options={SORTS} value={sort} onChange={setSort} />
+        </Row>
+        <Toggle label="Quick order" hint="Soonest baker, straight to checkout" value={search.isQuick} onChange={search.switchQuick} />
+      </Stack>
+      <Loaded query={search.results}>
+        {items => (
+          <FlashList
+            // A new search starts from the top.
+            key={JSON.stringify([text, filters, sort, columns])}
+            data={items}
+            numColumns={columns}
+            keyExtractor={item => item.id}
+            renderItem={({ item }) => (
+              <ResultRow
+                found={item}
+                when={soonest(item.earliestSlot)}
+                fulfilment={item.quick && search.fulfilmentOf(item.quick)}
+                onPress={() => search.open(item)}
+              />
+            )}
+            ListEmptyComponent={search.isSearching ? null : search.timeZone ? nothing : <OutsideCities />}
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardShouldPersistTaps="handled"
+            onEndReached={search.loadMore}
+          />
+        )}
+      </Loaded>
+      {isFiltering && (
+        <FilterSheet
+          filters={filters}
+          onClose={() => setFiltering(false)}
+          onApply={applied => {
+            onFilter(applied);
+            setFiltering(false);
+          }}
+        />
+      )}
+    </>
+  );
+}

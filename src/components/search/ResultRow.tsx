@@ -1,0 +1,56 @@
+import { formatWeight, plural, type Fulfilment } from '@homebaker/domain';
+import { StyleSheet } from 'react-native';
+import { perUnit } from '../../helpers/catalogueWords';
+import { dotted } from '../../helpers/format';
+import { useMoney } from '../../hooks/useMoney';
+import type { Found } from '../../hooks/useProductSearch';
+import { Row, Stack } from '../ui/Layout';
+import { PictureTile } from '../ui/PictureTile';
+import { Text } from '../ui/Text';
+import { space } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
+
+interface Props {
+  found: Found;
+  when: string;
+  /** How a Quick order would reach her. */
+  fulfilment?: Fulfilment;
+  onPress(): void;
+}
+
+export function ResultRow({ found, when, fulfilment, onPress }: Props) {
+  const money = useMoney();
+  const { name, picture, unit, fromMinor, bakerCount, bestRating, quick } = found;
+  const [price, bakers] = quick
+    ? [
+        dotted(
+          money.price(quick.priceMinor) + (fulfilment === 'delivery' ? ' + delivery' : ''),
+          quick.weightGrams ? formatWeight(quick.weightGrams) : unit,
+          quick.tiers > 1 && plural(quick.tiers, 'tier'),
+        ),
+        dotted(quick.kitchenName, `${quick.distanceKm} km`),
+      ]
+    : [
+        `from ${perUnit(money.price(fromMinor), unit)}`,
+        dotted(bakerCount ? plural(bakerCount, 'baker') : null, bestRating ? `best ★ ${bestRating.toFixed(1)}` : null),
+      ];
+  return (
+    <Touchable testID="result" onPress={onPress} style={styles.result}>
+      <Row gap="md">
+        <PictureTile picture={picture} width={104} aspectRatio={1.1} />
+        <Stack grow gap="none">
+          <Text variant="strong">{name}</Text>
+          <Text variant="small">{price}</Text>
+          <Text variant="small" colour="quiet">
+            {bakers}
+          </Text>
+          <Text variant="label" colour="good">
+            {dotted(quick && (fulfilment === 'delivery' ? 'Delivery' : 'Pick-up'), when)}
+          </Text>
+        </Stack>
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ result: { paddingBottom: space.md, paddingRight: space.sm } });

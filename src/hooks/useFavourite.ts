@@ -1,0 +1,17 @@
+import { useFavouritesQuery, useForgetFavouriteMutation, useSaveFavouriteMutation } from '../stores/discoveryApi';
+import { useAccount } from './useAccount';
+import { useAction } from './useAction';
+import { useAppNavigation } from './useAppNavigation';
+
+export type FavouriteKind = 'products' | 'bakers';
+
+export function useFavourite(kind: FavouriteKind, id: string): { isFavourite: boolean; toggle(): void } {
+  const navigation = useAppNavigation();
+  const isGuest = useAccount() === null;
+  const { data } = useFavouritesQuery(undefined, { skip: isGuest });
+  const [save] = useSaveFavouriteMutation();
+  const [forget] = useForgetFavouriteMutation();
+  const isFavourite = !isGuest && Boolean(data?.[kind].some(saved => saved.id === id));
+  const change = useAction(() => (isFavourite ? forget : save)({ params: { kind, id } }).unwrap());
+  return { isFavourite, toggle: isGuest ? () => navigation.navigate('SignIn') : change.run };
+}

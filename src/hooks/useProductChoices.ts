@@ -1,0 +1,105 @@
+import { linePriceMinor, MAX_CATALOGUE_GRAMS, takesWeight, usualGramsFor } from '@homebaker/domain';
+import type { CartLine, Offer, Product } from '@homebaker/domain/contract';
+import { drawingCode } from '@homebaker/domain/drawing';
+import { useState } from 'react';
+import { lineChanged } from '../stores/cart';
+import { useAddToCart } from './useAddToCart';
+import { useAppNavigation, useGoBack } from './useAppNavigation';
+import { useOffers } from './useCatalogue';
+import { useAppDispatch, useAppSelector } from './useStore';
+
+export type Choices = Omit<CartLine, 'listingId' | 'message'>;
+
+/** From a link, these arrive as text. */
+export interface ProductOpening {
+  bakerId?: string;
+  flavour?: string;
+  eggless?: boolean;
+  /** The cart line being edited. */
+  line?: number;
+}
+
+function usualChoices(product: Product, { flavour, eggless }: ProductOpening): Choices {
+  const byWeight = product.soldBy === 'weight';
+  const tiers = byWeight ? product.drawing.tiers : 1;
+  return {
+    weightGrams: byWeight ? usualGramsFor(tiers) : null,
+    quantity: 1,
+    tiers,
+    flavour: product.flavours.find(name => name === flavour) ?? product.flavours[0] ?? null,
+    shape: product.shapes[0] ?? null,
+    eggless: product.egglessPossible && String(eggless) === 'true',
+  };
+}
+
+export function useProductChoices(product: Product, opening: ProductOpening) {
+  const navigation = useAppNavigation();
+  const goBack = useGoBack();
+  const dispatch = useAppDispatch();
+  const addToCart = useAddToCart();
+  const cart = useAppSelector(state => state.cart);
+  const index = Number(opening.line);
+  const edited = cart.listings[cart.lines[index]?.listingId ?? '']?.productId === product.id ? cart.lines[index] : undefined;
+  const [choices, setChoices] = useState<Choices>(() => {
+    const usual = usualChoices(product, opening);
+    return edited
+      ? {
+          ...edited,
+          flavour: product.flavours.find(name => name === edited.flavour) ?? usual.flavour,
+          shape: product.shapes.find(name => name === edited.shape) ?? usual.shape,
+          eggless: edited.eggless && product.egglessPossible,
+        }
+      : usual;
+  });
+  const [firstBakerId] = useState(opening.bakerId ?? cart.kitchen?.id);
+  const [bakerId, chooseBaker] = useState(firstBakerId);
+  const { weightGrams, tiers, shape, flavour, eggless } = choices;
+  const offers = useOffers(product.id, weightGrams, firstBakerId);
+
+  const nearby = (offers.data?.items ?? []).filter(offer => !edited || offer.listingId === edited.listingId);
+  const able = nearby.filter(offer => weightGrams === null || takesWeight(offer, weightGrams));
+  const rateOf = (offer: Offer): number => offer.pricePerKgMinor ?? offer.pricePerUnitMinor ?? 0;
+  const drawing = { ...product.drawing, ...(weightGrams !== null && { tiers, shape: shape ?? product.drawing.shape }) };
+
+  function add(offer: Offer, message: string): void {
+    const { listingId, minGrams, maxGrams } = offer;
+    const line = { ...choices, listingId, message };
+    if (edited) {
+      dispatch(lineChanged({ index, line }));
+      return goBack();
+    }
+    const picture = { drawingCode: drawingCode(product.drawing), photoId: offer.photoIds[0] ?? product.photoIds[0] ?? null };
+    const { id: productId, name, unit } = product;
+    addToCart({
+      kitchen: { id: offer.bakerId, name: offer.kitchenName },
+      lines: [line],
+      listings: { [listingId]: { listingId, productId, name, picture, unit, minGrams, maxGrams, rateMinor: rateOf(offer) } },
+      preselect: null,
+    });
+  }
+
+  return {
+    choices,
+    change: (changes: Partial<Choices>) => setChoices(before => ({ ...before, ...changes })),
+    edited,
+    drawing,
+    offers,
+    able,
+    /** Bakers who make it, but not at this weight. */
+    unableCount: nearby.length - able.length,
+    chosen: able.find(offer => offer.bakerId === bakerId) ?? able[0],
+    chooseBaker,
+    isAboveCatalogue: (weightGrams ?? 0) > MAX_CATALOGUE_GRAMS,
+    priceMinorOf: (offer: Offer) => linePriceMinor(rateOf(offer), choices),
+    add,
+    openStudio: (message: string) =>
+      navigation.navigate(
+        'Studio',
+        weightGrams === null
+          ? undefined
+          : { productId: product.id, weightGrams, tiers, eggless, message, shape: shape ?? undefined, flavour: flavour ?? undefined },
+      ),
+  };
+}
+
+export type ProductChoices = ReturnType<typeof useProductChoices>;
