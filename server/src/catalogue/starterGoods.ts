@@ -20,7 +20,7 @@ export const STARTER_GOODS: Record<string, StarterGood[]> = {
     ['Ginger snaps', 'Thin, crackled and hot with Kaduna ginger.', 'box of 12', 'cookies_square_1_smooth_caramel-biscuit__4', BAKED],
     ['Iced hearts', 'Butter biscuits under pink royal icing.', 'box of 8', 'cookies_heart_1_fondant_biscuit-pink_sprinkles_1', BAKED],
     ['Double chocolate sandwich', 'Two dark cocoa cookies around a vanilla cream.', 'box of 6', 'cookies_round_1_naked_chocolate-ivory_beads_0', [...BAKED, 'soya']],
-    ['Shortbread fingers', 'Butter, flour and sugar, with a drizzle of chocolate.', 'box of 10', 'cookies_rectangle_1_drip_gold-chocolate-chocolate__3', ['gluten', 'milk', 'soya']],
+    ['Shortbread fingers', 'Butter, flour and sugar, with a drizzle of chocolate.', 'box of 10', 'cookies_rectangle_1_drip_gold-chocolate-cocoa__3', ['gluten', 'milk', 'soya']],
     ['Chin chin', 'Crunchy little bites with nutmeg, fried fresh.', '500 g tub', 'bites_square_1_smooth_biscuit-green__2', BAKED],
   ],
   brownies: [

@@ -98,7 +98,7 @@ export function toppings(
       strewn(12, at, rx, ry, (spot, i) => chunk(spot, rx * (0.09 + scatter(i) * 0.08), pieceColour, i)),
     decorations.includes('sprinkles') && strewn(18, at, rx, ry, sprinkle),
     cream > 0 && swirl(at, cream, '#FFFBF2'),
-    decorations.includes('berries') && berry(xy(at.x, at.y - 8 - cream * 1.3), 12),
+    decorations.includes('berries') && berry(xy(at.x, at.y - 8 - cream * 1.05), 12),
   ]
     .filter(Boolean)
     .join('');
