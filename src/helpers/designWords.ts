@@ -1,5 +1,11 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, plural, TAKING_QUOTES } from '@homebaker/domain';
-import type { DesignCard, KitchenRequestCard } from '@homebaker/domain/contract';
+import type {
+  AskedBaker,
+  BuyerDesign,
+  DesignCard,
+  KitchenRequestCard,
+  Quote,
+} from '@homebaker/domain/contract';
 
 export interface Standing {
   label: string;
@@ -56,3 +62,45 @@ export function tierName(level: number, tiers: number): string {
   const ends: Record<number, string> = { 0: 'Bottom tier', [tiers - 1]: 'Top tier' };
   return ends[level] ?? (tiers === 3 ? 'Middle tier' : `Tier ${level + 1}`);
 }
+
+export type QuotedBaker = AskedBaker & { quote: Quote };
+
+/** The cheapest first. */
+export const quotedBakers = (design: BuyerDesign, status: Quote['status']): QuotedBaker[] =>
+  design.bakers
+    .filter((baker): baker is QuotedBaker => baker.quote?.status === status)
+    .sort((a, b) => a.quote.priceMinor - b.quote.priceMinor);
+
+/** The lower score wins. */
+const MERITS: [string, (offer: QuotedBaker) => number][] = [
+  ['Best price', offer => offer.quote.priceMinor],
+  ['Top rated', offer => -(offer.ratingAvg ?? 0)],
+  ['Nearest', offer => offer.distanceKm],
+  ['Soonest', offer => Date.parse(offer.quote.earliestAt)],
+];
+
+/** The first way in which this quote beats every other. */
+export const bestAt = (offer: QuotedBaker, offers: QuotedBaker[]): string | undefined =>
+  MERITS.find(([, score]) => offers.every(other => other === offer || score(offer) < score(other)))?.[0];
+
+export function handover({ offersDelivery, offersPickup }: AskedBaker): string {
+  if (offersDelivery && offersPickup) {
+    return 'Delivery or pick-up';
+  }
+  return offersDelivery ? 'Delivery only' : 'Pick-up only';
+}
+
+export function answerOf({ declined, quote }: AskedBaker, design: DesignCard): string {
+  const isOpen = takesQuotes(design);
+  const answers: Record<Quote['status'] | 'none', string> = {
+    none: isOpen ? 'Has not answered yet' : 'Did not quote',
+    sent: 'Quoted',
+    accepted: 'Quote accepted',
+    rejected: isOpen ? 'Asked to quote again' : 'Quote rejected',
+    withdrawn: 'Quote withdrawn',
+  };
+  return declined ? 'Declined' : answers[quote?.status ?? 'none'];
+}
+
+export const isThreadOpen = (design: DesignCard, quote: Quote | null): boolean =>
+  takesQuotes(design) || quote?.status === 'accepted';

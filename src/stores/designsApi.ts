@@ -31,7 +31,7 @@ export const {
     kitchenRequest: query(build, 'GET /kitchen/requests/:id', ['Design', 'Order']),
     sendQuote: mutation(build, 'PUT /kitchen/requests/:id/quote', ['Design']),
     withdrawQuote: mutation(build, 'DELETE /kitchen/requests/:id/quote', ['Design']),
-    declineRequest: mutation(build, 'POST /kitchen/requests/:id/decline', []),
+    declineRequest: mutation(build, 'POST /kitchen/requests/:id/decline', ['Design']),
     askBuyer: mutation(build, 'POST /kitchen/requests/:id/messages', ['Design']),
   }),
 });

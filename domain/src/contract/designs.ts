@@ -73,6 +73,7 @@ export type DesignCard = z.output<typeof designCard>;
 
 /** Never changes once it is sent, so every quote and the order are for the same cake. */
 const designBrief = designCard.extend({
+  occasion,
   drawing,
   tierFlavours: z.array(z.string()),
   message: z.string(),

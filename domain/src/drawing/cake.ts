@@ -1,13 +1,14 @@
-import { countCharacters } from '../text';
-import { DECORATORS } from './decorations';
+import type { Shape } from '../catalogue';
+import { DECORATORS, headroomFor } from './decorations';
+import { lettering } from './lettering';
 import type { Decoration, Drawing, Frosting } from './model';
 import {
-  escapeText,
+  HEIGHT,
   isDark,
   oval,
   paletteOf,
-  pathThrough,
   polygon,
+  round,
   scatter,
   shade,
   shadow,
@@ -18,7 +19,7 @@ import {
   WIDTH,
   type Palette,
 } from './svg';
-import { PLATE_Y, spacedAlong, stackTiers, type Tier } from './tiers';
+import { BASE_RADIUS, frontPlanOf, PLATE_Y, spacedAlong, stackTiers, TILTS, type Tier } from './tiers';
 
 const band = ({ front }: Tier, from: number, to: number, fill: string): string =>
   polygon([...shifted(front, from), ...shifted(front, to).reverse()], fill);
@@ -38,7 +39,7 @@ const COATS: Record<Frosting, (tier: Tier, palette: Palette, level: number) => C
     const combed = times(3, line =>
       band(tier, (tier.height * (line + 1)) / 4, (tier.height * (line + 1)) / 4 + 1.5, shade(colour, 0.14)),
     );
-    return { side: colour, top: level === 0 && tier.height > 85 ? palette.second : colour, details: combed };
+    return { side: colour, top: tier.height > 100 ? palette.second : colour, details: combed };
   },
   fondant: (tier, palette, level) => {
     const colour = alternating(palette, level);
@@ -73,67 +74,67 @@ const COATS: Record<Frosting, (tier: Tier, palette: Palette, level: number) => C
   }),
 };
 
-const stop = (offset: number, colour: string, opacity: number): string =>
-  tag('stop', { offset, 'stop-color': colour, 'stop-opacity': opacity });
+/** From the left of the viewer, in radians. */
+const LIGHT_FROM = 0.45;
 
-const volume = (id: string): string =>
-  tag(
-    'linearGradient',
-    { id, x1: 0, y1: 0, x2: 1, y2: 0 },
-    stop(0, '#2A1408', 0.14) +
-      stop(0.14, '#FFFFFF', 0) +
-      stop(0.3, '#FFFFFF', 0.2) +
-      stop(0.55, '#FFFFFF', 0) +
-      stop(0.56, '#2A1408', 0) +
-      stop(1, '#2A1408', 0.26),
-  );
+/** Lights each part of the side by the way it faces, so that a cylinder is round and a box has a corner. */
+function volume(shape: Shape, id: string): string {
+  const front = frontPlanOf(shape);
+  const [left, right] = [front[0]?.x ?? -1, front.at(-1)?.x ?? 1];
+  const stops = front.slice(1).flatMap((to, index) => {
+    const from = front[index] ?? to;
+    const light = Math.cos(Math.atan2(to.y - from.y, to.x - from.x) - LIGHT_FROM);
+    const isFlat = Math.hypot(to.x - from.x, to.y - from.y) > 0.5;
+    const tone = isFlat ? (light - 0.9) * 0.2 : (light - 0.82) * (light > 0.82 ? 0.8 : 0.2);
+    return (isFlat ? [from.x, to.x] : [(from.x + to.x) / 2]).map(x =>
+      tag('stop', {
+        offset: (x - left) / (right - left),
+        'stop-color': tone > 0 ? '#FFFFFF' : '#4A1C0C',
+        'stop-opacity': Math.abs(tone),
+      }),
+    );
+  });
+  return tag('linearGradient', { id, x1: 0, y1: 0, x2: 1, y2: 0 }, stops.join(''));
+}
 
-function stand(depth: number): string {
-  const x = WIDTH / 2;
+const PLATE_RADIUS = BASE_RADIUS + 32;
+const footY = (shape: Shape): number => PLATE_Y + PLATE_RADIUS * TILTS[shape] + (shape === 'round' ? 24 : 14);
+
+function stand(shape: Shape): string {
+  const [x, y, depth] = [WIDTH / 2, footY(shape), PLATE_RADIUS * TILTS[shape]];
   return (
-    shadow({ x, y: 322 }, 112) +
-    oval({ x, y: 316 }, 54, 10, '#E9E0D7') +
+    shadow({ x, y: y + 5 }, 108) +
+    oval({ x, y }, 54, 10, '#E9E0D7') +
     polygon(
       [
         { x: x - 30, y: PLATE_Y },
         { x: x + 30, y: PLATE_Y },
-        { x: x + 42, y: 316 },
-        { x: x - 42, y: 316 },
+        { x: x + 42, y },
+        { x: x - 42, y },
       ],
       '#F1EAE2',
     ) +
-    oval({ x, y: PLATE_Y + 6 }, 152, depth, '#E9E0D7') +
-    oval({ x, y: PLATE_Y + 1 }, 152, depth, '#FFFFFF')
+    oval({ x, y: PLATE_Y + 6 }, PLATE_RADIUS, depth, '#E9E0D7') +
+    oval({ x, y: PLATE_Y + 1 }, PLATE_RADIUS, depth, '#FFFFFF')
   );
 }
 
-function lettering(tier: Tier, message: string, background: string, id: string): string {
-  const { centre, radius, height } = tier;
-  const fontSize = Math.min(19, height * 0.34, (radius * 3) / Math.max(1, countCharacters(message)));
-  const baseline = centre.y + height * 0.72 + radius * 0.2;
-  const curve = Array.from({ length: 21 }, (_, i) => ({
-    x: centre.x + (i / 10 - 1) * radius,
-    y: baseline - (i / 10 - 1) ** 2 * radius * 0.13,
-  }));
-  return (
-    tag('defs', {}, tag('path', { id, d: pathThrough(curve) })) +
-    tag(
-      'text',
-      {
-        'font-family': 'Fraunces-SemiBold',
-        'font-size': fontSize,
-        'text-anchor': 'middle',
-        fill: isDark(background) ? '#FFF6E5' : '#8E1F3B',
-      },
-      tag('textPath', { href: `#${id}`, startOffset: '50%' }, escapeText(message)),
-    )
-  );
+const MARGIN = 14;
+
+/** Scales and centres what lies between two heights, so that every cake fills its frame. */
+function fitted(top: number, bottom: number, body: string): string {
+  const scale = Math.min((HEIGHT - 2 * MARGIN) / (bottom - top), (WIDTH / 2 - 2 * MARGIN) / PLATE_RADIUS);
+  const [x, y] = [(WIDTH - scale * WIDTH) / 2, (HEIGHT - scale * (top + bottom)) / 2];
+  return tag('g', { transform: `translate(${round(x)} ${round(y)}) scale(${scale.toFixed(3)})` }, body);
 }
 
 export function drawCake(drawing: Drawing, message: string, id: string): string {
+  const { shape } = drawing;
   const palette = paletteOf(drawing);
-  const tiers = stackTiers(drawing.shape, drawing.tiers);
+  const tiers = stackTiers(shape, drawing.tiers);
   const chosen = (Object.keys(DECORATORS) as Decoration[]).filter(name => drawing.decorations.includes(name));
+  // A trim colour always shows, as a ribbon where nothing is piped in it.
+  const hasRibbon = drawing.colours.length > 2 && !chosen.includes('beads') && !chosen.includes('swirls');
   const painted = tiers.map((tier, level) => {
     const coat = COATS[drawing.frosting](tier, palette, level);
     const placement = {
@@ -144,16 +145,22 @@ export function drawCake(drawing: Drawing, message: string, id: string): string 
       hasSwirls: chosen.includes('swirls'),
     };
     return (
-      polygon(shifted(tier.top, 10), shade(coat.side, -0.2)) +
+      tag('g', { opacity: 0.12 }, polygon(shifted(tier.top, tier.height + 2.5), '#4A1C0C')) +
       band(tier, 0, tier.height, coat.side) +
       coat.details +
+      (hasRibbon ? band(tier, tier.height - 6, tier.height, palette.trim) : '') +
       band(tier, 0, tier.height, `url(#${id}-volume)`) +
-      polygon(tier.top, shade(coat.top, 0.12)) +
-      chosen.map(name => DECORATORS[name](placement)).join('') +
-      (level === 0 && message ? lettering(tier, message, coat.side, `${id}-line`) : '')
+      polygon(tier.top, shade(coat.top, isDark(coat.top) ? 0.05 : 0.22)) +
+      // Keeps a pale cake apart from a pale backdrop.
+      stroke([...tier.top, ...tier.top.slice(0, 1)], shade(coat.top, -0.09), 0.9) +
+      chosen.map(name => DECORATORS[name](placement)).join('')
     );
   });
+  const [base] = tiers;
+  const words = base && message.trim() ? lettering(drawing, base, message, `${id}-line`) : '';
+  const highest = Math.min(...tiers.flatMap(tier => tier.top.map(point => point.y)));
   return (
-    tag('defs', {}, volume(`${id}-volume`)) + stand(drawing.shape === 'round' ? 31 : 41) + painted.join('')
+    tag('defs', {}, volume(shape, `${id}-volume`)) +
+    fitted(highest - headroomFor(chosen), footY(shape) + 17, stand(shape) + painted.join('') + words)
   );
 }

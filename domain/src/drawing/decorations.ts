@@ -52,6 +52,12 @@ const bouquet = ({ x, y }: XY): string =>
   flower({ x: x + 16, y: y + 11 }, 11, '#F6B3BF') +
   flower({ x: x - 14, y: y + 12 }, 9.5, '#F9C9A8');
 
+/** The point of the near edge that is `across` of the way from the middle to the right. */
+function edgeAt({ front, centre, radius }: Tier, across: number): XY {
+  const { x, y } = spacedAlong(front, 3).find(point => point.x >= centre.x + radius * across) ?? centre;
+  return { x: Math.round(x), y: Math.round(y - 2) };
+}
+
 const candle = ({ x, y }: XY, index: number): string =>
   stroke(
     [
@@ -63,6 +69,12 @@ const candle = ({ x, y }: XY, index: number): string =>
   ) +
   oval({ x, y: y - 37 }, 4, 7, '#F7A928') +
   oval({ x, y: y - 35 }, 2, 3.6, '#FFF0B8');
+
+const HEADROOM: Partial<Record<Decoration, number>> = { candles: 38, swirls: 14, berries: 24, flowers: 10 };
+
+/** How far these decorations can rise above the cake. */
+export const headroomFor = (decorations: Decoration[]): number =>
+  Math.max(4, ...decorations.map(name => HEADROOM[name] ?? 0));
 
 interface Placement {
   tier: Tier;
@@ -109,9 +121,5 @@ export const DECORATORS: Record<Decoration, (placement: Placement) => string> = 
           .map(point => berry(point, 7.5))
           .join('')
       : '',
-  flowers: ({ tier, level }) =>
-    bouquet({
-      x: Math.round(tier.centre.x + tier.radius * (level % 2 === 0 ? 0.68 : -0.68)),
-      y: Math.round(tier.centre.y + 8),
-    }),
+  flowers: ({ tier, level }) => bouquet(edgeAt(tier, level % 2 === 0 ? 0.74 : -0.74)),
 };

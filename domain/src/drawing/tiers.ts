@@ -16,27 +16,32 @@ const STEPS = 72;
 const around = (point: (angle: number) => XY): XY[] =>
   Array.from({ length: STEPS }, (_, step) => point((step / STEPS) * 2 * Math.PI));
 
+const CORNER = 0.07;
+
 function turnedBox(halfWidth: number, halfDepth: number, turn: number): XY[] {
-  return around(angle => {
-    const x = halfWidth * Math.sign(Math.cos(angle)) * Math.abs(Math.cos(angle)) ** 0.12;
-    const y = halfDepth * Math.sign(Math.sin(angle)) * Math.abs(Math.sin(angle)) ** 0.12;
-    return {
-      x: x * Math.cos(turn) - y * Math.sin(turn),
-      y: (x * Math.sin(turn) + y * Math.cos(turn)) * 0.26,
-    };
-  });
+  return [0, 1, 2, 3].flatMap(corner =>
+    [0, 1, 2, 3, 4].map(step => {
+      const angle = ((corner + step / 4) * Math.PI) / 2;
+      const x = (corner % 3 === 0 ? 1 : -1) * (halfWidth - CORNER) + Math.cos(angle) * CORNER;
+      const y = (corner < 2 ? 1 : -1) * (halfDepth - CORNER) + Math.sin(angle) * CORNER;
+      return { x: x * Math.cos(turn) - y * Math.sin(turn), y: x * Math.sin(turn) + y * Math.cos(turn) };
+    }),
+  );
 }
 
-// Outlines of radius one, clockwise and already flattened. Hearts and boxes need a higher viewpoint to be recognised.
-const OUTLINES: Record<Shape, XY[]> = {
-  round: around(angle => ({ x: Math.cos(angle), y: Math.sin(angle) * 0.2 })),
-  square: turnedBox(0.78, 0.78, 0.6),
-  rectangle: turnedBox(1.05, 0.55, 0.3),
+// Seen from straight above, clockwise, about one unit in radius.
+const PLANS: Record<Shape, XY[]> = {
+  round: around(angle => ({ x: Math.cos(angle), y: Math.sin(angle) })),
+  square: turnedBox(0.76, 0.76, 0.42),
+  rectangle: turnedBox(1.02, 0.5, 0.26),
   heart: around(a => ({
-    x: Math.sin(a) ** 3 * 1.05,
-    y: -(13 * Math.cos(a) - 5 * Math.cos(2 * a) - 2 * Math.cos(3 * a) - Math.cos(4 * a) + 3) / 46,
+    x: Math.sign(Math.sin(a)) * Math.abs(Math.sin(a)) ** (Math.cos(a) > 0 ? 2.4 : 2),
+    y: -(13 * Math.cos(a) - 5 * Math.cos(2 * a) - 2 * Math.cos(3 * a) - Math.cos(4 * a) + 1.5) / 15,
   })),
 };
+
+/** How deep a circle looks for its width. Hearts and boxes need a higher viewpoint to be recognised. */
+export const TILTS: Record<Shape, number> = { round: 0.2, square: 0.27, rectangle: 0.27, heart: 0.4 };
 
 function frontOf(outline: XY[]): XY[] {
   const xs = outline.map(point => point.x);
@@ -45,18 +50,26 @@ function frontOf(outline: XY[]): XY[] {
   return fromRight.slice(0, fromRight.findIndex(point => point.x === Math.min(...xs)) + 1).reverse();
 }
 
-const HEIGHT_BY_TIER_COUNT = [104, 78, 62, 50, 42];
+/** The near edge, seen from straight above. */
+export const frontPlanOf = (shape: Shape): XY[] => frontOf(PLANS[shape]);
+
+export const BASE_RADIUS = 118;
+const HEIGHT_BY_TIER_COUNT = [122, 84, 66, 56, 50];
+/** The bottom tier is taller, to carry the message. */
+const BASE_EXTRA = 8;
 
 /** From the bottom up. */
 export function stackTiers(shape: Shape, count: number): Tier[] {
-  const height = (HEIGHT_BY_TIER_COUNT[count - 1] ?? 42) * (shape === 'round' ? 1 : 0.86);
-  const widest = count === 1 ? 112 : 118;
-  const narrowing = Math.min(34, 78 / Math.max(1, count - 1));
+  const height = (HEIGHT_BY_TIER_COUNT[count - 1] ?? 50) * (shape === 'round' ? 1 : 0.84);
+  const narrowing = Math.min(34, 76 / Math.max(1, count - 1));
   return Array.from({ length: count }, (_, level) => {
-    const radius = widest - level * narrowing;
-    const centre = { x: WIDTH / 2, y: PLATE_Y - (level + 1) * height };
-    const top = OUTLINES[shape].map(({ x, y }) => ({ x: centre.x + x * radius, y: centre.y + y * radius }));
-    return { centre, radius, height, top, front: frontOf(top) };
+    const radius = BASE_RADIUS - level * narrowing;
+    const centre = { x: WIDTH / 2, y: PLATE_Y - BASE_EXTRA - (level + 1) * height };
+    const top = PLANS[shape].map(({ x, y }) => ({
+      x: centre.x + x * radius,
+      y: centre.y + y * radius * TILTS[shape],
+    }));
+    return { centre, radius, height: height + (level === 0 ? BASE_EXTRA : 0), top, front: frontOf(top) };
   });
 }
 

@@ -1,5 +1,13 @@
-import { Screen } from '../ui/Screen';
+import { BLANK_DESIGN } from '../../helpers/designChoices';
+import { useDesignDraft } from '../../hooks/useDesignDraft';
+import { LoadingScreen } from '../app/Gate';
+import { DesignStudio } from './DesignStudio';
 
 export default function DesignScreen() {
-  return <Screen title="Design your cake">{null}</Screen>;
+  const draft = useDesignDraft('tab', 'blank', BLANK_DESIGN);
+  return draft ? (
+    <DesignStudio key={draft.id} place="tab" draft={draft} title="Design your cake" />
+  ) : (
+    <LoadingScreen />
+  );
 }

@@ -1,11 +1,12 @@
-import type { ScreenRoute } from '../screens';
+import { lazyScreen, type ScreenRoute } from '../screens';
 
 declare module '../../helpers/routes' {
   interface RootParams {
-    /** Starts from a catalogue cake when `productId` is given. */
+    /** Starts from a catalogue cake with `productId`, or from an earlier request with `designId`. */
     Studio:
       | {
           productId?: string;
+          designId?: string;
           weightGrams?: number;
           flavour?: string;
           shape?: string;
@@ -20,4 +21,29 @@ declare module '../../helpers/routes' {
   }
 }
 
-export const designRoutes: ScreenRoute[] = [];
+export const designRoutes: ScreenRoute[] = [
+  {
+    name: 'Studio',
+    path: 'design/from',
+    title: 'Design',
+    component: lazyScreen(() => import('../../components/designs/StudioScreen')),
+  },
+  {
+    name: 'DesignRequests',
+    path: 'design/requests',
+    title: 'Design requests',
+    component: lazyScreen(() => import('../../components/designs/DesignRequestsScreen'), 'user'),
+  },
+  {
+    name: 'DesignRequest',
+    path: 'design/requests/:id',
+    title: 'Design request',
+    component: lazyScreen(() => import('../../components/designs/DesignRequestScreen'), 'user'),
+  },
+  {
+    name: 'KitchenRequest',
+    path: 'kitchen/requests/:id',
+    title: 'Custom request',
+    component: lazyScreen(() => import('../../components/designs/KitchenRequestScreen'), 'baker'),
+  },
+];

@@ -1,0 +1,26 @@
+import { useAction } from '../../hooks/useAction';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+
+interface Props {
+  title: string;
+  body: string;
+  label: string;
+  onConfirm(): unknown;
+  onClose(): void;
+}
+
+export function ConfirmSheet({ title, body, label, onConfirm, onClose }: Props) {
+  const confirm = useAction(async () => {
+    await onConfirm();
+    onClose();
+  });
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Text>{body}</Text>
+      <Button variant="danger" label={label} busy={confirm.busy} onPress={confirm.run} />
+      <Button variant="secondary" label="Not now" onPress={onClose} />
+    </Sheet>
+  );
+}

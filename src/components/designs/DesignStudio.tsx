@@ -1,0 +1,138 @@
+import { plural } from '@homebaker/domain';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { useEffect, useRef, type ComponentRef } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
+import { drawingOf, gramsOf } from '../../helpers/designChoices';
+import { useAccount } from '../../hooks/useAccount';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDesignGuide } from '../../hooks/useDesignGuide';
+import { useDesignStudio } from '../../hooks/useDesignStudio';
+import type { DesignDraft, DraftPlace } from '../../stores/designDraft';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { Row, Stack } from '../ui/Layout';
+import { Screen } from '../ui/Screen';
+import { space } from '../ui/theme';
+import { CakeStage } from './CakeStage';
+import { FlavourStep } from './FlavourStep';
+import { LookStep } from './LookStep';
+import { SendStep } from './SendStep';
+import { ShapeStep } from './ShapeStep';
+import { StartOver } from './StartOver';
+import { StepTabs } from './StepTabs';
+
+const STEPS = ['Shape', 'Look', 'Flavour', 'Send'];
+const NEXT_LABELS = ['Next: colours and finish', 'Next: flavours and photos', 'Next: date and budget'];
+const SIDE_BY_SIDE_FROM_WIDTH = 860;
+/** On a shorter screen the drawing scrolls with the choices, which would otherwise have no room. */
+const PINNED_FROM_HEIGHT = 660;
+
+export function DesignStudio({
+  place,
+  draft,
+  title,
+}: {
+  place: DraftPlace;
+  draft: DesignDraft;
+  title: string;
+}) {
+  const navigation = useAppNavigation();
+  const account = useAccount();
+  const studio = useDesignStudio(place, draft);
+  const { choices, step } = studio;
+  const guide = useDesignGuide(choices);
+  const { width, height } = useWindowDimensions();
+  const isTyping = useKeyboardState(keyboard => keyboard.isVisible);
+  const scroller = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+  useEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [step]);
+
+  const isWide = width >= SIDE_BY_SIDE_FROM_WIDTH;
+  const isPinned = isWide || height >= PINNED_FROM_HEIGHT;
+  const phoneHeight = isTyping && isPinned ? 120 : Math.max(190, Math.min(300, height * 0.31));
+  const stage = (
+    <View style={isWide && styles.half}>
+      <CakeStage
+        drawing={drawingOf(choices)}
+        message={choices.message}
+        weightGrams={gramsOf(choices.weight)}
+        height={isWide ? Math.max(160, Math.min(560, height - 260)) : phoneHeight}
+      />
+      <StartOver onConfirm={studio.startOver} />
+    </View>
+  );
+  const tabs = <StepTabs steps={STEPS} step={step} onPress={studio.goTo} />;
+  const nextLabel = NEXT_LABELS[step];
+  const sendLabel = guide.bakerCount ? `Send to ${plural(guide.bakerCount, 'baker')}` : 'Send to bakers';
+
+  return (
+    <Screen
+      title={title}
+      scroll={false}
+      wide={isWide}
+      actions={
+        <Button variant="link" label="Requests" onPress={() => navigation.navigate('DesignRequests')} />
+      }
+      footer={
+        <Row>
+          {step > 0 && (
+            <IconButton
+              variant="soft"
+              icon={ArrowLeft}
+              label="Previous step"
+              onPress={() => studio.goTo(step - 1)}
+            />
+          )}
+          {nextLabel ? (
+            <Button grow label={nextLabel} onPress={studio.next} />
+          ) : (
+            <Button
+              grow
+              label={account ? sendLabel : 'Sign in to send'}
+              busy={studio.sending}
+              disabled={!guide.bakerCount || studio.photosPending}
+              onPress={studio.send}
+            />
+          )}
+        </Row>
+      }
+    >
+      <View style={[styles.fill, isWide && styles.columns]}>
+        {isPinned && stage}
+        <View style={styles.fill}>
+          {isPinned && tabs}
+          <KeyboardAwareScrollView
+            ref={scroller}
+            bottomOffset={104}
+            keyboardShouldPersistTaps="handled"
+            style={styles.bleed}
+            contentContainerStyle={styles.content}
+          >
+            {!isPinned && (
+              <Stack gap="none">
+                {stage}
+                {tabs}
+              </Stack>
+            )}
+            {step === 0 && <ShapeStep studio={studio} guide={guide} offersTemplates={place === 'tab'} />}
+            {step === 1 && <LookStep studio={studio} />}
+            {/* Only hidden, so that its photos go on uploading. */}
+            <Stack gap="lg" style={step !== 2 && styles.hidden}>
+              <FlavourStep studio={studio} />
+            </Stack>
+            {step === 3 && <SendStep studio={studio} guide={guide} />}
+          </KeyboardAwareScrollView>
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, minWidth: 0 },
+  columns: { flexDirection: 'row', gap: space.xxl },
+  half: { flex: 1 },
+  bleed: { marginHorizontal: -space.lg },
+  content: { gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xl },
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,60 @@
+import type { DesignCard, Quote } from '@homebaker/domain/contract';
+import { StyleSheet } from 'react-native';
+import { capitalise, formatWhen } from '../../helpers/format';
+import { useMoney } from '../../hooks/useMoney';
+import { useNow } from '../../hooks/useNow';
+import { Stack } from '../ui/Layout';
+import { Text } from '../ui/Text';
+
+function Term({ label, value, lines }: { label: string; value: string; lines?: number }) {
+  return (
+    <Stack gap="none">
+      <Text variant="small" colour="quiet">
+        {label}
+      </Text>
+      <Text variant="small" numberOfLines={lines}>
+        {value}
+      </Text>
+    </Stack>
+  );
+}
+
+/** With `narrow` it fits a column of the comparison, and long notes are cut short. */
+export function QuoteTerms({
+  quote,
+  design,
+  narrow,
+}: {
+  quote: Quote;
+  design: DesignCard;
+  narrow?: boolean;
+}) {
+  const money = useMoney();
+  const now = useNow();
+  const overMinor = design.budgetMinor === null ? null : quote.priceMinor - design.budgetMinor;
+  return (
+    <Stack gap="sm">
+      <Stack gap="none">
+        <Text variant="figure" style={narrow && styles.narrowPrice}>
+          {money.price(quote.priceMinor)}
+        </Text>
+        {overMinor !== null && (
+          <Text
+            variant="label"
+            colour={overMinor > 0 ? 'warning' : 'good'}
+            style={narrow && styles.narrowNote}
+          >
+            {overMinor === 0
+              ? 'On budget'
+              : `${money.price(Math.abs(overMinor))} ${overMinor > 0 ? 'over' : 'under'} budget`}
+          </Text>
+        )}
+      </Stack>
+      <Term label="Ready from" value={formatWhen(quote.earliestAt, design.timeZone, now)} />
+      <Term label="Allergens" value={capitalise(quote.allergens.join(', ') || 'None declared')} />
+      {quote.notes ? <Term label="Notes" value={quote.notes} lines={narrow ? 4 : undefined} /> : null}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ narrowPrice: { fontSize: 21 }, narrowNote: { fontSize: 12 } });

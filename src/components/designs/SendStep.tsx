@@ -1,0 +1,66 @@
+import { DESIGN_NOTICE_HOURS, readMoney, requiredByWindow } from '@homebaker/domain';
+import type { DesignGuide } from '../../hooks/useDesignGuide';
+import type { Studio } from '../../hooks/useDesignStudio';
+import { useDestination } from '../../hooks/useDestination';
+import { useNow } from '../../hooks/useNow';
+import { DestinationChip } from '../places/DestinationChip';
+import { DateTimeField } from '../ui/DateTimeField';
+import { Field } from '../ui/Field';
+import { FormField } from '../ui/FormField';
+import { Notice } from '../ui/Notice';
+import { PriceGuide } from './PriceGuide';
+
+export function SendStep({ studio, guide }: { studio: Studio; guide: DesignGuide }) {
+  const { choices, choose, control } = studio;
+  const destination = useDestination();
+  const { fromMs, untilMs } = requiredByWindow(useNow());
+  const budget = readMoney(choices.budget);
+  const isLow = budget.ok && guide.prices !== null && budget.value < guide.prices.lowMinor;
+  return (
+    <>
+      {studio.photosPending && (
+        <Notice tone="warning" action={{ label: 'See photos', run: () => studio.goTo(studio.step - 1) }}>
+          A photo has not arrived yet. Wait for it, or remove it to send without.
+        </Notice>
+      )}
+      <Field
+        label="Where is it going?"
+        hint={destination ? 'Bakers see only the district.' : 'Set a place to choose the date.'}
+      >
+        <DestinationChip />
+      </Field>
+      {guide.bakerCount === 0 && (
+        <Notice tone="warning">No baker reaches this place yet. Choose another to send your design.</Notice>
+      )}
+      {guide.failed && (
+        <Notice tone="warning" action={{ label: 'Retry', run: guide.retry }}>
+          We could not look up the bakers near you. Your design is saved on this device.
+        </Notice>
+      )}
+      {guide.timeZone && (
+        <DateTimeField
+          label="Needed by"
+          hint={`At least ${DESIGN_NOTICE_HOURS} hours from now, in the city’s time.`}
+          error={studio.errors.requiredAt?.message}
+          timeZone={guide.timeZone}
+          min={fromMs}
+          max={untilMs}
+          value={choices.requiredAt}
+          onChange={requiredAt => choose({ requiredAt })}
+        />
+      )}
+      <PriceGuide guide={guide} />
+      <FormField
+        control={control}
+        name="budget"
+        label="Your budget"
+        inputMode="decimal"
+        hint={
+          isLow
+            ? 'That is below the usual prices, so fewer bakers may quote.'
+            : 'Optional, without delivery. Asking costs nothing.'
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,142 @@
+import {
+  formatServings,
+  formatWeight,
+  LIMITS,
+  MAX_DESIGN_GRAMS,
+  OCCASIONS,
+  SHAPES,
+  suggestedGramsFor,
+  WEIGHT_STEP_GRAMS,
+} from '@homebaker/domain';
+import { drawingCode } from '@homebaker/domain/drawing';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { drawingOf, gramsOf, TEMPLATES } from '../../helpers/designChoices';
+import { capitalise } from '../../helpers/format';
+import type { DesignGuide } from '../../hooks/useDesignGuide';
+import type { Studio } from '../../hooks/useDesignStudio';
+import { Chips } from '../ui/Chips';
+import { Field } from '../ui/Field';
+import { FormField } from '../ui/FormField';
+import { Row } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+import { Stepper } from '../ui/Stepper';
+import { space } from '../ui/theme';
+import { CakeTile } from './CakeTile';
+import { PriceGuide } from './PriceGuide';
+
+const TIERS = Array.from({ length: LIMITS.tiers }, (_, index) => ({
+  value: index + 1,
+  label: String(index + 1),
+}));
+const OCCASION_OPTIONS = OCCASIONS.map(value => ({ value, label: capitalise(value) }));
+
+function Templates({ studio: { choices, choose } }: { studio: Studio }) {
+  return (
+    <Field label="Start from an idea, or make your own">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.bleed}
+        contentContainerStyle={styles.inset}
+      >
+        <Row gap="xs" role="radiogroup" aria-label="Ideas" align="flex-start">
+          {TEMPLATES.map(template => {
+            const code = drawingCode(drawingOf(template.choices));
+            return (
+              <View key={template.name} style={styles.idea}>
+                <CakeTile
+                  label={template.name}
+                  drawingCode={code}
+                  selected={code === drawingCode(drawingOf(choices))}
+                  onPress={() => choose(template.choices)}
+                />
+              </View>
+            );
+          })}
+        </Row>
+      </ScrollView>
+    </Field>
+  );
+}
+
+export function ShapeStep({
+  studio,
+  guide,
+  offersTemplates,
+}: {
+  studio: Studio;
+  guide: DesignGuide;
+  offersTemplates: boolean;
+}) {
+  const { choices, choose, control } = studio;
+  const grams = gramsOf(choices.weight);
+  const suggestedGrams = suggestedGramsFor(choices.tiers);
+  const setGrams = (value: number): void => choose({ weight: String(value / 1000) });
+  return (
+    <>
+      {offersTemplates && <Templates studio={studio} />}
+      <Field label="Tiers">
+        <Chips
+          label="Tiers"
+          options={TIERS}
+          selected={choices.tiers}
+          onPress={tiers => choose({ tiers })}
+          scroll
+        />
+      </Field>
+      <Field label="Shape">
+        <Row gap="xs" role="radiogroup" aria-label="Shape" align="flex-start">
+          {SHAPES.map(shape => (
+            <CakeTile
+              key={shape}
+              label={capitalise(shape)}
+              drawingCode={drawingCode({ ...drawingOf(choices), shape, tiers: 1, decorations: [] })}
+              selected={shape === choices.shape}
+              onPress={() => choose({ shape })}
+            />
+          ))}
+        </Row>
+      </Field>
+      <Stepper
+        noun="weight"
+        value={grams ?? suggestedGrams}
+        min={WEIGHT_STEP_GRAMS}
+        max={MAX_DESIGN_GRAMS}
+        step={WEIGHT_STEP_GRAMS}
+        onChange={setGrams}
+      >
+        <FormField
+          control={control}
+          name="weight"
+          label="Weight in kg"
+          inputMode="decimal"
+          selectTextOnFocus
+          hint={grams ? `Serves about ${formatServings(grams)}` : 'In steps of 0.5 kg'}
+        />
+      </Stepper>
+      {grams !== null && grams < suggestedGrams && (
+        <Notice
+          action={{ label: `Use ${formatWeight(suggestedGrams)}`, run: () => setGrams(suggestedGrams) }}
+        >
+          {`${choices.tiers} tiers stand best at ${formatWeight(suggestedGrams)} or more.`}
+        </Notice>
+      )}
+      <Field label="Occasion">
+        <Chips
+          label="Occasion"
+          options={OCCASION_OPTIONS}
+          selected={choices.occasion}
+          onPress={occasion => choose({ occasion })}
+          scroll
+        />
+      </Field>
+      <PriceGuide guide={guide} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bleed: { marginHorizontal: -space.lg },
+  inset: { paddingHorizontal: space.lg },
+  idea: { flexDirection: 'row', width: 78 },
+});

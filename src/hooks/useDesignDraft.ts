@@ -1,0 +1,30 @@
+import { useIsFocused } from '@react-navigation/native';
+import { nanoid } from '@reduxjs/toolkit';
+import { useEffect } from 'react';
+import type { DesignChoices } from '../helpers/designChoices';
+import { draftStarted, type DesignDraft, type DraftPlace } from '../stores/designDraft';
+import { useAppDispatch, useAppSelector } from './useStore';
+
+/** The saved draft of this origin. Without one it starts from `start`, as soon as that has loaded. */
+export function useDesignDraft(
+  place: DraftPlace,
+  origin: string,
+  start: DesignChoices | undefined,
+): DesignDraft | undefined {
+  const dispatch = useAppDispatch();
+  const saved = useAppSelector(state => state.designDraft[place]);
+  const draft = saved?.origin === origin ? saved : undefined;
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    // Only in front, since two studios in the stack would take the place from each other for ever.
+    if (!draft && start && isFocused) {
+      dispatch(
+        draftStarted({
+          place,
+          draft: { id: nanoid(), idempotencyKey: nanoid(), origin, step: 0, choices: start },
+        }),
+      );
+    }
+  }, [draft, start, isFocused, place, origin, dispatch]);
+  return draft;
+}

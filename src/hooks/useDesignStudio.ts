@@ -1,0 +1,136 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { nanoid } from '@reduxjs/toolkit';
+import { useEffect, useState } from 'react';
+import { useForm, useWatch, type Control, type FieldErrors, type Resolver } from 'react-hook-form';
+import type { InferType } from 'yup';
+import { lookOf, type DesignChoices } from '../helpers/designChoices';
+import { designSchema } from '../helpers/designForms';
+import type { Failure } from '../helpers/failure';
+import { serverNowMs } from '../services/serverClock';
+import { draftChanged, draftDiscarded, type DesignDraft, type DraftPlace } from '../stores/designDraft';
+import { useSendDesignMutation } from '../stores/designsApi';
+import { useAccount } from './useAccount';
+import { useAction } from './useAction';
+import { useAppNavigation } from './useAppNavigation';
+import { useDestination } from './useDestination';
+import { useAppDispatch } from './useStore';
+
+type Name = keyof DesignChoices;
+
+const schema = designSchema(serverNowMs);
+type Understood = InferType<typeof schema>;
+type Checked = Omit<DesignChoices, keyof Understood> & Understood;
+
+/** The fields of each step that can be wrong. */
+const STEP_FIELDS: Name[][] = [['weight'], ['message'], ['notes', 'photos'], ['requiredAt', 'budget']];
+const SERVER_FIELDS: Partial<Record<string, Name>> = { requiredAt: 'requiredAt', photoIds: 'photos' };
+
+export interface Studio {
+  control: Control<DesignChoices, unknown, Checked>;
+  choices: DesignChoices;
+  errors: FieldErrors<DesignChoices>;
+  choose(changes: Partial<DesignChoices>): void;
+  step: number;
+  goTo(step: number): void;
+  next(): Promise<void>;
+  /** While a photo is uploading, or has failed and awaits Retry or Remove. */
+  photosPending: boolean;
+  setPhotosPending(pending: boolean): void;
+  /** Asks a guest to sign in first. */
+  send(): void;
+  sending: boolean;
+  startOver(): void;
+}
+
+export function useDesignStudio(place: DraftPlace, draft: DesignDraft): Studio {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const account = useAccount();
+  const destination = useDestination();
+  const [sendDesign] = useSendDesignMutation();
+  const [photosPending, setPhotosPending] = useState(false);
+  const form = useForm<DesignChoices, unknown, Checked>({
+    defaultValues: draft.choices,
+    resolver: yupResolver(schema) as unknown as Resolver<DesignChoices, unknown, Checked>,
+    mode: 'onTouched',
+  });
+  const choices = useWatch({ control: form.control }) as DesignChoices;
+  const { id, step } = draft;
+
+  useEffect(() => {
+    // A copy, because the store freezes what it is given and the form changes its own values in place.
+    dispatch(draftChanged({ id, choices: JSON.parse(JSON.stringify(choices)) as DesignChoices }));
+  }, [choices, id, dispatch]);
+
+  const goTo = (to: number): void => void dispatch(draftChanged({ id, step: to }));
+  const showFirstOf = (names: string[]): void =>
+    goTo(
+      Math.max(
+        0,
+        STEP_FIELDS.findIndex(fields => fields.some(name => names.includes(name))),
+      ),
+    );
+
+  async function submit(checked: Checked): Promise<void> {
+    if (!account || !destination) {
+      return navigation.navigate(destination ? 'SignIn' : 'Location');
+    }
+    const { baseProductId, occasion, message, eggless, notes } = checked;
+    const design = await sendDesign({
+      body: {
+        ...lookOf(checked),
+        ...{ baseProductId, occasion, message, eggless, notes },
+        idempotencyKey: draft.idempotencyKey,
+        weightGrams: checked.weight,
+        tierFlavours: checked.tierFlavours.slice(0, checked.tiers),
+        photoIds: checked.photos.map(photo => photo.id),
+        destination: { lat: destination.lat, lng: destination.lng },
+        requiredAt: checked.requiredAt.toISOString(),
+        budgetMinor: checked.budget,
+      },
+    }).unwrap();
+    navigation[place === 'tab' ? 'navigate' : 'replace']('DesignRequest', { id: design.id });
+    dispatch(draftDiscarded(place));
+  }
+
+  function explain({ kind, fields = {} }: Failure): boolean {
+    if (kind === 'already_sent') {
+      dispatch(draftChanged({ id, idempotencyKey: nanoid() }));
+    }
+    const [[field = '', message] = []] = Object.entries(fields);
+    const name = SERVER_FIELDS[field];
+    if (name) {
+      form.setError(name, { message });
+      showFirstOf([name]);
+    }
+    return name !== undefined;
+  }
+
+  const sending = useAction(
+    () => form.handleSubmit(submit, errors => showFirstOf(Object.keys(errors)))(),
+    explain,
+  );
+
+  return {
+    control: form.control,
+    errors: form.formState.errors,
+    choices,
+    step,
+    goTo,
+    photosPending,
+    setPhotosPending,
+    send: sending.run,
+    sending: sending.busy,
+    choose(changes) {
+      for (const name of Object.keys(changes) as Name[]) {
+        form.setValue(name, changes[name] as never, { shouldValidate: name in form.formState.errors });
+      }
+    },
+    async next() {
+      if (await form.trigger(STEP_FIELDS[step], { shouldFocus: true })) {
+        goTo(step + 1);
+      }
+    },
+    startOver: () => dispatch(draftDiscarded(place)),
+  };
+}

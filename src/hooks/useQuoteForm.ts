@@ -1,0 +1,66 @@
+import type { Allergen } from '@homebaker/domain';
+import type { KitchenRequest } from '@homebaker/domain/contract';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
+import { useForm, type Control, type Resolver } from 'react-hook-form';
+import type { InferType } from 'yup';
+import { quoteSchema } from '../helpers/designForms';
+import { showFieldErrors } from '../helpers/forms';
+import { showAlert } from '../services/alerts';
+import { useSendQuoteMutation } from '../stores/designsApi';
+import { useAction } from './useAction';
+
+interface Typed {
+  price: string;
+  earliestAt: string | null;
+  allergens: Allergen[];
+  notes: string;
+}
+type Checked = InferType<ReturnType<typeof quoteSchema>> & Pick<Typed, 'allergens'>;
+
+export interface QuoteForm {
+  control: Control<Typed, unknown, Checked>;
+  isOpen: boolean;
+  setOpen(isOpen: boolean): void;
+  send(): void;
+  /** Sends her last terms again, and opens the form if they no longer work. */
+  renew(): void;
+  busy: boolean;
+}
+
+const typedFrom = ({ quote, suggestedAt, eggless }: KitchenRequest): Typed => ({
+  price: quote ? String(quote.priceMinor / 100) : '',
+  earliestAt: quote?.earliestAt ?? suggestedAt,
+  allergens: quote?.allergens ?? (eggless ? ['gluten', 'milk'] : ['gluten', 'eggs', 'milk']),
+  notes: quote?.notes ?? '',
+});
+
+export function useQuoteForm(request: KitchenRequest): QuoteForm {
+  const [sendQuote] = useSendQuoteMutation();
+  const [isOpen, setOpen] = useState(false);
+  const form = useForm<Typed, unknown, Checked>({
+    defaultValues: typedFrom(request),
+    resolver: yupResolver(quoteSchema(request.requiredAt)) as unknown as Resolver<Typed, unknown, Checked>,
+  });
+
+  const submit = form.handleSubmit(async ({ price, earliestAt, allergens, notes }) => {
+    const body = { priceMinor: price, earliestAt: earliestAt.toISOString(), allergens, notes };
+    await sendQuote({ params: { id: request.id }, body }).unwrap();
+    setOpen(false);
+    showAlert({ tone: 'good', title: 'Your quote is with the buyer' });
+  });
+  const { run, busy } = useAction(
+    () => submit(),
+    failure => {
+      const isShown = showFieldErrors(form, failure);
+      setOpen(wasOpen => wasOpen || isShown);
+      return isShown;
+    },
+  );
+
+  function renew(): void {
+    form.reset(typedFrom(request));
+    void run();
+  }
+  return { control: form.control, isOpen, setOpen, send: run, renew, busy };
+}
