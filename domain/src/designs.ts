@@ -1,4 +1,5 @@
 import type { Occasion } from './catalogue';
+import type { Drawing } from './drawing/model';
 import { refused, understood, type Reading } from './reading';
 import { DESIGN_HORIZON_DAYS, type SlotWindow } from './slots';
 import type { DesignStatus } from './statuses';
@@ -57,3 +58,12 @@ export const DESIGN_NAMES: Record<Occasion, string> = {
   wedding: 'Custom wedding cake',
   other: 'Custom cake',
 };
+
+export type CakeLook = Omit<Drawing, 'kind'>;
+
+/** Only the fields that are drawn, from anything that has them. */
+export function lookOf({ shape, tiers, frosting, colours, decorations, backdrop }: CakeLook): CakeLook {
+  return { shape, tiers, frosting, colours, decorations, backdrop };
+}
+
+export const drawingOf = (look: CakeLook): Drawing => ({ kind: 'cake', ...lookOf(look) });

@@ -1,9 +1,9 @@
-import { LIMITS, readWeight, type Occasion } from '@homebaker/domain';
+import { LIMITS, lookOf, readWeight, type CakeLook, type Occasion } from '@homebaker/domain';
 import type { DesignBrief, Photo } from '@homebaker/domain/contract';
-import { drawingFromCode, type Colour, type Drawing } from '@homebaker/domain/drawing';
+import { drawingFromCode, type Colour } from '@homebaker/domain/drawing';
 
 /** The studio's form, as she typed it. */
-export interface DesignChoices extends Omit<Drawing, 'kind'> {
+export interface DesignChoices extends CakeLook {
   baseProductId: string | null;
   occasion: Occasion;
   weight: string;
@@ -34,24 +34,6 @@ export const FLAVOURS = [
 
 export const onEveryTier = (...flavours: (string | undefined)[]): string[] =>
   Array.from({ length: LIMITS.tiers }, (_, level) => flavours[level] ?? flavours[0] ?? 'Vanilla');
-
-export const lookOf = ({
-  shape,
-  tiers,
-  frosting,
-  colours,
-  decorations,
-  backdrop,
-}: Omit<Drawing, 'kind'>) => ({
-  shape,
-  tiers,
-  frosting,
-  colours,
-  decorations,
-  backdrop,
-});
-
-export const drawingOf = (choices: Omit<Drawing, 'kind'>): Drawing => ({ kind: 'cake', ...lookOf(choices) });
 
 export function gramsOf(weight: string): number | null {
   const reading = readWeight(weight);

@@ -1,9 +1,11 @@
+import { lookOf } from '@homebaker/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
+import { StackActions } from '@react-navigation/native';
 import { nanoid } from '@reduxjs/toolkit';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch, type Control, type FieldErrors, type Resolver } from 'react-hook-form';
 import type { InferType } from 'yup';
-import { lookOf, type DesignChoices } from '../helpers/designChoices';
+import { type DesignChoices } from '../helpers/designChoices';
 import { designSchema } from '../helpers/designForms';
 import type { Failure } from '../helpers/failure';
 import { serverNowMs } from '../services/serverClock';
@@ -89,7 +91,9 @@ export function useDesignStudio(place: DraftPlace, draft: DesignDraft): Studio {
         budgetMinor: checked.budget,
       },
     }).unwrap();
-    navigation[place === 'tab' ? 'navigate' : 'replace']('DesignRequest', { id: design.id });
+    navigation.dispatch(
+      StackActions[place === 'tab' ? 'push' : 'replace']('DesignRequest', { id: design.id }),
+    );
     dispatch(draftDiscarded(place));
   }
 

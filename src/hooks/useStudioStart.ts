@@ -1,13 +1,7 @@
-import { LIMITS, SHAPES } from '@homebaker/domain';
+import { lookOf, LIMITS, SHAPES } from '@homebaker/domain';
 import type { Product } from '@homebaker/domain/contract';
 import { skipToken } from '@reduxjs/toolkit/query';
-import {
-  BLANK_DESIGN,
-  choicesFromDesign,
-  lookOf,
-  onEveryTier,
-  type DesignChoices,
-} from '../helpers/designChoices';
+import { BLANK_DESIGN, choicesFromDesign, onEveryTier, type DesignChoices } from '../helpers/designChoices';
 import type { RootParams } from '../helpers/routes';
 import { useDesignQuery } from '../stores/designsApi';
 import { useProductQuery } from '../stores/discoveryApi';

@@ -1,4 +1,5 @@
 import {
+  drawingOf,
   describeFinish,
   DESIGN_NAMES,
   isTakingOrders,
@@ -11,7 +12,7 @@ import { pictureOf } from '../catalogue';
 import { loadKitchen, type Kitchen } from '../kitchens';
 import type { Db } from '../platform/database';
 import { conflict } from '../platform/errors';
-import { drawingOf, liveOrderOf, loadBuyersQuote, loadDesign } from './queries';
+import { liveOrderOf, loadBuyersQuote, loadDesign } from './queries';
 import type { DesignRow, QuoteRow } from './tables';
 
 interface QuotedBasket {

@@ -1,4 +1,3 @@
-import type { Drawing } from '@homebaker/domain/drawing';
 import type { Db } from '../platform/database';
 import { notFound } from '../platform/errors';
 import type { DesignRow, QuoteRow } from './tables';
@@ -69,20 +68,3 @@ export const liveOrderOf = (db: Db, designId: string) =>
     .where('designId', '=', designId)
     .where('seat', 'is not', null)
     .executeTakeFirst();
-
-export const drawingOf = ({
-  shape,
-  tiers,
-  frosting,
-  colours,
-  decorations,
-  backdrop,
-}: DesignRow): Drawing => ({
-  kind: 'cake',
-  shape,
-  tiers,
-  frosting,
-  colours,
-  decorations,
-  backdrop,
-});

@@ -1,4 +1,12 @@
-import { after, cakePriceMinor, DAY_MS, DESIGN_NAMES, designExpiresAt, HOUR_MS } from '@homebaker/domain';
+import {
+  drawingOf,
+  after,
+  cakePriceMinor,
+  DAY_MS,
+  DESIGN_NAMES,
+  designExpiresAt,
+  HOUR_MS,
+} from '@homebaker/domain';
 import type { ResultOf } from '@homebaker/domain/contract';
 import { pictureOf } from '../catalogue';
 import { loadKitchen } from '../kitchens';
@@ -6,7 +14,7 @@ import { photosOf } from '../media';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import { ratesOf } from './guide';
-import { drawingOf, findQuote, liveOrderOf } from './queries';
+import { findQuote, liveOrderOf } from './queries';
 import { firstSlotMs } from './quotes';
 import type { DesignRow } from './tables';
 

@@ -11,10 +11,11 @@ import { DesignRow } from './DesignRow';
 export default function DesignRequestsScreen() {
   const navigation = useAppNavigation();
   const money = useMoney();
+  const designs = useDesignsInfiniteQuery({ query: {} });
   return (
     <Screen title="Design requests" scroll={false}>
       <PagedList
-        query={useDesignsInfiniteQuery({ query: {} })}
+        query={designs}
         empty={
           <EmptyState
             icon={Palette}

@@ -1,9 +1,9 @@
-import { plural } from '@homebaker/domain';
+import { drawingOf, plural } from '@homebaker/domain';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useEffect, useRef, type ComponentRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
-import { drawingOf, gramsOf } from '../../helpers/designChoices';
+import { gramsOf } from '../../helpers/designChoices';
 import { useAccount } from '../../hooks/useAccount';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDesignGuide } from '../../hooks/useDesignGuide';

@@ -1,6 +1,6 @@
-import { DECORATION_NAMES, FROSTING_NAMES, TEXT_LIMITS } from '@homebaker/domain';
+import { drawingOf, DECORATION_NAMES, FROSTING_NAMES, TEXT_LIMITS } from '@homebaker/domain';
 import { DECORATIONS, drawingCode, FROSTINGS } from '@homebaker/domain/drawing';
-import { drawingOf, toggled } from '../../helpers/designChoices';
+import { toggled } from '../../helpers/designChoices';
 import type { Studio } from '../../hooks/useDesignStudio';
 import { Chips } from '../ui/Chips';
 import { Field } from '../ui/Field';

@@ -1,4 +1,5 @@
 import {
+  drawingOf,
   formatServings,
   formatWeight,
   LIMITS,
@@ -10,7 +11,7 @@ import {
 } from '@homebaker/domain';
 import { drawingCode } from '@homebaker/domain/drawing';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { drawingOf, gramsOf, TEMPLATES } from '../../helpers/designChoices';
+import { gramsOf, TEMPLATES } from '../../helpers/designChoices';
 import { capitalise } from '../../helpers/format';
 import type { DesignGuide } from '../../hooks/useDesignGuide';
 import type { Studio } from '../../hooks/useDesignStudio';
