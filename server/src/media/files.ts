@@ -1,12 +1,36 @@
 import { PHOTO_SIZES, type PhotoSize } from '@homebaker/domain/contract';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
+import { notFound } from '../platform/errors';
 import type { Sweep } from '../platform/feature';
 import type { Job } from '../platform/jobs';
 import { storageOf } from '../providers/storage';
 
 /** Spread over 256 folders, since one huge folder slows a disk down. */
 export const keyOf = (id: string, size: PhotoSize): string => `photos/${id.slice(0, 2)}/${id}-${size}.webp`;
+
+export async function readPhoto(
+  ctx: Context,
+  id: string,
+  size: PhotoSize,
+  hasSignature: boolean,
+): Promise<{ bytes: Buffer; isPublic: boolean }> {
+  const photo = await ctx.db
+    .selectFrom('photos')
+    .select(['id', 'isPublic'])
+    .where('id', '=', id)
+    .executeTakeFirst();
+  const bytes =
+    photo && (photo.isPublic || hasSignature) && (await storageOf(ctx).get(keyOf(photo.id, size)));
+  if (!bytes) {
+    throw notFound('photo');
+  }
+  return { bytes, isPublic: photo.isPublic };
+}
+
+/** The full size, as WebP. */
+export const readPublicPhoto = async (ctx: Context, id: string): Promise<Buffer> =>
+  (await readPhoto(ctx, id, 'full', false)).bytes;
 
 export const removeFiles: Job<{ photoId: string }> = {
   name: 'remove photo files',

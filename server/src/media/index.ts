@@ -5,6 +5,7 @@ import { personalData } from './personalData';
 import { routes } from './routes';
 
 export { claimPhotos, unpublishPhotos } from './claims';
+export { readPublicPhoto } from './files';
 export { photosOf, publicPhotosOf } from './paths';
 
 export const media: Feature = {

@@ -5,9 +5,9 @@ import type { FastifyError, FastifyRequest } from 'fastify';
 import type { Api, Viewer } from '../platform/api';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
-import { ApiError, notFound, tooMany } from '../platform/errors';
+import { ApiError, tooMany } from '../platform/errors';
 import { storageOf } from '../providers/storage';
-import { keyOf } from './files';
+import { keyOf, readPhoto } from './files';
 import { isSigned, signedPhoto } from './paths';
 import { renditionsOf } from './renditions';
 
@@ -70,17 +70,8 @@ export async function routes(api: Api, ctx: Context): Promise<void> {
   });
 
   api.route('GET /media/:id/:size', async ({ params, query, reply }) => {
-    const photo = await ctx.db
-      .selectFrom('photos')
-      .select(['id', 'isPublic'])
-      .where('id', '=', params.id)
-      .executeTakeFirst();
-    const mayBeSeen = photo && (photo.isPublic || isSigned(ctx, photo.id, query));
-    const bytes = mayBeSeen && (await storageOf(ctx).get(keyOf(photo.id, params.size)));
-    if (!bytes) {
-      throw notFound('photo');
-    }
-    reply.header('cache-control', photo.isPublic ? 'public, max-age=604800' : 'private, max-age=43200');
+    const { bytes, isPublic } = await readPhoto(ctx, params.id, params.size, isSigned(ctx, params.id, query));
+    reply.header('cache-control', isPublic ? 'public, max-age=604800' : 'private, max-age=43200');
     return bytes;
   });
 }

@@ -132,7 +132,7 @@ export async function sendPush(ctx: Context, push: Push): Promise<PushOutcome> {
   }
   const isStaleSignIn = response.status === 401 && !code;
   if (isStaleSignIn) {
-    auth.setCredentials({});
+    auth.credentials.access_token = null;
     auth.gtoken = undefined;
   }
   if (isStaleSignIn || response.status >= 500) {

@@ -3,7 +3,7 @@ import { dirname, resolve } from 'node:path';
 import { AwsClient } from 'aws4fetch';
 import { z } from 'zod';
 import { baseUrl } from '../platform/config';
-import { perServer } from '../platform/context';
+import { perServer, type Context } from '../platform/context';
 import { ProviderDown } from '../platform/errors';
 
 export const storageSettings = z
@@ -45,7 +45,7 @@ const onDisk = (folder: string): Storage => ({
   remove: key => rm(resolve(folder, key), { force: true }),
 });
 
-function inBucket(url: string, client: AwsClient): Storage {
+function inBucket(ctx: Context, url: string, client: AwsClient): Storage {
   async function call(method: string, key: string, bytes?: Buffer): Promise<Buffer | null> {
     try {
       const response = await client.fetch(`${url}/${key}`, {
@@ -59,6 +59,7 @@ function inBucket(url: string, client: AwsClient): Storage {
       }
       return response.ok ? body : null;
     } catch (cause) {
+      ctx.log.warn({ err: cause }, 'the photo store failed');
       throw new ProviderDown('our photo store', cause);
     }
   }
@@ -73,6 +74,7 @@ export const storageOf = perServer((ctx): Storage => {
   const settings = storageSettings.parse(ctx.env);
   return settings.S3_BUCKET_URL
     ? inBucket(
+        ctx,
         settings.S3_BUCKET_URL,
         new AwsClient({
           accessKeyId: settings.S3_ACCESS_KEY_ID,

@@ -30,6 +30,12 @@ export const inboxRoutes: ScreenRoute[] = [
     component: lazyScreen(() => import('../../components/reminders/RemindersScreen'), 'user'),
   },
   {
+    name: 'Conversation',
+    path: 'messages/:orderId',
+    title: 'Messages',
+    component: lazyScreen(() => import('../../components/messages/ConversationScreen'), 'user'),
+  },
+  {
     name: 'Reviews',
     path: 'reviews/:bakerId',
     title: 'Reviews',

@@ -1,0 +1,207 @@
+import { randomUUID } from 'node:crypto';
+import { openBakery } from '@homebaker/sandbox/testing';
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { mailUser, notify } from '.';
+import { startSession } from '../accounts';
+import { checkSettings } from '../platform/config';
+import { catchUp } from '../platform/workers';
+import { fcmSettings } from '../providers/fcm';
+
+const tell = (bakery, user, notice = {}) =>
+  notify(bakery.ctx, bakery.db, {
+    userId: user.id,
+    kind: 'orders',
+    title: 'Ready',
+    body: 'Come by.',
+    link: '/orders',
+    ...notice,
+  });
+const register = (user, token) => user.post('/devices', { token, platform: 'android' });
+const tokensOf = async bakery => (await bakery.rows('deviceTokens')).map(device => device.token).sort();
+
+async function withPhone(options) {
+  const bakery = await openBakery(options);
+  const user = await bakery.buyer();
+  await register(user, 'phone');
+  return { bakery, user, fcm: bakery.sandbox.fcm };
+}
+
+test('a step of an order reaches the inbox and the phone, with the link that opens it', async () => {
+  const { bakery, user, fcm } = await withPhone();
+  const order = await bakery.paidOrder({ buyer: user });
+  await bakery.steps(order, 'accept');
+  await bakery.settle();
+  const [latest] = (await user.get('/notifications')).body.items;
+  expect(latest).toMatchObject({ title: 'Order accepted', link: `/orders/${order.id}`, isRead: false });
+  expect(fcm.pushes.filter(push => push.data.id === latest.id)).toMatchObject([
+    {
+      token: 'phone',
+      notification: { title: latest.title, body: latest.body },
+      data: { link: latest.link },
+      android: { priority: 'HIGH', ttl: '86400s', notification: { channel_id: 'orders' } },
+    },
+  ]);
+});
+
+test('the inbox pages, counts and marks as read for its owner alone', async () => {
+  const { bakery, user } = await withPhone();
+  const stranger = await bakery.buyer();
+  for (const title of ['one', 'two', 'three']) {
+    await tell(bakery, user, { title });
+  }
+  const first = (await user.get('/notifications?limit=2')).body;
+  const second = (await user.get(`/notifications?cursor=${first.nextCursor}`)).body;
+  expect([...first.items, ...second.items].map(item => item.title)).toEqual(['three', 'two', 'one']);
+
+  const [three, two] = first.items;
+  const unread = async () => (await user.get('/notifications/unread')).body;
+  await stranger.post('/notifications/read', { id: three.id, andEarlier: true });
+  expect((await user.post('/notifications/read', { id: randomUUID() })).status).toBe(204);
+  expect((await stranger.get('/notifications')).body.items).toEqual([]);
+  expect((await unread()).count).toBe(3);
+  await user.post('/notifications/read', { id: two.id, andEarlier: true });
+  expect(await unread()).toMatchObject({ count: 1, latest: { title: 'three' } });
+  await user.post('/notifications/read', { id: three.id });
+  expect(await unread()).toEqual({ count: 0, latest: null });
+
+  await bakery.advance({ days: 181 });
+  expect(await bakery.rows('notifications')).toEqual([]);
+});
+
+test('a muted kind reaches the inbox without a push or a banner, and its e-mail still goes', async () => {
+  const { bakery, user, fcm } = await withPhone();
+  await Promise.all(
+    ['orders', 'quotes', 'orders'].map(kind => user.put(`/notifications/settings/${kind}`, { isOn: false })),
+  );
+  await user.put('/notifications/settings/quotes', { isOn: true });
+  expect((await user.get('/notifications/settings')).body).toEqual({ muted: ['orders'] });
+  await tell(bakery, user, { kind: 'quotes', title: 'Quote' });
+  await tell(bakery, user, { title: 'Muted\r\nBcc: other@example.com', byEmail: true });
+  await bakery.settle();
+  expect(fcm.pushes.map(push => push.notification.title)).toEqual(['Quote']);
+  expect((await user.get('/notifications/unread')).body).toMatchObject({
+    count: 2,
+    latest: { title: 'Quote' },
+  });
+  expect(bakery.sandbox.mail.inbox).toMatchObject([
+    { to: user.email, text: expect.stringContaining('http://localhost/orders') },
+  ]);
+  expect(await bakery.rows('outgoingMail')).toEqual([]);
+});
+
+test('a token follows its phone: replaced, handed to another person, and dropped at sign-out', async () => {
+  const { bakery, user, fcm } = await withPhone();
+  const next = await bakery.buyer();
+  await register(user, 'renewed');
+  expect(await tokensOf(bakery)).toEqual(['renewed']);
+  await tell(bakery, user);
+  await register(next, 'renewed');
+  await bakery.settle();
+  expect(fcm.pushes).toEqual([]);
+  await next.post('/auth/sign-out');
+  expect(await tokensOf(bakery)).toEqual([]);
+  for (const token of ['', 'a\0b', 'x'.repeat(1025)]) {
+    expect((await register(user, token)).status).toBe(400);
+  }
+});
+
+test('only a dead token is forgotten, and a refusal is not retried', async () => {
+  const { bakery, user, fcm } = await withPhone();
+  for (const refusal of [
+    { code: 'INVALID_ARGUMENT', field: 'message.data' },
+    { code: 'SENDER_ID_MISMATCH' },
+    { code: 'THIRD_PARTY_AUTH_ERROR' },
+  ]) {
+    fcm.refuseNext(refusal);
+    await tell(bakery, user);
+    await bakery.settle();
+  }
+  expect([fcm.pushes, await tokensOf(bakery)]).toEqual([[], ['phone']]);
+  fcm.refuseNext({ code: 'INVALID_ARGUMENT', field: 'message.token' });
+  await tell(bakery, user);
+  await bakery.settle();
+  expect(await tokensOf(bakery)).toEqual([]);
+
+  await register(user, 'removed');
+  await register(bakery.client((await startSession(bakery.ctx, user.id)).token), 'tablet');
+  fcm.unregister('removed');
+  await tell(bakery, user);
+  await bakery.settle();
+  expect([fcm.pushes.map(push => push.token), await tokensOf(bakery)]).toEqual([['tablet'], ['tablet']]);
+});
+
+test('a push arrives once through outages and a revoked access token, however long its words', async () => {
+  const { bakery, user, fcm } = await withPhone();
+  bakery.sandbox.faults.add({ match: 'POST /fcm/token', kind: 'down', times: 1 });
+  bakery.sandbox.faults.add({ match: 'POST /fcm/v1', kind: 'down', times: 2 });
+  fcm.refuseNext({ code: 'INTERNAL' });
+  await tell(bakery, user, { body: '👨‍👩‍👧‍👦'.repeat(1000) });
+  await bakery.settle();
+  expect(fcm.pushes).toHaveLength(1);
+  fcm.revokeAccessTokens();
+  await tell(bakery, user);
+  await bakery.settle();
+  expect(fcm.pushes).toHaveLength(2);
+  expect(JSON.stringify(bakery.logs)).not.toMatch(/assertion|PRIVATE KEY/);
+});
+
+test.each([
+  [{ code: 'QUOTA_EXCEEDED' }, 60],
+  [{ code: 'UNAVAILABLE', retryAfterSeconds: 600 }, 600],
+])('after %o the next try waits at least %i seconds', async (refusal, seconds) => {
+  const { bakery, user, fcm } = await withPhone();
+  fcm.refuseNext(refusal);
+  await tell(bakery, user);
+  await catchUp(bakery.ctx);
+  const { rows } =
+    await sql`select extract(epoch from start_after - created_on) as wait from pgboss.job`.execute(bakery.db);
+  expect(rows[0].wait).toBeGreaterThanOrEqual(seconds);
+  expect(fcm.pushes).toEqual([]);
+  await bakery.settle();
+  expect(fcm.pushes).toHaveLength(1);
+});
+
+test('a push that is a day late is dropped', async () => {
+  const { bakery, user, fcm } = await withPhone();
+  await tell(bakery, user);
+  await bakery.advance({ days: 1 });
+  expect(fcm.pushes).toEqual([]);
+});
+
+test('without FCM settings the inbox works and nothing is pushed; wrong settings are named', async () => {
+  const { bakery, user, fcm } = await withPhone({ env: { FCM_SERVICE_ACCOUNT: undefined } });
+  await tell(bakery, user);
+  expect(await bakery.ctx.jobs.runNext(bakery.ctx, true)).toBe(false);
+  expect([fcm.pushes, (await user.get('/notifications/unread')).body.count]).toEqual([[], 1]);
+  expect(() => checkSettings({ FCM_SERVICE_ACCOUNT: 'key.json' }, [fcmSettings])).toThrow(
+    /FCM_SERVICE_ACCOUNT: must be/,
+  );
+});
+
+test('the sandbox page lends a phone and shows its pushes as text', async () => {
+  const bakery = await openBakery();
+  const user = await bakery.buyer();
+  await bakery.sandbox.app.inject({ method: 'POST', url: '/sandbox/fcm/phones' });
+  await tell(bakery, user, { title: '<b>Ready</b>' });
+  await bakery.settle();
+  expect((await bakery.sandbox.app.inject('/sandbox')).body).toContain('&lt;b&gt;Ready');
+});
+
+test('notifications are in the download, and deleting the account removes them and waiting mail', async () => {
+  const { bakery, user } = await withPhone();
+  await user.put('/notifications/settings/quotes', { isOn: false });
+  await tell(bakery, user);
+  await mailUser(bakery.ctx, bakery.db, user.id, 'Receipt', 'For 9 Hidden Close');
+  expect((await user.get('/me/data')).body).toMatchObject({
+    notifications: [{ title: 'Ready' }],
+    mutedNotifications: ['quotes'],
+  });
+  expect((await user.delete('/me')).status).toBe(204);
+  await tell(bakery, user);
+  for (const table of ['notifications', 'notificationSettings', 'deviceTokens', 'outgoingMail']) {
+    expect(await bakery.rows(table)).toEqual([]);
+  }
+  await bakery.settle();
+  expect(bakery.sandbox.mail.inbox.map(mail => mail.subject)).not.toContain('Receipt');
+});
