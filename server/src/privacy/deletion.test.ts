@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { ALL_DAY, everyDay } from '@homebaker/domain';
 import { openBakery } from '@homebaker/sandbox/testing';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
@@ -10,6 +11,24 @@ const HER = { name: 'Zainab Quartey', email: 'zq.private@example.com', phone: '+
 const TRACES = ['zainab', 'quartey', 'zq.private', '9131234567', 'marigold', '6.512345', '3.376789'];
 const LINE = '7 Marigold Close';
 const SAID = `Ask for Zainab on 09131234567 at ${LINE}`;
+
+const APPLICATION = {
+  kitchenName: 'Zainab’s Oven',
+  story: SAID,
+  phone: HER.phone,
+  pin: PIN,
+  addressLine: LINE,
+  addressNotes: SAID,
+  pickupArea: 'Near Marigold Close',
+  radiusKm: 10,
+  offersDelivery: true,
+  offersPickup: true,
+  hours: everyDay(ALL_DAY),
+  leadTimeHours: 4,
+  bankCode: '058',
+  accountNumber: '0123456789',
+  holderName: HER.name,
+};
 
 async function ok(call) {
   const { status, body } = await call;
@@ -135,11 +154,10 @@ test('a baker is deleted once she has been paid, and no table holds her details'
   expect(JSON.stringify(await ok(baker.get('/me/data')))).toContain('Zainab’s Oven');
 
   const books = await booksOf(bakery);
-  const { accountName } = APPLICATION;
   await ok(baker.delete('/me'));
-  expect(
-    await placesHolding(bakery, [...TRACES, accountName.toLowerCase(), APPLICATION.accountNumber]),
-  ).toEqual([]);
+  expect(await placesHolding(bakery, [...TRACES, 'demo account holder', APPLICATION.accountNumber])).toEqual(
+    [],
+  );
   expect(await booksOf(bakery)).toEqual(books);
   expect((await buyer.get(`/orders/${order.id}`)).status).toBe(200);
   expect(
