@@ -1,4 +1,4 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, sql, type ColumnType } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, sql, type ColumnType, type PostgresPool } from 'kysely';
 import pg from 'pg';
 
 /** Each feature adds its own tables to this interface, in its `tables.ts`. */
@@ -38,7 +38,7 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
 
-export const kyselyOver = (pool: pg.Pool): Db =>
+export const kyselyOver = (pool: PostgresPool): Db =>
   new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
@@ -52,7 +52,7 @@ export const violates = (error: unknown, constraint: string): boolean =>
 export const isDatabaseAway = (error: unknown): boolean =>
   error instanceof Error &&
   ('code' in error
-    ? /^(08|57P0|53300|ECONN|EPIPE|ENOTFOUND|ETIMEDOUT)/.test(String(error.code))
+    ? /^(08|0A000|57P0|53300|ECONN|EPIPE|ENOTFOUND|ETIMEDOUT)/.test(String(error.code))
     : /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/.test(
         error.message,
       ));

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { kyselyOver, type Bus, type Database } from './database';
+import { preparing } from './preparing';
 
 const RECONNECT_MS = 500;
 
@@ -64,6 +65,6 @@ export function connectPostgres(connectionString: string): Database {
   // The pool replaces a broken connection, and a query that was using it fails by itself.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
-  const db = kyselyOver(pool);
+  const db = kyselyOver(preparing(pool));
   return { db, openBus: () => openBus(connectionString), close: () => db.destroy() };
 }

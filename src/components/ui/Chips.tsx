@@ -1,8 +1,12 @@
+import { useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { makeStyles, radius, space, TOUCH_TARGET } from './theme';
 import { Touchable } from './Touchable';
+
+/** How much of the earlier chips stays in view. */
+const LEAD_IN = 120;
 
 export interface Option<Value> {
   value: Value;
@@ -30,6 +34,16 @@ export function Chips<Value extends string | number>({
 }: Props<Value>) {
   const styles = useStyles();
   const several = Array.isArray(selected);
+  const scroller = useRef<ScrollView>(null);
+  const offsets = useRef(new Map<unknown, number>());
+  // A choice made elsewhere, such as a far-off day, may be out of sight.
+  function reveal(value: unknown): void {
+    const x = offsets.current.get(value);
+    if (x !== undefined) {
+      scroller.current?.scrollTo({ x: Math.max(0, x - LEAD_IN) });
+    }
+  }
+  useEffect(() => reveal(selected), [selected]);
   const chips = (
     <Row wrap={!scroll} role={several ? 'group' : 'radiogroup'} aria-label={label}>
       {options.map(option => {
@@ -41,6 +55,10 @@ export function Chips<Value extends string | number>({
             aria-checked={on}
             disabled={option.disabled}
             onPress={() => onPress(option.value)}
+            onLayout={({ nativeEvent }) => {
+              offsets.current.set(option.value, nativeEvent.layout.x);
+              reveal(option.value === selected && selected);
+            }}
             style={[styles.chip, on && styles.on]}
           >
             <Text variant="label" colour={on ? 'page' : 'text'}>
@@ -53,6 +71,7 @@ export function Chips<Value extends string | number>({
   );
   return scroll ? (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
