@@ -120,6 +120,7 @@ test('a buyer reports a problem with a photo, and reads the baker’s answer', a
   await words(page, 'Under review').waitFor();
   await snap(page, 'order-dispute');
   await button(page, /withdraw my report/).click();
+  await button(page, 'Withdraw').click();
   await expect(words(page, 'Withdrawn')).toBeVisible();
 });
 

@@ -18,7 +18,7 @@ test('check 6: an order that the baker leaves for 30 minutes is refunded, and th
   await expect(page.getByTestId('refund')).toContainText(`Refund of ${naira(order.totalMinor)}`);
 
   await page.goto('/');
-  await button(page, /^(Inbox|Notifications)/).click();
+  await button(page, /^Notifications/).click();
   await expect(button(page, /Ada’s Oven did not answer in time/)).toContainText(naira(order.totalMinor));
 });
 

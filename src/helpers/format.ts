@@ -1,11 +1,4 @@
-import {
-  formatDay,
-  formatTime,
-  formatWeight,
-  plural,
-  type Instant,
-  type OrderStatus,
-} from '@homebaker/domain';
+import { formatDay, formatTime, plural, type Instant, type OrderStatus } from '@homebaker/domain';
 import type { OrderItem } from '@homebaker/domain/contract';
 
 export const capitalise = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
@@ -34,9 +27,7 @@ export function formatCountdown(leftMs: number): string {
 export const formatRating = (average: number | null, count: number): string =>
   average === null ? 'New' : `★ ${average.toFixed(1)} (${count})`;
 
-/** "Chocolate fudge, 2.5 kg" or "2 × Truffles, box of 12" */
-export const itemTitle = (item: Pick<OrderItem, 'name' | 'quantity' | 'weightGrams' | 'unit'>): string =>
-  `${item.quantity > 1 ? `${item.quantity} × ` : ''}${item.name}, ${item.weightGrams === null ? item.unit : formatWeight(item.weightGrams)}`;
+export { itemTitle } from '@homebaker/domain';
 
 /** "Vanilla · Round · 2 tiers · eggless" */
 export const itemOptions = (item: Pick<OrderItem, 'flavours' | 'shape' | 'tiers' | 'eggless'>): string =>

@@ -74,7 +74,9 @@ export function headlineOf(order: BuyerOrder): string {
     ready:
       order.fulfilment === 'pickup' ? `Your ${thing} is ready to collect` : `Your ${thing} is ready to go`,
     out_for_delivery: `Your ${thing} is on its way`,
-    completed: wasUnclaimed(order) ? 'Nobody came for this order' : 'Enjoy every bite',
+    completed: wasUnclaimed(order)
+      ? 'Nobody came for this order'
+      : `Your ${thing} was ${labelOf(order, 'completed').toLowerCase()}`,
     cancelled: hasReached(order, 'placed') ? 'You cancelled this order' : 'This order was not paid for',
     refunded: wasLetDown(order) ? `${kitchen} cannot make it` : 'This order was refunded',
   };

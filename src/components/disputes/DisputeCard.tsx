@@ -1,10 +1,9 @@
 import { DISPUTE_KIND_LABELS, PROBLEM_LABELS, type DisputeKind, type Side } from '@homebaker/domain';
 import type { Dispute, Photo } from '@homebaker/domain/contract';
 import { dotted } from '../../helpers/format';
-import { useAction } from '../../hooks/useAction';
 import { useDisputeStatement } from '../../hooks/useDisputeStatement';
 import { useMoney } from '../../hooks/useMoney';
-import { useAnswerDisputeMutation, useWithdrawReportMutation } from '../../stores/orderDisputesApi';
+import { useAnswerDisputeMutation } from '../../stores/orderDisputesApi';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
@@ -13,6 +12,7 @@ import { Fact } from '../ui/Fact';
 import { Row, Stack } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { StatementSheet } from './StatementSheet';
+import { WithdrawReport } from './WithdrawReport';
 
 const WHILE_OPEN: Record<DisputeKind, Record<Side, string>> = {
   report: {
@@ -54,9 +54,7 @@ export function DisputeCard({ dispute, side }: { dispute: Dispute; side: Side })
   const money = useMoney();
   const params = { id: dispute.id };
   const [answerDispute] = useAnswerDisputeMutation();
-  const [withdrawReport] = useWithdrawReportMutation();
   const answer = useDisputeStatement(body => answerDispute({ params, body }).unwrap());
-  const withdraw = useAction(() => withdrawReport({ params }).unwrap());
   const isOpen = dispute.status === 'open';
   const ended = dispute.outcome === 'withdrawn' ? 'Withdrawn' : 'Settled';
   return (
@@ -83,15 +81,7 @@ export function DisputeCard({ dispute, side }: { dispute: Dispute; side: Side })
       {isOpen && side === 'baker' && !dispute.answeredAt && (
         <Button variant="secondary" label="Give your side" onPress={() => answer.setOpen(true)} />
       )}
-      {isOpen && side === 'buyer' && dispute.kind === 'report' && (
-        <Button
-          variant="secondary"
-          compact
-          label="It is sorted: withdraw my report"
-          busy={withdraw.busy}
-          onPress={withdraw.run}
-        />
-      )}
+      {isOpen && side === 'buyer' && dispute.kind === 'report' && <WithdrawReport disputeId={dispute.id} />}
       <StatementSheet statement={answer} side="baker" />
     </Card>
   );
