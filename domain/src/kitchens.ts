@@ -10,7 +10,6 @@ export const KITCHEN_LIMITS = {
   rangesADay: 6,
   photos: 6,
   listings: 500,
-  lateMinutes: 240,
 } as const;
 
 /** Paystack understood a payout that `needs_attention` and refused it, most often for lack of funds. */
@@ -55,6 +54,8 @@ export function readAccountNumber(typed: string): Reading<string> {
   return /^\d{6,20}$/.test(digits) ? understood(digits) : refused('Enter the account number in digits.');
 }
 
+export const NO_SLOT_MESSAGE = 'These hours hold no whole clock hour, so nobody could order.';
+export const FULFILMENT_MESSAGE = 'Offer delivery, pick-up or both.';
 export const WEIGHT_RANGE_MESSAGE = 'The greatest weight cannot be under the least.';
 
 export const PRICE_CHANGE = { leastBasisPoints: -5000, mostBasisPoints: 10_000 } as const;

@@ -1,3 +1,33 @@
-import { createSlice } from '@reduxjs/toolkit';
+import type { OwnKitchen, ResponseOf } from '@homebaker/domain/contract';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { KitchenValues } from '../helpers/kitchenForm';
+import { kitchenApi } from './kitchenApi';
+import { kitchenOrdersApi } from './kitchenOrdersApi';
 
-export const kitchenSlice = createSlice({ name: 'kitchen', initialState: {}, reducers: {} });
+/** What she still needs without a connection, and an application that she has begun. */
+interface KitchenState {
+  own?: OwnKitchen;
+  agenda?: ResponseOf<'GET /kitchen/agenda'>;
+  application?: KitchenValues;
+}
+
+export const kitchenSlice = createSlice({
+  name: 'kitchen',
+  initialState: {} as KitchenState,
+  reducers: {
+    applicationEdited(state, { payload }: PayloadAction<KitchenValues>) {
+      state.application = payload;
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addMatcher(kitchenApi.endpoints.ownKitchen.matchFulfilled, (state, { payload }) => ({
+        agenda: state.agenda,
+        own: payload,
+      }))
+      .addMatcher(kitchenOrdersApi.endpoints.agenda.matchFulfilled, (state, { payload }) => {
+        state.agenda = payload;
+      }),
+});
+
+export const { applicationEdited } = kitchenSlice.actions;

@@ -1,6 +1,8 @@
 import { z } from 'zod';
-import { byId, instant, listOf } from './fields';
-import { bakerStep, orderDetail, orderListQuery } from './orders';
+import { LIMITS } from '../limits';
+import { byId, id, instant, listOf } from './fields';
+import { kitchenDate } from './kitchens';
+import { bakerStep, lateMinutes, orderDetail, orderListQuery } from './orders';
 import type { Routes } from './route';
 
 /** Never carries the pick-up code. */
@@ -12,7 +14,35 @@ export const kitchenOrder = orderDetail.extend({
 });
 export type KitchenOrder = z.output<typeof kitchenOrder>;
 
+const calendarDay = z.object({ date: z.string(), orders: z.number(), capacity: z.number() });
+export type CalendarDay = z.output<typeof calendarDay>;
+
 export const kitchenOrderRoutes = {
+  'GET /kitchen/agenda': {
+    summary: `The first ${LIMITS.pageRows} live orders: unanswered ones, then the soonest`,
+    access: 'baker',
+    response: z.object({ items: z.array(kitchenOrder), hasMore: z.boolean() }),
+  },
+  'GET /kitchen/days/:date': {
+    summary: 'The paid orders that hold a place on one day, in time order',
+    access: 'baker',
+    params: z.object({ date: kitchenDate }),
+    response: listOf(kitchenOrder),
+  },
+  'GET /kitchen/months/:date': {
+    summary: 'How full each day is, in the month of this date',
+    access: 'baker',
+    params: z.object({ date: kitchenDate }),
+    response: listOf(calendarDay),
+  },
+  'POST /kitchen/feed': { summary: 'Makes a new calendar link, which ends any earlier one', access: 'baker' },
+  'DELETE /kitchen/feed': { summary: 'Ends the calendar link', access: 'baker' },
+  'GET /calendars/:token': {
+    summary: 'A kitchen’s orders for a calendar app, without buyers’ details',
+    access: 'public',
+    params: z.object({ token: z.string().regex(/^[\w-]{1,64}$/) }),
+    produces: 'text/calendar; charset=utf-8',
+  },
   'GET /kitchen/orders': {
     summary: 'The kitchen’s paid orders: active ones soonest first, past ones latest first',
     access: 'baker',
@@ -31,5 +61,17 @@ export const kitchenOrderRoutes = {
     params: byId,
     body: bakerStep,
     response: kitchenOrder,
+  },
+  'POST /kitchen/orders/:id/late': {
+    summary: 'Tells the buyer how late the order will be',
+    access: 'baker',
+    params: byId,
+    body: z.object({ minutes: lateMinutes }),
+  },
+  'PUT /kitchen/orders/:id/photo': {
+    summary: 'Shows the buyer her finished order',
+    access: 'baker',
+    params: byId,
+    body: z.object({ photoId: id }),
   },
 } as const satisfies Routes;

@@ -163,6 +163,7 @@ export const kitchenRoutes = {
     body: heldAccount.extend({ code: sixDigitCode }),
     response: ownKitchen,
   },
+  'GET /kitchen/qr': { summary: 'Her shop link as a QR code', access: 'baker', produces: 'image/png' },
   'GET /kitchen/listings': {
     summary: `The catalogue with her listings, hers first; at most ${KITCHEN_LIMITS.listings} products`,
     access: 'baker',

@@ -1,15 +1,25 @@
 import { LIVE_STATUSES } from '@homebaker/domain';
 import { sql } from 'kysely';
-import { actionsFor, findOrder, lockOrder, transition, type OrderRow } from '../orders';
+import {
+  actionsFor,
+  findOrder,
+  lockOrder,
+  markRunningLate,
+  setReadyPhoto,
+  transition,
+  type OrderRow,
+} from '../orders';
 import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
 import { ApiError } from '../platform/errors';
 import type { Feature } from '../platform/feature';
 import { pageOf } from '../platform/pages';
+import { diaryRoutes } from './diary';
+import { feedRoutes } from './feed';
 import { checkPickupCode } from './pickupCode';
 import { kitchenViewer } from './views';
 
-function routes(api: Api, ctx: Context): void {
+function orderRoutes(api: Api, ctx: Context): void {
   const show = async (order: OrderRow) => (await kitchenViewer(ctx, [order]))(order);
 
   api.route('GET /kitchen/orders', async ({ viewer, query: { when, cursor, limit } }) => {
@@ -44,13 +54,39 @@ function routes(api: Api, ctx: Context): void {
       const order = await lockOrder(trx, { id: params.id, bakerId: viewer.kitchenId });
       const needsCode = body.action === 'hand_over' && actionsFor(order, 'baker', now).includes('hand_over');
       const refusal = needsCode ? await checkPickupCode(trx, order, body.code, now) : undefined;
-      return refusal ?? transition(ctx, trx, order, { ...body, actor: 'baker' });
+      if (refusal) {
+        return refusal;
+      }
+      const moved = await transition(ctx, trx, order, { ...body, actor: 'baker' });
+      return body.action === 'mark_ready' && body.photoId
+        ? setReadyPhoto(ctx, trx, moved, viewer.id, body.photoId)
+        : moved;
     });
     if (outcome instanceof ApiError) {
       throw outcome;
     }
     return show(outcome);
   });
+
+  api.route('POST /kitchen/orders/:id/late', ({ viewer, params, body }) =>
+    ctx.db.transaction().execute(async trx => {
+      const order = await lockOrder(trx, { id: params.id, bakerId: viewer.kitchenId });
+      await markRunningLate(ctx, trx, order, body.minutes);
+    }),
+  );
+
+  api.route('PUT /kitchen/orders/:id/photo', ({ viewer, params, body }) =>
+    ctx.db.transaction().execute(async trx => {
+      const order = await lockOrder(trx, { id: params.id, bakerId: viewer.kitchenId });
+      await setReadyPhoto(ctx, trx, order, viewer.id, body.photoId);
+    }),
+  );
 }
 
-export const kitchenOrders: Feature = { routes };
+export const kitchenOrders: Feature = {
+  routes(api, ctx) {
+    orderRoutes(api, ctx);
+    diaryRoutes(api, ctx);
+    feedRoutes(api, ctx);
+  },
+};

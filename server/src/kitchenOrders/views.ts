@@ -1,11 +1,11 @@
-import { bakingOpensAt, completedSplit } from '@homebaker/domain';
+import { bakingOpensAt, completedSplit, isFinal } from '@homebaker/domain';
 import type { ResultOf } from '@homebaker/domain/contract';
-import { actionsFor, historyOf, sharesContact, type OrderRow } from '../orders';
+import { actionsFor, historyOf, readyPhotoOf, sharesContact, type OrderRow } from '../orders';
 import type { Context } from '../platform/context';
 
 type KitchenView = ResultOf<'GET /kitchen/orders/:id'>;
 
-/** Gives a function that shows any of these orders to their baker, having read what they need in two queries. */
+/** Gives a function that shows any of these orders to their baker, having read what they need in three queries. */
 export async function kitchenViewer(
   ctx: Context,
   orders: OrderRow[],
@@ -27,6 +27,17 @@ export async function kitchenViewer(
             orders.map(order => order.buyerId),
           )
           .execute();
+  const ended = orders.filter(order => isFinal(order.status)).map(order => order.id);
+  const earned =
+    ended.length === 0
+      ? []
+      : await ctx.db
+          .selectFrom('ledgerEntries')
+          .select(eb => ['orderId', eb.neg(eb.fn.sum<number>('amountMinor')).as('earningsMinor')])
+          .where('orderId', 'in', ended)
+          .where('account', 'in', ['baker_held', 'baker_payable'])
+          .groupBy('orderId')
+          .execute();
   return order => {
     const history = histories.filter(entry => entry.orderId === order.id);
     const shared = sharesContact(order, history);
@@ -40,7 +51,10 @@ export async function kitchenViewer(
       contactPhone: shared ? phone : null,
       recipientName: shared ? order.recipientName : '',
       buyerName: (shared && buyers.find(buyer => buyer.id === order.buyerId)?.name) || '',
-      earningsMinor: completedSplit(order).earningsMinor,
+      readyPhoto: readyPhotoOf(ctx, order),
+      earningsMinor: isFinal(order.status)
+        ? (earned.find(({ orderId }) => orderId === order.id)?.earningsMinor ?? 0)
+        : completedSplit(order).earningsMinor,
       bakingOpensAt: bakingOpensAt(order),
     };
   };

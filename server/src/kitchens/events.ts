@@ -7,6 +7,3 @@ export interface KitchenStatusChange {
 }
 
 export const kitchenStatusChanged: Event<KitchenStatusChange> = { name: 'kitchen status changed' };
-
-/** A first application, or another after a refusal. */
-export const kitchenApplied: Event<{ bakerId: string }> = { name: 'kitchen applied' };

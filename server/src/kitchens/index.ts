@@ -1,7 +1,22 @@
 import type { Feature } from '../platform/feature';
+import { bankRoutes } from './bank';
+import { listingRoutes } from './listings';
+import { personalData } from './personalData';
+import { publishPhotos } from './photos';
+import { profileRoutes } from './profile';
+import { qrRoutes } from './qr';
 
-export { kitchenApplied, kitchenStatusChanged, type KitchenStatusChange } from './events';
+export { kitchenStatusChanged, type KitchenStatusChange } from './events';
 export { loadDiary, loadKitchen, rateMinorOf, type Kitchen } from './kitchen';
 export type { BakerRow, ListingRow } from './tables';
 
-export const kitchens: Feature = {};
+export const kitchens: Feature = {
+  routes(api, ctx) {
+    profileRoutes(api, ctx);
+    bankRoutes(api, ctx);
+    listingRoutes(api, ctx);
+    qrRoutes(api, ctx);
+  },
+  jobs: [publishPhotos],
+  personalData,
+};

@@ -7,7 +7,7 @@ import { payEveryone, startDailyRun } from './runs';
 import { statementRoutes } from './statement';
 
 export { finalizePayout, retryPayout, settleBalance } from './interventions';
-export { payoutStuck, recordOutcome } from './outcomes';
+export { recordOutcome } from './outcomes';
 export { runPayouts, startPayout } from './runs';
 export type { PayoutRow } from './tables';
 

@@ -4,12 +4,8 @@ import { post } from '../ledger';
 import { notify } from '../notifications';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
-import type { Event } from '../platform/jobs';
 import { announce } from '../platform/live';
 import type { PayoutRow } from './tables';
-
-/** A payout waits for an operator: for Paystack's one-time code, or after a refusal such as too little funds. */
-export const payoutStuck: Event<{ payoutId: string }> = { name: 'payout stuck' };
 
 export interface Outcome {
   status: PayoutStatus;
@@ -92,7 +88,5 @@ export async function recordOutcome(
   if (!isOpen(status)) {
     await moveMoney(ctx, trx, payout, outcome);
     await tellBaker(ctx, trx, payout, status);
-  } else if (status !== 'pending' && status !== payout.status) {
-    await ctx.jobs.emit(trx, payoutStuck, { payoutId });
   }
 }

@@ -1,4 +1,5 @@
 import { inZone } from '@homebaker/domain';
+import { sql } from 'kysely';
 import { loadKitchen, type Kitchen } from '../kitchens';
 import type { LedgerKind } from '../ledger';
 import type { Api } from '../platform/api';
@@ -18,7 +19,13 @@ const ENTRY_NAMES: Partial<Record<LedgerKind, string>> = {
   settlement: 'Settled outside Paystack',
 };
 
-/** The balance is held and payable together, so a release from one to the other is no entry. */
+const movesBetweenHerAccounts = sql`exists (
+  select from ledger_entries twin
+  where (twin.kind, twin.reference, -twin.amount_minor) =
+      (ledger_entries.kind, ledger_entries.reference, ledger_entries.amount_minor)
+    and ${isHers})`;
+
+/** The balance is held and payable together, so a move from one to the other is no entry. */
 async function* linesOf(ctx: Context, kitchen: Kitchen): AsyncGenerator<CsvCell[]> {
   const entries = (afterId: number, limit: number) =>
     ctx.db
@@ -27,7 +34,7 @@ async function* linesOf(ctx: Context, kitchen: Kitchen): AsyncGenerator<CsvCell[
       .select(['ledgerEntries.id', 'kind', 'reference', 'amountMinor', 'at', 'number', 'items'])
       .where('ledgerEntries.bakerId', '=', kitchen.id)
       .where(isHers)
-      .where('kind', '!=', 'release')
+      .where(sql<boolean>`not ${movesBetweenHerAccounts}`)
       .where('ledgerEntries.id', '>', afterId)
       .orderBy('ledgerEntries.id')
       .limit(limit)

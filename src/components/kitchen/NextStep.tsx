@@ -1,9 +1,9 @@
 import type { BakerStep, KitchenOrder } from '@homebaker/domain/contract';
 import { useState } from 'react';
-import { useAction } from '../../hooks/useAction';
-import { useTakeStepMutation } from '../../stores/kitchenOrdersApi';
+import { useOrderStep } from '../../hooks/useOrderStep';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 
 const STEPS = [
@@ -13,43 +13,49 @@ const STEPS = [
   { action: 'send_out', label: 'Out for delivery' },
   { action: 'deliver', label: 'Completed' },
   { action: 'hand_over', label: 'Picked up' },
-] as const;
+] as const satisfies { action: BakerStep['action']; label: string }[];
 
-export function NextStep({ order }: { order: KitchenOrder }) {
-  const [takeStep] = useTakeStepMutation();
-  const [code, setCode] = useState<string>();
-  const [error, setError] = useState<string>();
-  const step = useAction(
-    (body: BakerStep) => takeStep({ params: { id: order.id }, body }).unwrap(),
-    failure => {
-      setError(failure.fields?.code);
-      return failure.fields?.code !== undefined;
-    },
+export const nextStepOf = (order: KitchenOrder): (typeof STEPS)[number] | undefined =>
+  STEPS.find(({ action }) => order.actions.includes(action));
+
+function PickupSheet({ order, onClose }: { order: KitchenOrder; onClose(): void }) {
+  const [code, setCode] = useState('');
+  const step = useOrderStep(order, onClose);
+  const complete = () => step.run({ action: 'hand_over', code });
+  return (
+    <Sheet title="Ask for the pick-up code" onClose={onClose}>
+      <Text colour="quiet">{`The buyer has six digits on order ${order.number}.`}</Text>
+      <TextField
+        label="Pick-up code"
+        inputMode="numeric"
+        autoComplete="off"
+        autoFocus
+        value={code}
+        error={step.refusal}
+        onChangeText={setCode}
+        onSubmitEditing={complete}
+      />
+      <Button label="Complete order" busy={step.busy} onPress={complete} />
+    </Sheet>
   );
-  const next = STEPS.find(({ action }) => order.actions.includes(action));
+}
+
+/** The one button that moves an order on. `inRow` is its quiet form, for lists. */
+export function NextStep({ order, inRow }: { order: KitchenOrder; inRow?: boolean }) {
+  const [asksCode, setAsksCode] = useState(false);
+  const step = useOrderStep(order);
+  const next = nextStepOf(order);
   return next ? (
     <>
       <Button
         label={next.label}
+        variant={inRow ? 'secondary' : 'primary'}
+        compact={inRow}
+        grow={!inRow}
         busy={step.busy}
-        onPress={() => (next.action === 'hand_over' ? setCode('') : step.run({ action: next.action }))}
+        onPress={() => (next.action === 'hand_over' ? setAsksCode(true) : step.run({ action: next.action }))}
       />
-      {code !== undefined && (
-        <Sheet title="Ask for the pick-up code" onClose={() => setCode(undefined)}>
-          <TextField
-            label="Pick-up code"
-            inputMode="numeric"
-            value={code}
-            error={error}
-            onChangeText={setCode}
-          />
-          <Button
-            label="Complete order"
-            busy={step.busy}
-            onPress={() => step.run({ action: 'hand_over', code })}
-          />
-        </Sheet>
-      )}
+      {asksCode && <PickupSheet order={order} onClose={() => setAsksCode(false)} />}
     </>
   ) : null;
 }

@@ -1,39 +1,87 @@
+import type { KitchenOrder } from '@homebaker/domain/contract';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
-import { formatSlot } from '../../helpers/format';
-import { useMoney } from '../../hooks/useMoney';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import { splitAgenda, workload } from '../../helpers/bakeList';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAgenda, useKitchen } from '../../hooks/useKitchen';
 import { useNow } from '../../hooks/useNow';
-import { useKitchenOrdersInfiniteQuery } from '../../stores/kitchenOrdersApi';
-import { OrderItemRow } from '../orders/OrderItemRow';
+import { NextPayoutCard } from '../earnings/NextPayoutCard';
+import { PushPrompt } from '../inbox/PushPrompt';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
-import { Fact } from '../ui/Fact';
-import { PagedList } from '../ui/PagedList';
+import { LinkRow } from '../ui/LinkRow';
+import { Loaded } from '../ui/Loaded';
+import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
+import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
-import { NextStep } from './NextStep';
+import { KitchenOrderRow } from './KitchenOrderRow';
+import { KitchenStanding } from './KitchenStanding';
+import { NewOrderCard } from './NewOrderCard';
+import { TodayHeader } from './TodayHeader';
+
+function OrderSection({ title, orders, now }: { title: string; orders: KitchenOrder[]; now: number }) {
+  return orders.length === 0 ? null : (
+    <Section
+      title={title}
+      aside={
+        <Text variant="small" colour="quiet">
+          {workload(orders)}
+        </Text>
+      }
+    >
+      {orders.map(order => (
+        <KitchenOrderRow key={order.id} order={order} now={now} />
+      ))}
+    </Section>
+  );
+}
 
 export default function TodayScreen() {
-  const money = useMoney();
+  const navigation = useAppNavigation();
   const now = useNow();
-  const orders = useKitchenOrdersInfiniteQuery({ query: { when: 'active' } });
+  const { data: kitchen, refetch } = useKitchen();
+  const agenda = useAgenda();
+  const isOpen = kitchen?.status === 'approved' && kitchen.activeListings > 0;
   return (
-    <Screen title="Today" scroll={false}>
-      <PagedList
-        query={orders}
-        empty={
-          <EmptyState icon={ChefHat} title="Nothing to bake" body="New orders appear here as they arrive." />
-        }
-        renderItem={order => (
-          <Card highlighted={order.status === 'placed'} testID={`order-${order.id}`}>
-            <Text variant="strong">{formatSlot(order, now)}</Text>
-            {order.items.map((item, index) => (
-              <OrderItemRow key={index} item={item} />
-            ))}
-            <Fact label="You earn" value={money.price(order.earningsMinor)} />
-            <NextStep order={order} />
-          </Card>
-        )}
-      />
+    <Screen onRefresh={() => Promise.all([refetch(), agenda.refetch()])}>
+      <TodayHeader kitchen={kitchen} now={now} />
+      {kitchen && <KitchenStanding kitchen={kitchen} />}
+      <PushPrompt />
+      <Loaded query={agenda}>
+        {({ items, hasMore }) => {
+          const { fresh, due, later } = splitAgenda(items, now);
+          return (
+            <>
+              {fresh.map(order => (
+                <NewOrderCard key={order.id} order={order} now={now} />
+              ))}
+              <OrderSection title="To bake" orders={due} now={now} />
+              {items.length > 0 && (
+                <Card>
+                  <LinkRow
+                    icon={ClipboardList}
+                    label="Bake list"
+                    detail={due.length > 0 ? 'Totals, messages and allergens' : 'Nothing to bake today'}
+                    onPress={() => navigation.navigate('BakeList')}
+                  />
+                </Card>
+              )}
+              <OrderSection title="Coming up" orders={later} now={now} />
+              {hasMore && <Notice>These are the soonest. The Orders tab has them all.</Notice>}
+              {items.length === 0 && isOpen && (
+                <EmptyState
+                  icon={ChefHat}
+                  title="Nothing to bake"
+                  body="New orders appear here as they arrive."
+                  action={{ label: 'Share my shop', run: () => navigation.navigate('KitchenShop') }}
+                />
+              )}
+            </>
+          );
+        }}
+      </Loaded>
+      {isOpen && <NextPayoutCard />}
     </Screen>
   );
 }

@@ -1,0 +1,40 @@
+import { expect, test } from 'vitest';
+import { openBakery } from '../testing/bakery.test-kit';
+import { seedDemo } from '.';
+import { DEMO_BUYER } from './people';
+
+const total = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);
+
+test('the demo’s history agrees with Paystack and sets nothing off', async () => {
+  const bakery = await openBakery();
+  await bakery.db.deleteFrom('cities').execute();
+  await seedDemo(bakery.ctx, bakery.sandbox);
+
+  const charges = Object.values(bakery.paystack.charges.byReference);
+  const transfers = Object.values(bakery.sandbox.transfers.byReference);
+  const [orders, balances] = [await bakery.rows('orders'), await bakery.balances()];
+  expect(charges).toHaveLength(orders.length);
+  expect(balances.paystack).toBe(
+    total(charges, 'amount') - total(charges, 'fees') - total(transfers, 'amount'),
+  );
+  expect(-balances.escrow).toBe(
+    total(
+      orders.filter(order => order.status === 'accepted'),
+      'totalMinor',
+    ),
+  );
+  expect(Math.max(balances.baker_held, balances.baker_payable)).toBeLessThan(0);
+
+  const bakers = await bakery.rows('bakers');
+  expect(total(bakers, 'ratingSum')).toBe(total(await bakery.rows('reviews'), 'stars'));
+  expect(bakers.filter(baker => baker.ratingCount > 0).length).toBeGreaterThan(18);
+  const buyer = await bakery.buyer({ email: DEMO_BUYER.email });
+  expect((await buyer.get('/orders')).body.items).toEqual([]);
+
+  await bakery.settle();
+  expect([await bakery.rows('notifications'), await bakery.rows('orders'), await bakery.balances()]).toEqual([
+    [],
+    orders,
+    balances,
+  ]);
+}, 120_000);

@@ -1,0 +1,55 @@
+import { randomBytes } from 'node:crypto';
+import { after, DAY_MS, formatWeight } from '@homebaker/domain';
+import type { OrderItem } from '@homebaker/domain/contract';
+import type { Api } from '../platform/api';
+import type { Context } from '../platform/context';
+import { notFound } from '../platform/errors';
+import { standingOrders } from './diary';
+
+const PAST_DAYS = 14;
+const MOST_EVENTS = 2000;
+
+// Names and amounts only: a cake's message or notes would tell a calendar company about the buyer.
+const describe = ({ name, quantity, weightGrams }: OrderItem): string =>
+  `${quantity} × ${name}${weightGrams === null ? '' : ` ${formatWeight(weightGrams)}`}`;
+
+export function feedRoutes(api: Api, ctx: Context): void {
+  async function setToken(bakerId: string, calendarToken: string | null): Promise<void> {
+    await ctx.db.updateTable('bakers').set({ calendarToken }).where('id', '=', bakerId).execute();
+  }
+  api.route('POST /kitchen/feed', ({ viewer }) =>
+    setToken(viewer.kitchenId, randomBytes(24).toString('base64url')),
+  );
+  api.route('DELETE /kitchen/feed', ({ viewer }) => setToken(viewer.kitchenId, null));
+
+  api.route('GET /calendars/:token', async ({ params }) => {
+    const now = ctx.clock.now();
+    const kitchen = await ctx.db
+      .selectFrom('bakers')
+      .select(['id', 'kitchenName'])
+      .where('calendarToken', '=', params.token)
+      .executeTakeFirstOrThrow(() => notFound('calendar'));
+    const orders = await standingOrders(ctx.db, kitchen.id)
+      .where('slotStart', '>', after(now, -PAST_DAYS * DAY_MS))
+      .orderBy('slotStart')
+      .limit(MOST_EVENTS)
+      .execute();
+    const { default: ical, ICalEventStatus } = await import('ical-generator');
+    return ical({
+      // The library escapes events' text and not the calendar's name.
+      name: `${kitchen.kitchenName.replace(/\s+/g, ' ')} orders`,
+      prodId: { company: 'Homebaker', product: 'Orders' },
+      ttl: 3600,
+      events: orders.map(order => ({
+        id: order.id,
+        stamp: now,
+        start: order.slotStart,
+        end: order.slotEnd,
+        status: order.status === 'placed' ? ICalEventStatus.TENTATIVE : ICalEventStatus.CONFIRMED,
+        summary: `${order.fulfilment === 'pickup' ? 'Pick-up' : 'Deliver'}: ${order.items.map(describe).join(', ')}`,
+        description: `Order ${order.number}`,
+        url: `${ctx.config.PUBLIC_URL}/kitchen/orders/${order.id}`,
+      })),
+    }).toString();
+  });
+}

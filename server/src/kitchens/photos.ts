@@ -1,0 +1,20 @@
+import { claimPhotos } from '../media';
+import type { Db } from '../platform/database';
+import type { Job } from '../platform/jobs';
+import { kitchenStatusChanged, type KitchenStatusChange } from './events';
+import { loadKitchen } from './kitchen';
+import type { BakerRow } from './tables';
+
+/** Pictures of her home stay between her and the operators until she is approved. */
+export const claimKitchenPhotos = (trx: Db, { userId, photoIds, status }: BakerRow): Promise<unknown> =>
+  claimPhotos(trx, userId, photoIds, status === 'approved' ? 'public' : 'private');
+
+export const publishPhotos: Job<KitchenStatusChange> = {
+  name: 'publish a kitchen’s photos',
+  on: kitchenStatusChanged,
+  when: ({ status }) => status === 'approved',
+  run: (ctx, { bakerId }) =>
+    ctx.db.transaction().execute(async trx => {
+      await claimKitchenPhotos(trx, await loadKitchen(trx, bakerId, { lock: true }));
+    }),
+};

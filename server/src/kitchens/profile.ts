@@ -1,0 +1,122 @@
+import { blurPin, cityAt, FULFILMENT_MESSAGE, localDate, MARKETS, type Point } from '@homebaker/domain';
+import type { ParsedRequestOf } from '@homebaker/domain/contract';
+import { readPhone } from '@homebaker/domain/phone';
+import { liveCities } from '../places';
+import type { Api, Viewer } from '../platform/api';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/database';
+import { conflict, invalid } from '../platform/errors';
+import { announce } from '../platform/live';
+import { registerBank } from './bank';
+import { refuseStrandedOrders } from './hoursChange';
+import { loadKitchen } from './kitchen';
+import { claimKitchenPhotos } from './photos';
+import { ownView } from './view';
+
+type Application = ParsedRequestOf<'POST /kitchen'>['body'];
+type Changes = ParsedRequestOf<'PATCH /kitchen'>['body'];
+
+function phoneOf(ctx: Context, typed: string): string {
+  const phone = readPhone(typed, MARKETS[ctx.config.CURRENCY].country);
+  if (!phone.ok) {
+    throw invalid('phone', phone.message);
+  }
+  return phone.value;
+}
+
+async function placeOf(db: Db, pin: Point): Promise<Point & { cityId: string }> {
+  const city = cityAt(await liveCities(db), pin);
+  if (!city) {
+    throw invalid('pin', 'We do not serve that place yet. Check the pin.');
+  }
+  return { ...blurPin(pin), cityId: city.id };
+}
+
+function checkFulfilment(kitchen: { offersDelivery: boolean; offersPickup: boolean }): void {
+  if (!kitchen.offersDelivery && !kitchen.offersPickup) {
+    throw invalid('offersPickup', FULFILMENT_MESSAGE);
+  }
+}
+
+const alreadyApplied = (): Error => conflict('already_applied', 'You already have a kitchen.');
+
+async function apply(ctx: Context, viewer: Viewer, application: Application): Promise<string> {
+  if (viewer.kitchenId) {
+    throw alreadyApplied();
+  }
+  const { pin, addressLine, addressNotes, bankCode, accountNumber, holderName, ...details } = application;
+  checkFulfilment(details);
+  const columns = {
+    ...details,
+    phone: phoneOf(ctx, details.phone),
+    ...(await placeOf(ctx.db, pin)),
+    ...(await registerBank(ctx, { bankCode, accountNumber, holderName })),
+    exactAddress: JSON.stringify({ ...pin, line: addressLine, notes: addressNotes }),
+    hours: JSON.stringify(details.hours),
+  };
+  return ctx.db.transaction().execute(async trx => {
+    const kitchen = await trx
+      .insertInto('bakers')
+      .values({ ...columns, userId: viewer.id, status: 'pending', createdAt: ctx.clock.now() })
+      .onConflict(clash => clash.column('userId').doNothing())
+      .returningAll()
+      .executeTakeFirstOrThrow(alreadyApplied);
+    await claimKitchenPhotos(trx, kitchen);
+    await announce(trx, [viewer.id], ['Account']);
+    return kitchen.id;
+  });
+}
+
+async function change(ctx: Context, trx: Db, bakerId: string, changes: Changes): Promise<void> {
+  const now = ctx.clock.now();
+  const { pin, addressLine, addressNotes, keepOrders, ...details } = changes;
+  const before = await loadKitchen(trx, bakerId, { lock: true });
+  const wanted = { ...before, ...details };
+  checkFulfilment(wanted);
+  if (!keepOrders) {
+    await refuseStrandedOrders(trx, before, wanted, now);
+  }
+  const address = before.exactAddress;
+  const kitchen = await trx
+    .updateTable('bakers')
+    .set({
+      ...details,
+      ...(pin && (await placeOf(trx, pin))),
+      phone: details.phone === undefined ? undefined : phoneOf(ctx, details.phone),
+      exactAddress: JSON.stringify({
+        ...address,
+        ...pin,
+        line: addressLine ?? address?.line,
+        notes: addressNotes ?? address?.notes,
+      }),
+      hours: JSON.stringify(wanted.hours),
+      daysOff: [...new Set(wanted.daysOff)].filter(date => date >= localDate(now, before.timeZone)).sort(),
+    })
+    .where('id', '=', bakerId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await claimKitchenPhotos(trx, kitchen);
+  await announce(trx, [kitchen.userId], ['Kitchen']);
+}
+
+export function profileRoutes(api: Api, ctx: Context): void {
+  api.route('POST /kitchen', async ({ viewer, body }) => ownView(ctx, await apply(ctx, viewer, body)));
+
+  api.route('GET /kitchen', ({ viewer }) => ownView(ctx, viewer.kitchenId));
+
+  api.route('PATCH /kitchen', async ({ viewer, body }) => {
+    await ctx.db.transaction().execute(trx => change(ctx, trx, viewer.kitchenId, body));
+    return ownView(ctx, viewer.kitchenId);
+  });
+
+  api.route('POST /kitchen/application', async ({ viewer }) => {
+    await ctx.db
+      .updateTable('bakers')
+      .set({ status: 'pending', statusReason: '' })
+      .where('id', '=', viewer.kitchenId)
+      .where('status', 'in', ['refused', 'pending'])
+      .returning('id')
+      .executeTakeFirstOrThrow(() => conflict('status_changed', 'Only a refused kitchen can apply again.'));
+    return ownView(ctx, viewer.kitchenId);
+  });
+}

@@ -1,0 +1,93 @@
+import { formatDay, type PayoutStatus } from '@homebaker/domain';
+import type { OrderEarnings, OwnPayout } from '@homebaker/domain/contract';
+import { useState } from 'react';
+import { dotted, formatWhen, itemTitle } from '../../helpers/format';
+import { useMoney } from '../../hooks/useMoney';
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { Fact } from '../ui/Fact';
+import { Row, Stack } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import type { Tone } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
+
+function Summary({ title, detail, amountMinor }: { title: string; detail: string; amountMinor: number }) {
+  const money = useMoney();
+  return (
+    <Row gap="md" align="flex-start">
+      <Stack grow gap="none">
+        <Text variant="strong" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="small" colour="quiet">
+          {detail}
+        </Text>
+      </Stack>
+      <Text variant="strong">{money.price(amountMinor)}</Text>
+    </Row>
+  );
+}
+
+function holdOf({ closedAt, closesAt, isDisputed, timeZone }: OrderEarnings, now: number): string | null {
+  if (isDisputed) {
+    return 'Held during a dispute';
+  }
+  return closedAt || !closesAt
+    ? null
+    : `Held until ${formatWhen(closesAt, timeZone, now).replace(/^To/, 'to')}`;
+}
+
+export function OrderEarningsRow({ order, now }: { order: OrderEarnings; now: number }) {
+  const money = useMoney();
+  const [isOpen, setOpen] = useState(false);
+  const hold = holdOf(order, now);
+  const lines: [string, number][] = [
+    ['Your prices', order.subtotalMinor],
+    ['Delivery fee', order.deliveryFeeMinor],
+    ['Returned on cancelling', -order.cancelledMinor],
+    ['Commission', -order.commissionMinor],
+    ['Refunds and chargebacks', -order.deductedMinor],
+  ];
+  return (
+    <Card>
+      <Touchable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)}>
+        <Summary
+          title={order.items.map(itemTitle).join(' + ')}
+          detail={dotted(formatDay(order.slotStart, order.timeZone, now), order.number)}
+          amountMinor={order.earningsMinor}
+        />
+      </Touchable>
+      {hold && <Badge tone="warning" label={hold} />}
+      {isOpen && (
+        <Stack gap="xs">
+          {lines.map(
+            ([label, minor]) => minor !== 0 && <Fact key={label} label={label} value={money.exact(minor)} />,
+          )}
+          <Fact strong label="You earned" value={money.exact(order.earningsMinor)} />
+        </Stack>
+      )}
+    </Card>
+  );
+}
+
+const PAYOUT_BADGES: Record<PayoutStatus, { label: string; tone: Tone }> = {
+  pending: { label: 'On its way', tone: 'warning' },
+  needs_otp: { label: 'Delayed on our side', tone: 'warning' },
+  needs_attention: { label: 'Delayed on our side', tone: 'warning' },
+  paid: { label: 'Paid', tone: 'good' },
+  failed: { label: 'Failed, back in your balance', tone: 'danger' },
+  reversed: { label: 'Returned to your balance', tone: 'danger' },
+};
+
+export function PayoutRow({ payout, timeZone, now }: { payout: OwnPayout; timeZone: string; now: number }) {
+  return (
+    <Card testID="payout">
+      <Summary
+        title={formatDay(payout.createdAt, timeZone, now)}
+        detail={`To ${payout.destination}`}
+        amountMinor={payout.amountMinor}
+      />
+      <Badge {...PAYOUT_BADGES[payout.status]} />
+    </Card>
+  );
+}

@@ -1,0 +1,97 @@
+import { formatDay, fromWallClock, localDate } from '@homebaker/domain';
+import type { OwnKitchen } from '@homebaker/domain/contract';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Printer from 'lucide-react-native/icons/printer';
+import { bakeHeading, bakeTotals, printedBakeList, workload } from '../../helpers/bakeList';
+import { formatDate, shiftDate } from '../../helpers/kitchenDates';
+import type { ScreenProps } from '../../helpers/routes';
+import { useAction } from '../../hooks/useAction';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useKitchenDay } from '../../hooks/useKitchen';
+import { useNow } from '../../hooks/useNow';
+import { PRINT_LABEL, printPage } from '../../services/printing';
+import { OrderStatusBadge } from '../orders/OrderStatusBadge';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { Fact } from '../ui/Fact';
+import { Row } from '../ui/Layout';
+import { Loaded } from '../ui/Loaded';
+import { Screen } from '../ui/Screen';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+import { MakingNotes } from './MakingNotes';
+import { Pager } from './Pager';
+import { WithKitchen } from './WithKitchen';
+
+function BakeList({ kitchen, chosen }: { kitchen: OwnKitchen; chosen?: string }) {
+  const navigation = useAppNavigation();
+  const now = useNow();
+  const { timeZone } = kitchen;
+  const date = chosen && !Number.isNaN(Date.parse(`${chosen}T12:00Z`)) ? chosen : localDate(now, timeZone);
+  const day = useKitchenDay(date);
+  const orders = day.data?.items ?? [];
+  const print = useAction(() =>
+    printPage(printedBakeList(`${kitchen.kitchenName}, ${formatDate(date, 'dddd D MMMM YYYY')}`, orders)),
+  );
+  return (
+    <Screen
+      title="Bake list"
+      onRefresh={day.refetch}
+      footer={orders.length > 0 && <Button icon={Printer} label={PRINT_LABEL} onPress={print.run} />}
+    >
+      <Pager
+        unit="day"
+        title={formatDay(fromWallClock(date, timeZone), timeZone, now)}
+        onMove={by => navigation.setParams({ date: shiftDate(date, by, 'day') })}
+      />
+      <Loaded query={day}>
+        {() =>
+          orders.length === 0 ? (
+            <EmptyState
+              icon={ClipboardList}
+              title="Nothing to bake"
+              body="Orders for this day will be totalled here."
+            />
+          ) : (
+            <>
+              <Section
+                title="Totals"
+                aside={
+                  <Text variant="small" colour="quiet">
+                    {workload(orders)}
+                  </Text>
+                }
+              >
+                <Card>
+                  {bakeTotals(orders).map(({ what, amount }) => (
+                    <Fact key={what} strong label={what} value={amount} />
+                  ))}
+                </Card>
+              </Section>
+              <Section title="In time order">
+                {orders.map(order => (
+                  <Card key={order.id} onPress={() => navigation.navigate('KitchenOrder', { id: order.id })}>
+                    <Row spread wrap>
+                      <Text variant="strong">{bakeHeading(order)}</Text>
+                      <OrderStatusBadge status={order.status} />
+                    </Row>
+                    <MakingNotes order={order} />
+                  </Card>
+                ))}
+              </Section>
+            </>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
+
+export default function BakeListScreen({ route }: ScreenProps<'BakeList'>) {
+  return (
+    <WithKitchen title="Bake list">
+      {kitchen => <BakeList kitchen={kitchen} chosen={route.params?.date} />}
+    </WithKitchen>
+  );
+}

@@ -1,0 +1,71 @@
+import { localDate } from '@homebaker/domain';
+import type { OwnKitchen } from '@homebaker/domain/contract';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import { useState } from 'react';
+import { formatDate, shiftDate } from '../../helpers/kitchenDates';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useKitchenChange } from '../../hooks/useKitchenChange';
+import { useNow } from '../../hooks/useNow';
+import { useKitchenMonthQuery } from '../../stores/kitchenOrdersApi';
+import { Card } from '../ui/Card';
+import { Stack } from '../ui/Layout';
+import { LinkRow } from '../ui/LinkRow';
+import { Loaded } from '../ui/Loaded';
+import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { Toggle } from '../ui/Toggle';
+import { CapacityCard } from './CapacityCard';
+import { FeedCard } from './FeedCard';
+import { describeDay, MonthGrid } from './MonthGrid';
+import { OrdersWarning } from './OrdersWarning';
+import { Pager } from './Pager';
+import { WithKitchen } from './WithKitchen';
+
+const TITLE = 'Calendar and capacity';
+
+function Calendar({ kitchen }: { kitchen: OwnKitchen }) {
+  const navigation = useAppNavigation();
+  const today = localDate(useNow(), kitchen.timeZone);
+  const [date, setDate] = useState(today);
+  const month = useKitchenMonthQuery({ params: { date: formatDate(date, 'YYYY-MM-01') } });
+  const change = useKitchenChange();
+  const day = month.currentData?.items.find(each => each.date === date);
+  const otherDaysOff = kitchen.daysOff.filter(each => each !== date);
+  return (
+    <Screen title={TITLE}>
+      <CapacityCard kitchen={kitchen} change={change} />
+      <Pager
+        unit="month"
+        title={formatDate(date, 'MMMM YYYY')}
+        onMove={by => setDate(shiftDate(date, by, 'month'))}
+      />
+      <Loaded query={{ ...month, data: month.currentData }}>
+        {({ items }) => <MonthGrid days={items} today={today} selected={date} onSelect={setDate} />}
+      </Loaded>
+      <Card>
+        <Stack gap="none">
+          <Text variant="heading">{formatDate(date, 'dddd D MMMM')}</Text>
+          <Text colour="quiet">{day && describeDay(day)}</Text>
+        </Stack>
+        {date >= today && (
+          <Toggle
+            label="Day off"
+            value={kitchen.daysOff.includes(date)}
+            onChange={off => change.save({ daysOff: off ? [...otherDaysOff, date] : otherDaysOff })}
+          />
+        )}
+        <LinkRow
+          icon={ClipboardList}
+          label="Bake list"
+          onPress={() => navigation.navigate('BakeList', { date })}
+        />
+      </Card>
+      <FeedCard url={kitchen.calendarUrl} />
+      <OrdersWarning change={change} />
+    </Screen>
+  );
+}
+
+export default function CalendarScreen() {
+  return <WithKitchen title={TITLE}>{kitchen => <Calendar kitchen={kitchen} />}</WithKitchen>;
+}

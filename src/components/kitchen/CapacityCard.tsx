@@ -1,0 +1,40 @@
+import { KITCHEN_LIMITS, ORDERS_PER_SLOT, plural } from '@homebaker/domain';
+import type { OwnKitchen } from '@homebaker/domain/contract';
+import type { KitchenChange } from '../../hooks/useKitchenChange';
+import { Card } from '../ui/Card';
+import { Stepper } from '../ui/Stepper';
+import { Text } from '../ui/Text';
+import { Toggle } from '../ui/Toggle';
+
+const FIRST_CAP = 4;
+
+export function CapacityCard({ kitchen, change }: { kitchen: OwnKitchen; change: KitchenChange }) {
+  const { paused, dailyCap } = kitchen;
+  return (
+    <Card>
+      <Toggle
+        label="Pause new orders"
+        hint="Buyers do not see you. Orders already taken stay."
+        value={paused}
+        onChange={on => change.save({ paused: on })}
+      />
+      <Toggle
+        label="Limit orders a day"
+        hint={`An hour never holds more than ${ORDERS_PER_SLOT}.`}
+        value={dailyCap !== null}
+        onChange={on => change.save({ dailyCap: on ? FIRST_CAP : null })}
+      />
+      {dailyCap !== null && (
+        <Stepper
+          noun="orders a day"
+          value={dailyCap}
+          min={1}
+          max={KITCHEN_LIMITS.dailyCap}
+          onChange={cap => change.save({ dailyCap: cap })}
+        >
+          <Text variant="strong">{`At most ${plural(dailyCap, 'order')} a day`}</Text>
+        </Stepper>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,43 @@
+import type { KitchenOrder } from '@homebaker/domain/contract';
+import Gift from 'lucide-react-native/icons/gift';
+import { dotted } from '../../helpers/format';
+import { MessageButton } from '../messages/MessageButton';
+import { CallButton } from '../orders/CallButton';
+import { RouteButton } from '../orders/RouteButton';
+import { Card } from '../ui/Card';
+import { Fact } from '../ui/Fact';
+import { Row, Stack } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+
+export function HandoverCard({ order }: { order: KitchenOrder }) {
+  const { address } = order;
+  const isDelivery = order.fulfilment === 'delivery';
+  return (
+    <Card>
+      <Stack gap="none">
+        <Text variant="strong">{isDelivery ? 'You deliver' : 'The buyer collects'}</Text>
+        {address && <Text selectable>{address.line}</Text>}
+        {address?.notes ? <Text selectable>{address.notes}</Text> : null}
+        <Text variant="small" colour="quiet">
+          {isDelivery
+            ? dotted(order.area, order.distanceKm !== null && `about ${order.distanceKm} km`)
+            : 'Ask for her six-digit code at the door.'}
+        </Text>
+      </Stack>
+      {order.buyerName ? <Fact label="Buyer" value={order.buyerName} /> : null}
+      {order.recipientName ? <Fact label="For" value={order.recipientName} /> : null}
+      {order.isSurprise && (
+        <Notice tone="accent" icon={Gift}>
+          It is a surprise. Call the buyer first, never the recipient.
+        </Notice>
+      )}
+      {order.status === 'placed' && <Notice>Contact details appear once you accept.</Notice>}
+      <Row wrap>
+        <MessageButton orderId={order.id} />
+        {order.contactPhone && <CallButton phone={order.contactPhone} />}
+        {address && <RouteButton point={address} />}
+      </Row>
+    </Card>
+  );
+}

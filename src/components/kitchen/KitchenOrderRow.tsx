@@ -1,0 +1,52 @@
+import { isFinal } from '@homebaker/domain';
+import type { KitchenOrder } from '@homebaker/domain/contract';
+import { handoverLine } from '../../helpers/bakeList';
+import { itemTitle } from '../../helpers/format';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useMoney } from '../../hooks/useMoney';
+import { OrderStatusBadge } from '../orders/OrderStatusBadge';
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { Row, Stack } from '../ui/Layout';
+import { PictureTile } from '../ui/PictureTile';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { NextStep } from './NextStep';
+
+export function KitchenOrderRow({ order, now }: { order: KitchenOrder; now: number }) {
+  const navigation = useAppNavigation();
+  const money = useMoney();
+  const [first] = order.items;
+  const isLive = !isFinal(order.status);
+  return (
+    <Card testID={`order-${order.id}`}>
+      <Touchable onPress={() => navigation.navigate('KitchenOrder', { id: order.id })}>
+        <Row gap="md">
+          {first && <PictureTile picture={first.picture} width={64} />}
+          <Stack grow gap="none">
+            <Text variant="strong" numberOfLines={2}>
+              {order.items.map(itemTitle).join(' + ')}
+            </Text>
+            <Text variant="small" colour="quiet">
+              {handoverLine(order, now)}
+            </Text>
+            {first?.message ? <Text variant="small">“{first.message}”</Text> : null}
+          </Stack>
+        </Row>
+      </Touchable>
+      <Row spread>
+        <Row grow wrap gap="xs">
+          <OrderStatusBadge status={order.status} />
+          {isLive && order.allergyNote ? <Badge tone="warning" label="Allergy" /> : null}
+          {isLive && order.proposedBy === 'buyer' && <Badge tone="accent" label="Asks for another time" />}
+          {isLive && Date.parse(order.slotEnd) < now && <Badge tone="danger" label="Overdue" />}
+        </Row>
+        {isLive ? (
+          <NextStep order={order} inRow />
+        ) : (
+          <Text variant="strong">{money.price(order.earningsMinor)}</Text>
+        )}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,68 @@
+import type { OwnKitchen } from '@homebaker/domain/contract';
+import { useAction } from '../../hooks/useAction';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useApplyAgainMutation } from '../../stores/kitchenApi';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+
+const NEXT = [
+  'We check your kitchen’s details, and may call you.',
+  'We tell you our answer here and by e-mail.',
+  'Once you are approved, buyers nearby see what you list.',
+];
+
+/** Whatever stands between her and her next order. */
+export function KitchenStanding({ kitchen }: { kitchen: OwnKitchen }) {
+  const navigation = useAppNavigation();
+  const [applyAgain] = useApplyAgainMutation();
+  const reapply = useAction(() => applyAgain().unwrap());
+  const addListing = (
+    <Button label="Add what you bake" onPress={() => navigation.navigate('KitchenCatalogue')} />
+  );
+
+  switch (kitchen.status) {
+    case 'pending':
+      return (
+        <Card highlighted>
+          <Text variant="heading">We have your application</Text>
+          {NEXT.map((step, index) => (
+            <Text key={step}>{`${index + 1}. ${step}`}</Text>
+          ))}
+          <Text colour="quiet">You can set your prices while you wait.</Text>
+          {addListing}
+        </Card>
+      );
+    case 'refused':
+      return (
+        <Card highlighted>
+          <Text variant="heading">We cannot approve your kitchen yet</Text>
+          <Notice tone="warning">{kitchen.statusReason}</Notice>
+          <Button
+            variant="secondary"
+            label="Change my details"
+            onPress={() => navigation.navigate('KitchenSettings')}
+          />
+          <Button label="Apply again" busy={reapply.busy} onPress={reapply.run} />
+        </Card>
+      );
+    case 'suspended':
+      return (
+        <Card highlighted>
+          <Text variant="heading">Your kitchen is suspended</Text>
+          <Notice tone="warning">{kitchen.statusReason}</Notice>
+          <Text colour="quiet">Buyers cannot see your listings, and payouts are held.</Text>
+          <Button variant="secondary" label="Contact us" onPress={() => navigation.navigate('Help')} />
+        </Card>
+      );
+    default:
+      return kitchen.activeListings === 0 ? (
+        <Card highlighted>
+          <Text variant="heading">Your kitchen is approved</Text>
+          <Text colour="quiet">Buyers will find you as soon as one listing is on.</Text>
+          {addListing}
+        </Card>
+      ) : null;
+  }
+}

@@ -1,0 +1,25 @@
+import type { KitchenOrder } from '@homebaker/domain/contract';
+import { allergenLine } from '../../helpers/bakeList';
+import { OrderItemRow } from '../orders/OrderItemRow';
+import { Stack } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { AllergyNote } from './OrderFlags';
+
+/** All that she needs at the oven, in the buyer's exact words. */
+export function MakingNotes({ order }: { order: KitchenOrder }) {
+  return (
+    <>
+      <AllergyNote order={order} />
+      {order.items.map((item, index) => (
+        <Stack key={index} gap="xs">
+          <OrderItemRow item={item} />
+          {item.notes ? <Text variant="small">{item.notes}</Text> : null}
+          <Text variant="small" colour="quiet">
+            {allergenLine(item)}
+          </Text>
+        </Stack>
+      ))}
+      {order.giftNote ? <Text selectable>{`Gift note: “${order.giftNote}”`}</Text> : null}
+    </>
+  );
+}

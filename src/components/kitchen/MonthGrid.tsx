@@ -1,0 +1,102 @@
+import { plural, WEEKDAYS } from '@homebaker/domain';
+import type { CalendarDay } from '@homebaker/domain/contract';
+import { View } from 'react-native';
+import { capitalise } from '../../helpers/format';
+import { formatDate } from '../../helpers/kitchenDates';
+import { Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { makeStyles, radius, space } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
+
+export function describeDay({ orders, capacity }: CalendarDay): string {
+  if (capacity === 0) {
+    return orders > 0 ? `Closed, with ${plural(orders, 'order')} to make` : 'Closed';
+  }
+  return orders >= capacity
+    ? `Full, with ${plural(orders, 'order')}`
+    : `${orders} of ${capacity} places taken`;
+}
+
+function shortLoad({ orders, capacity }: CalendarDay): string {
+  if (capacity === 0) {
+    return orders > 0 ? `Off ${orders}` : 'Off';
+  }
+  return orders >= capacity ? 'Full' : orders > 0 ? `${orders}/${capacity}` : ' ';
+}
+
+interface Props {
+  days: CalendarDay[];
+  today: string;
+  selected: string;
+  onSelect(date: string): void;
+}
+
+export function MonthGrid({ days, today, selected, onSelect }: Props) {
+  const styles = useStyles();
+  const blanks = Number(formatDate(days[0]?.date ?? today, 'E')) - 1;
+  return (
+    <Row wrap gap="none" role="radiogroup" aria-label="Days" style={styles.grid}>
+      {WEEKDAYS.map(weekday => (
+        <View key={weekday} aria-hidden style={styles.column}>
+          <Text variant="small" colour="quiet" centred>
+            {capitalise(weekday)}
+          </Text>
+        </View>
+      ))}
+      {WEEKDAYS.slice(0, blanks).map(weekday => (
+        <View key={`before-${weekday}`} style={styles.column} />
+      ))}
+      {days.map(day => {
+        const isFull = day.capacity > 0 && day.orders >= day.capacity;
+        return (
+          <Touchable
+            key={day.date}
+            role="radio"
+            aria-checked={day.date === selected}
+            aria-label={`${formatDate(day.date, 'dddd D MMMM')}: ${describeDay(day)}`}
+            onPress={() => onSelect(day.date)}
+            style={styles.column}
+          >
+            <View
+              style={[
+                styles.day,
+                day.capacity > 0 && styles.open,
+                day.orders > 0 && styles.busy,
+                isFull && styles.full,
+                day.date === selected && styles.selected,
+              ]}
+            >
+              <Text
+                variant={day.date < today ? 'small' : 'label'}
+                colour={day.date === today ? 'accent' : day.date < today ? 'quiet' : 'text'}
+              >
+                {formatDate(day.date, 'D')}
+              </Text>
+              <Text variant="small" colour="quiet" numberOfLines={1} style={styles.load}>
+                {shortLoad(day)}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(theme => ({
+  grid: { marginHorizontal: -space.md },
+  column: { width: '14.28%', padding: 2 },
+  day: {
+    minHeight: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  open: { backgroundColor: theme.card },
+  busy: { backgroundColor: theme.warningSoft },
+  full: { backgroundColor: theme.accentSoft },
+  selected: { borderColor: theme.accent },
+  load: { fontSize: 11, lineHeight: 14 },
+}));

@@ -1,0 +1,75 @@
+import { plural } from '@homebaker/domain';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
+import Landmark from 'lucide-react-native/icons/landmark';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import Star from 'lucide-react-native/icons/star';
+import Store from 'lucide-react-native/icons/store';
+import { formatRating } from '../../helpers/format';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useKitchen } from '../../hooks/useKitchen';
+import { Card } from '../ui/Card';
+import { LinkRow } from '../ui/LinkRow';
+import { Loaded } from '../ui/Loaded';
+import { Screen } from '../ui/Screen';
+
+export default function SettingsScreen() {
+  const navigation = useAppNavigation();
+  return (
+    <Screen title="My kitchen">
+      <Loaded query={useKitchen()}>
+        {({ bankAccount, ...kitchen }) => (
+          <>
+            <Card>
+              <LinkRow
+                icon={QrCode}
+                label="Share my shop"
+                detail="Your link and QR code"
+                onPress={() => navigation.navigate('KitchenShop')}
+              />
+              <LinkRow
+                icon={Star}
+                label="Reviews"
+                detail={formatRating(kitchen.ratingAvg, kitchen.ratingCount)}
+                onPress={() => navigation.navigate('KitchenReviews')}
+              />
+              <LinkRow
+                icon={CalendarDays}
+                label="Calendar and capacity"
+                detail="Pause, daily limit and days off"
+                onPress={() => navigation.navigate('KitchenCalendar')}
+              />
+            </Card>
+            <Card>
+              <LinkRow
+                icon={Store}
+                label="Name, story and photos"
+                detail={kitchen.kitchenName}
+                onPress={() => navigation.navigate('KitchenDetails', { part: 'profile' })}
+              />
+              <LinkRow
+                icon={MapPin}
+                label="Address and area"
+                detail={`${kitchen.radiusKm} km around ${kitchen.pickupArea}`}
+                onPress={() => navigation.navigate('KitchenDetails', { part: 'place' })}
+              />
+              <LinkRow
+                icon={Clock}
+                label="Hours and notice"
+                detail={`At least ${plural(kitchen.leadTimeHours, 'hour')} ahead`}
+                onPress={() => navigation.navigate('KitchenDetails', { part: 'hours' })}
+              />
+              <LinkRow
+                icon={Landmark}
+                label="Bank account"
+                detail={bankAccount ? `${bankAccount.bankName} ••${bankAccount.lastDigits}` : 'None yet'}
+                onPress={() => navigation.navigate('KitchenBank')}
+              />
+            </Card>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

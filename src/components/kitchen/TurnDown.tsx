@@ -1,0 +1,60 @@
+import { TEXT_LIMITS } from '@homebaker/domain';
+import type { KitchenOrder } from '@homebaker/domain/contract';
+import { useState } from 'react';
+import { useMoney } from '../../hooks/useMoney';
+import { useOrderStep } from '../../hooks/useOrderStep';
+import { Button } from '../ui/Button';
+import { Chips } from '../ui/Chips';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+
+const WORDS = {
+  decline: { open: 'Decline', title: 'Decline this order?', confirm: 'Decline and refund' },
+  call_off: { open: 'Cancel order', title: 'Cancel this order?', confirm: 'Cancel and refund' },
+};
+
+const REASONS = [
+  'I am fully booked',
+  'I am out of ingredients',
+  'I cannot make it safe for the allergy',
+  'I am unwell',
+].map(reason => ({ value: reason, label: reason }));
+
+/** Declines a new order or cancels an accepted one. The buyer gets everything back and reads the reason. */
+export function TurnDown({ order, action }: { order: KitchenOrder; action: keyof typeof WORDS }) {
+  const money = useMoney();
+  const [isOpen, setOpen] = useState(false);
+  const [reason, setReason] = useState('');
+  const step = useOrderStep(order, () => setOpen(false));
+  const words = WORDS[action];
+  return (
+    <>
+      <Button
+        variant={action === 'decline' ? 'secondary' : 'danger'}
+        label={words.open}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={words.title} onClose={() => setOpen(false)}>
+          <Text colour="quiet">{`The buyer gets all ${money.price(order.totalMinor)} back and reads your reason.`}</Text>
+          <Chips label="Common reasons" options={REASONS} selected={reason} onPress={setReason} />
+          <TextField
+            label="Reason"
+            multiline
+            maxCharacters={TEXT_LIMITS.note}
+            value={reason}
+            error={step.refusal}
+            onChangeText={setReason}
+          />
+          <Button
+            variant="danger"
+            label={words.confirm}
+            busy={step.busy}
+            onPress={() => step.run({ action, reason })}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import Cake from 'lucide-react-native/icons/cake';
+import { unitOf } from '../../helpers/listingWords';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useShelfQuery } from '../../stores/kitchenApi';
+import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { Row, Stack } from '../ui/Layout';
+import { Loaded } from '../ui/Loaded';
+import { PictureTile } from '../ui/PictureTile';
+import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { ShelfList } from './ShelfList';
+
+export default function CatalogueScreen() {
+  const navigation = useAppNavigation();
+  return (
+    <Screen title="Add a listing" scroll={false}>
+      <Loaded query={useShelfQuery()}>
+        {({ items }) => (
+          <ShelfList
+            items={items.filter(item => !item.listing)}
+            searchLabel="Search the catalogue"
+            empty={
+              <EmptyState
+                icon={Cake}
+                title="You list the whole catalogue"
+                body="New products will appear here."
+              />
+            }
+            renderItem={item => (
+              <Card onPress={() => navigation.navigate('KitchenListing', { id: item.id })}>
+                <Row gap="md">
+                  <PictureTile picture={item.picture} width={56} />
+                  <Stack grow gap="none">
+                    <Text variant="strong">{item.name}</Text>
+                    <Text
+                      variant="small"
+                      colour="quiet"
+                    >{`${item.categoryName} · by the ${unitOf(item)}`}</Text>
+                  </Stack>
+                </Row>
+              </Card>
+            )}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,124 @@
+import { ALLERGENS, KITCHEN_LIMITS, plural, readPrice } from '@homebaker/domain';
+import type { OwnKitchen, ShelfItem } from '@homebaker/domain/contract';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { capitalise } from '../../helpers/format';
+import { keptMinor, unitOf } from '../../helpers/listingWords';
+import type { ScreenProps } from '../../helpers/routes';
+import { useListingForm } from '../../hooks/useListingForm';
+import { useMoney } from '../../hooks/useMoney';
+import { useShelfQuery } from '../../stores/kitchenApi';
+import { UnsavedChanges } from '../kitchen/UnsavedChanges';
+import { Awaiting, WithKitchen } from '../kitchen/WithKitchen';
+import { PhotoField } from '../photos/PhotoField';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Chips } from '../ui/Chips';
+import { EmptyState } from '../ui/EmptyState';
+import { Field } from '../ui/Field';
+import { FormField } from '../ui/FormField';
+import { Row, Stack } from '../ui/Layout';
+import { PictureTile } from '../ui/PictureTile';
+import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { Toggle } from '../ui/Toggle';
+
+const TITLE = 'Listing';
+const ALLERGEN_OPTIONS = ALLERGENS.map(value => ({ value, label: capitalise(value) }));
+
+function Listing({ item, kitchen }: { item: ShelfItem; kitchen: OwnKitchen }) {
+  const money = useMoney();
+  const { control, save, isDirty, isSaved } = useListingForm(item, kitchen);
+  const [isUploading, setUploading] = useState(false);
+  const { field: allergens } = useController({ control, name: 'allergens' });
+  const { field: photos } = useController({ control, name: 'photos' });
+  const { field: active } = useController({ control, name: 'active' });
+  const price = readPrice(useWatch({ control, name: 'priceMinor' }));
+  const commission = `${kitchen.commissionBasisPoints / 100}% commission`;
+  return (
+    <Screen
+      title={TITLE}
+      footer={<Button label="Save listing" busy={save.busy} disabled={isUploading} onPress={save.run} />}
+    >
+      <Row gap="md">
+        <PictureTile picture={item.picture} width={88} />
+        <Stack grow gap="none">
+          <Text variant="title">{item.name}</Text>
+          <Text colour="quiet">{item.categoryName}</Text>
+        </Stack>
+      </Row>
+      <FormField
+        control={control}
+        name="priceMinor"
+        label={`Price per ${unitOf(item)}`}
+        inputMode="decimal"
+        hint={
+          price.ok
+            ? `You keep ${money.price(keptMinor(price.value, kitchen.commissionBasisPoints))} after ${commission}.`
+            : `We take ${commission}.`
+        }
+      />
+      {item.soldBy === 'weight' && (
+        <Row gap="md" align="flex-start">
+          <Stack grow>
+            <FormField control={control} name="minGrams" label="Least weight, kg" inputMode="decimal" />
+          </Stack>
+          <Stack grow>
+            <FormField control={control} name="maxGrams" label="Greatest weight, kg" inputMode="decimal" />
+          </Stack>
+        </Row>
+      )}
+      <Field
+        label="Your recipe contains"
+        hint="Buyers rely on this. They are also told that home kitchens may carry traces."
+      >
+        <Chips
+          label="Allergens"
+          options={ALLERGEN_OPTIONS}
+          selected={allergens.value}
+          onPress={pressed =>
+            allergens.onChange(
+              ALLERGENS.filter(each => allergens.value.includes(each) !== (each === pressed)),
+            )
+          }
+        />
+      </Field>
+      <PhotoField
+        label="Your own photos"
+        max={KITCHEN_LIMITS.photos}
+        value={photos.value}
+        onChange={photos.onChange}
+        onBusyChange={setUploading}
+      />
+      <FormField
+        control={control}
+        name="leadTimeHours"
+        label="Longer notice, in hours"
+        inputMode="numeric"
+        hint={`Leave it empty to use your usual ${plural(kitchen.leadTimeHours, 'hour')}.`}
+      />
+      <Card>
+        <Toggle label="On sale" value={active.value} onChange={active.onChange} />
+      </Card>
+      <UnsavedChanges isDirty={isDirty} isSaved={isSaved} />
+    </Screen>
+  );
+}
+
+export default function ListingScreen({ route }: ScreenProps<'KitchenListing'>) {
+  const shelf = useShelfQuery();
+  const item = shelf.data?.items.find(({ id }) => id === route.params.id);
+  if (!shelf.data) {
+    return <Awaiting title={TITLE} query={shelf} />;
+  }
+  return item ? (
+    <WithKitchen title={TITLE}>
+      {kitchen => <Listing key={item.id} item={item} kitchen={kitchen} />}
+    </WithKitchen>
+  ) : (
+    <Screen title={TITLE}>
+      <EmptyState icon={SearchX} title="That product is not in the catalogue" />
+    </Screen>
+  );
+}

@@ -1,0 +1,109 @@
+import { formatWeight } from '@homebaker/domain';
+import Cake from 'lucide-react-native/icons/cake';
+import Percent from 'lucide-react-native/icons/percent';
+import Plus from 'lucide-react-native/icons/plus';
+import { dotted } from '../../helpers/format';
+import { isListed, keptMinor, unitOf, type Listed } from '../../helpers/listingWords';
+import { useAction } from '../../hooks/useAction';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useKitchen } from '../../hooks/useKitchen';
+import { useMoney } from '../../hooks/useMoney';
+import { useShelfQuery, useSwitchListingMutation } from '../../stores/kitchenApi';
+import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { Row, Stack } from '../ui/Layout';
+import { Loaded } from '../ui/Loaded';
+import { PictureTile } from '../ui/PictureTile';
+import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { Toggle } from '../ui/Toggle';
+import { Touchable } from '../ui/Touchable';
+import { ShelfList } from './ShelfList';
+
+function ListingCard({ item, commission }: { item: Listed; commission: number | undefined }) {
+  const navigation = useAppNavigation();
+  const money = useMoney();
+  const [switchListing] = useSwitchListingMutation();
+  const turn = useAction((active: boolean) =>
+    switchListing({ params: { id: item.id }, body: { active } }).unwrap(),
+  );
+  const { priceMinor, minGrams, maxGrams, active } = item.listing;
+  return (
+    <Card testID={`listing-${item.id}`}>
+      <Touchable onPress={() => navigation.navigate('KitchenListing', { id: item.id })}>
+        <Row gap="md">
+          <PictureTile picture={item.picture} width={64} />
+          <Stack grow gap="none">
+            <Text variant="strong">{item.name}</Text>
+            <Text variant="small">{`${money.price(priceMinor)} / ${unitOf(item)}`}</Text>
+            <Text variant="small" colour="quiet">
+              {dotted(
+                commission !== undefined && `You keep ${money.price(keptMinor(priceMinor, commission))}`,
+                item.soldBy === 'weight' && `${minGrams / 1000}–${formatWeight(maxGrams)}`,
+              )}
+            </Text>
+          </Stack>
+        </Row>
+      </Touchable>
+      {item.isOnSale ? (
+        <Toggle
+          label={active ? 'On sale' : 'Switched off'}
+          value={active}
+          disabled={turn.busy}
+          onChange={turn.run}
+        />
+      ) : (
+        <Badge tone="neutral" label="No longer in the catalogue" />
+      )}
+    </Card>
+  );
+}
+
+export default function ListingsScreen() {
+  const navigation = useAppNavigation();
+  const commission = useKitchen().data?.commissionBasisPoints;
+  const shelf = useShelfQuery();
+  const listed = shelf.data?.items.filter(isListed) ?? [];
+  const add = () => navigation.navigate('KitchenCatalogue');
+  return (
+    <Screen
+      title="Listings"
+      scroll={false}
+      footer={
+        listed.length > 0 && (
+          <Row>
+            <Button
+              compact
+              variant="secondary"
+              icon={Percent}
+              label="All prices"
+              spokenLabel="Change all prices"
+              onPress={() => navigation.navigate('KitchenPrices')}
+            />
+            <Button compact grow icon={Plus} label="Add a listing" onPress={add} />
+          </Row>
+        )
+      }
+    >
+      <Loaded query={shelf}>
+        {() => (
+          <ShelfList
+            items={listed}
+            searchLabel="Search my listings"
+            renderItem={item => <ListingCard item={item} commission={commission} />}
+            empty={
+              <EmptyState
+                icon={Cake}
+                title="What do you bake?"
+                body="Pick from the catalogue and set your own prices."
+                action={{ label: 'Add a listing', run: add }}
+              />
+            }
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,112 @@
+import { formatDateTime } from '@homebaker/domain';
+import type { OwnKitchen } from '@homebaker/domain/contract';
+import { useState } from 'react';
+import { useAccount } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import { useNow } from '../../hooks/useNow';
+import { usePayoutAccount, type PayoutAccount } from '../../hooks/usePayoutAccount';
+import { useChangeBankMutation, useSendBankCodeMutation } from '../../stores/kitchenApi';
+import { WithKitchen } from '../kitchen/WithKitchen';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Fact } from '../ui/Fact';
+import { Notice } from '../ui/Notice';
+import { Screen } from '../ui/Screen';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+import { BankFields } from './BankFields';
+
+const TITLE = 'Bank account';
+
+function CodeSheet({
+  account,
+  onClose,
+  onDone,
+}: {
+  account: PayoutAccount;
+  onClose(): void;
+  onDone(): void;
+}) {
+  const email = useAccount()?.email;
+  const [changeBank] = useChangeBankMutation();
+  const [code, setCode] = useState('');
+  const [error, setError] = useState<string>();
+  const confirm = useAction(
+    () =>
+      changeBank({ body: { ...account, code } })
+        .unwrap()
+        .then(onDone),
+    ({ fields }) => {
+      setError(fields?.code);
+      return fields?.code !== undefined;
+    },
+  );
+  return (
+    <Sheet title="Confirm that it is you" onClose={onClose}>
+      <Text colour="quiet">{`We sent a six-digit code to ${email}.`}</Text>
+      <TextField
+        label="Code"
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        value={code}
+        error={error}
+        onChangeText={setCode}
+      />
+      <Button label="Change bank account" busy={confirm.busy} onPress={confirm.run} />
+    </Sheet>
+  );
+}
+
+function NewAccount({ onDone }: { onDone(): void }) {
+  const [sendCode] = useSendBankCodeMutation();
+  const [account, setAccount] = useState<PayoutAccount>();
+  const bank = usePayoutAccount(async confirmed => {
+    await sendCode().unwrap();
+    setAccount(confirmed);
+  });
+  return (
+    <Screen
+      title={TITLE}
+      footer={
+        <Button
+          label={bank.isChecked ? 'Send me a code' : 'Check account'}
+          busy={bank.submit.busy}
+          onPress={bank.submit.run}
+        />
+      }
+    >
+      <Notice>
+        To keep your money safe, a change needs a code from your e-mail and holds payouts for 48 hours.
+      </Notice>
+      <BankFields bank={bank} />
+      {account && <CodeSheet account={account} onClose={() => setAccount(undefined)} onDone={onDone} />}
+    </Screen>
+  );
+}
+
+function Bank({ kitchen: { bankAccount, payoutsHeldUntil, timeZone } }: { kitchen: OwnKitchen }) {
+  const now = useNow();
+  const [isChanging, setChanging] = useState(false);
+  return isChanging || !bankAccount ? (
+    <NewAccount onDone={() => setChanging(false)} />
+  ) : (
+    <Screen
+      title={TITLE}
+      footer={<Button variant="secondary" label="Use another account" onPress={() => setChanging(true)} />}
+    >
+      <Card>
+        <Fact label="Bank" value={bankAccount.bankName} />
+        <Fact label="Account" value={`••${bankAccount.lastDigits}`} />
+        <Fact label="Holder" value={bankAccount.holderName} />
+      </Card>
+      {payoutsHeldUntil && Date.parse(payoutsHeldUntil) > now && (
+        <Notice tone="warning">{`Payouts are held until ${formatDateTime(payoutsHeldUntil, timeZone)}.`}</Notice>
+      )}
+    </Screen>
+  );
+}
+
+export default function BankScreen() {
+  return <WithKitchen title={TITLE}>{kitchen => <Bank kitchen={kitchen} />}</WithKitchen>;
+}

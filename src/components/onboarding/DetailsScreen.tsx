@@ -1,0 +1,43 @@
+import type { OwnKitchen } from '@homebaker/domain/contract';
+import { useState } from 'react';
+import { showFieldErrors } from '../../helpers/forms';
+import { detailsOf, PART_TITLES, valuesOf, type KitchenPart } from '../../helpers/kitchenForm';
+import type { ScreenProps } from '../../helpers/routes';
+import { useKitchenChange } from '../../hooks/useKitchenChange';
+import { useKitchenForm } from '../../hooks/useKitchenForm';
+import { OrdersWarning } from '../kitchen/OrdersWarning';
+import { UnsavedChanges } from '../kitchen/UnsavedChanges';
+import { WithKitchen } from '../kitchen/WithKitchen';
+import { Button } from '../ui/Button';
+import { Screen } from '../ui/Screen';
+import { PartFields } from './PartFields';
+
+function Details({ kitchen, part }: { kitchen: OwnKitchen; part: KitchenPart }) {
+  const { form, schemas } = useKitchenForm(valuesOf(kitchen), part);
+  const [isUploading, setUploading] = useState(false);
+  const [isSaved, setSaved] = useState(false);
+  const change = useKitchenChange(
+    () => setSaved(true),
+    failure => showFieldErrors(form, failure),
+  );
+  const save = form.handleSubmit(() => change.save(detailsOf(form.getValues(), [schemas[part]])));
+  return (
+    <Screen
+      title={PART_TITLES[part]}
+      footer={<Button label="Save" busy={change.busy} disabled={isUploading} onPress={save} />}
+    >
+      <PartFields part={part} form={form} onUploading={setUploading} />
+      <OrdersWarning change={change} />
+      <UnsavedChanges isDirty={form.formState.isDirty} isSaved={isSaved} />
+    </Screen>
+  );
+}
+
+export default function DetailsScreen({ route }: ScreenProps<'KitchenDetails'>) {
+  const part = Object.keys(PART_TITLES).includes(route.params.part) ? route.params.part : 'profile';
+  return (
+    <WithKitchen title={PART_TITLES[part]}>
+      {kitchen => <Details key={part} kitchen={kitchen} part={part} />}
+    </WithKitchen>
+  );
+}

@@ -1,0 +1,76 @@
+import { KITCHEN_LIMITS } from '@homebaker/domain';
+import { useController } from 'react-hook-form';
+import { PlaceField } from '../places/PlaceField';
+import { Card } from '../ui/Card';
+import { Field } from '../ui/Field';
+import { FormField } from '../ui/FormField';
+import { Stepper } from '../ui/Stepper';
+import { Text } from '../ui/Text';
+import { Toggle } from '../ui/Toggle';
+import type { PartProps } from './ProfileFields';
+
+export function PlaceFields({ form: { control } }: PartProps) {
+  const pin = useController({ control, name: 'pin' });
+  const { field: radius } = useController({ control, name: 'radiusKm' });
+  const { field: delivery } = useController({
+    control,
+    name: 'offersDelivery',
+    rules: { deps: 'offersPickup' },
+  });
+  const pickup = useController({ control, name: 'offersPickup' });
+  return (
+    <>
+      <PlaceField
+        value={pin.field.value}
+        radiusKm={radius.value}
+        error={pin.fieldState.error?.message}
+        onChange={point => pin.field.onChange(point)}
+      />
+      <Card>
+        <Stepper
+          noun="distance"
+          value={radius.value}
+          min={1}
+          max={KITCHEN_LIMITS.radiusKm}
+          onChange={radius.onChange}
+        >
+          <Text variant="strong">{`Within ${radius.value} km`}</Text>
+          <Text variant="small" colour="quiet">
+            Buyers inside this circle see you
+          </Text>
+        </Stepper>
+      </Card>
+      <FormField
+        control={control}
+        name="addressLine"
+        label="Exact address"
+        autoComplete="street-address"
+        hint="Only a buyer who is collecting an accepted order sees this."
+      />
+      <FormField
+        control={control}
+        name="addressNotes"
+        label="How to find the door"
+        placeholder="Green gate, opposite the pharmacy"
+      />
+      <FormField
+        control={control}
+        name="pickupArea"
+        label="Pick-up area"
+        placeholder="Your neighbourhood"
+        hint="Everyone sees this instead of your address."
+      />
+      <Field label="How orders reach buyers" error={pickup.fieldState.error?.message}>
+        <Card>
+          <Toggle
+            label="I deliver"
+            hint="The whole delivery fee is yours."
+            value={delivery.value}
+            onChange={delivery.onChange}
+          />
+          <Toggle label="Buyers can pick up" value={pickup.field.value} onChange={pickup.field.onChange} />
+        </Card>
+      </Field>
+    </>
+  );
+}

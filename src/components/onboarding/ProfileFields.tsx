@@ -1,0 +1,48 @@
+import { KITCHEN_LIMITS, TEXT_LIMITS } from '@homebaker/domain';
+import { useController } from 'react-hook-form';
+import type { KitchenForm } from '../../hooks/useKitchenForm';
+import { PhotoField } from '../photos/PhotoField';
+import { FormField } from '../ui/FormField';
+
+export interface PartProps {
+  form: KitchenForm;
+  onUploading(isUploading: boolean): void;
+}
+
+export function ProfileFields({ form: { control }, onUploading }: PartProps) {
+  const { field: photos } = useController({ control, name: 'photos' });
+  return (
+    <>
+      <FormField
+        control={control}
+        name="kitchenName"
+        label="Kitchen name"
+        autoCapitalize="words"
+        hint="This is the name that buyers see."
+      />
+      <FormField
+        control={control}
+        name="story"
+        label="Your story"
+        multiline
+        maxCharacters={TEXT_LIMITS.note}
+        placeholder="What you love to bake, and how you started"
+      />
+      <PhotoField
+        label="Photos of your kitchen and bakes"
+        max={KITCHEN_LIMITS.photos}
+        value={photos.value}
+        onChange={photos.onChange}
+        onBusyChange={onUploading}
+      />
+      <FormField
+        control={control}
+        name="phone"
+        label="Phone"
+        inputMode="tel"
+        autoComplete="tel"
+        hint="A buyer gets it only after you accept her order."
+      />
+    </>
+  );
+}

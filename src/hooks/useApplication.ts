@@ -1,0 +1,64 @@
+import { useEffect, useState } from 'react';
+import { asFailure } from '../helpers/failure';
+import { showFieldErrors } from '../helpers/forms';
+import { detailsOf, NEW_KITCHEN, type KitchenPart } from '../helpers/kitchenForm';
+import { applicationEdited } from '../stores/kitchen';
+import { useOpenKitchenMutation } from '../stores/kitchenApi';
+import { useAccount } from './useAccount';
+import { useKitchenForm } from './useKitchenForm';
+import { usePayoutAccount } from './usePayoutAccount';
+import { useAppDispatch, useAppSelector } from './useStore';
+
+const PARTS: KitchenPart[] = ['profile', 'place', 'hours'];
+
+/** The three parts and then the bank. All but the bank is saved on the phone as she types. */
+export function useApplication() {
+  const dispatch = useAppDispatch();
+  const phone = useAccount()?.phone ?? '';
+  const draft = useAppSelector(
+    state => state.kitchen.application,
+    () => true,
+  );
+  const [step, setStep] = useState(0);
+  const part = PARTS[step];
+  const { form, schemas } = useKitchenForm(draft ?? { ...NEW_KITCHEN, phone }, part ?? 'hours');
+  const [openKitchen, { isSuccess }] = useOpenKitchenMutation();
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        // Copied, because the store freezes what it is given.
+        callback: ({ values }) => dispatch(applicationEdited(JSON.parse(JSON.stringify(values)))),
+      }),
+    [form, dispatch],
+  );
+
+  const bank = usePayoutAccount(async account => {
+    const body = { ...detailsOf(form.getValues(), Object.values(schemas)), ...account };
+    try {
+      await openKitchen({ body }).unwrap();
+    } catch (error) {
+      const failure = asFailure(error);
+      const faulty = PARTS.findIndex(each =>
+        Object.keys(failure.fields ?? {}).some(name => name in schemas[each].fields),
+      );
+      if (faulty === -1) {
+        throw error;
+      }
+      setStep(faulty);
+      showFieldErrors(form, failure);
+    }
+  });
+
+  return {
+    form,
+    bank,
+    part,
+    step,
+    steps: PARTS.length + 1,
+    isSent: isSuccess,
+    back: () => setStep(step - 1),
+    next: () => form.handleSubmit(() => setStep(step + 1))(),
+  };
+}

@@ -1,0 +1,42 @@
+import type { RequestOf } from '@homebaker/domain/contract';
+import { useRef, useState } from 'react';
+import type { Failure } from '../helpers/failure';
+import { useChangeKitchenMutation } from '../stores/kitchenApi';
+import { useAction } from './useAction';
+
+type Changes = RequestOf<'PATCH /kitchen'>['body'];
+
+export interface KitchenChange {
+  save(changes: Changes): Promise<void>;
+  busy: boolean;
+  /** Set while she has to decide about orders that the change would leave outside her hours. */
+  warning?: { message: string; confirm(): void; dismiss(): void };
+}
+
+export function useKitchenChange(
+  onSaved?: () => void,
+  onFailure?: (failure: Failure) => boolean,
+): KitchenChange {
+  const [changeKitchen] = useChangeKitchenMutation();
+  const [message, setMessage] = useState<string>();
+  const wanted = useRef<Changes>({});
+  const { run, busy } = useAction(
+    async (body: Changes) => {
+      wanted.current = body;
+      await changeKitchen({ body }).unwrap();
+      setMessage(undefined);
+      onSaved?.();
+    },
+    failure => {
+      const isWarning = failure.kind === 'orders_affected';
+      setMessage(isWarning ? failure.message : undefined);
+      return isWarning || Boolean(onFailure?.(failure));
+    },
+  );
+  const confirm = () => void run({ ...wanted.current, keepOrders: true });
+  return {
+    save: run,
+    busy,
+    warning: message ? { message, confirm, dismiss: () => setMessage(undefined) } : undefined,
+  };
+}
