@@ -16,7 +16,7 @@ const schema = object({
   label: textField(TEXT_LIMITS.name, 'Give it a name, like Home.'),
 });
 
-/** A new address starts with its pin where she is browsing, unless that is an address already saved. */
+/** A new address starts with its pin where she is browsing, unless that is a saved address or a whole city. */
 export function useAddressForm(
   address: Address | undefined,
   firstLabel: string,
@@ -25,7 +25,7 @@ export function useAddressForm(
   const destination = useDestination();
   const [add] = useAddAddressMutation();
   const [change] = useChangeAddressMutation();
-  const browsingSpot = destination?.addressId ? null : destination;
+  const browsingSpot = destination?.label.includes(', ') && !destination.addressId ? destination : null;
   const [firstPin] = useState<Point | null>(address ? destinationAt(address) : browsingSpot);
   const [pin, setPin] = useState(firstPin);
   const form = useForm({
@@ -47,6 +47,8 @@ export function useAddressForm(
     control: form.control,
     pin,
     setPin,
+    /** Where the pin is, for as long as it is our guess rather than her choice. */
+    guessedSpot: !address && pin === firstPin ? browsingSpot?.label : undefined,
     hasChanges: form.formState.isDirty || pin !== firstPin,
     busy: save.busy,
     submit: form.handleSubmit(words => save.run(words)),

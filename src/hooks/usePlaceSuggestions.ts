@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useState } from 'react';
 import { usePlaceSearchQuery } from '../stores/placesApi';
+import { useDebounced } from './useDebounced';
 import { useDestination } from './useDestination';
 
 const PAUSE_MS = 300;
@@ -9,11 +9,7 @@ const SHORTEST = 3;
 /** Searches once typing pauses. Null while there is too little to search for. */
 export function usePlaceSuggestions(typed: string) {
   const destination = useDestination();
-  const [q, setQ] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setQ(typed.trim()), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
+  const q = useDebounced(typed.trim(), PAUSE_MS);
   const isLongEnough = Math.min(q.length, typed.trim().length) >= SHORTEST;
   const { currentData, data, error, refetch } = usePlaceSearchQuery(
     isLongEnough ? { query: { q, lat: destination?.lat, lng: destination?.lng } } : skipToken,

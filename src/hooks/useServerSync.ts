@@ -11,11 +11,19 @@ import { api } from '../stores/api';
 import { useSettingsQuery } from '../stores/settings';
 import { useAppDispatch, useAppSelector } from './useStore';
 
+const SETTINGS_RETRY_MS = 20_000;
+
 /** Keeps what is on screen current: on live updates, on reconnection and on return to the foreground. */
 export function useServerSync(): void {
   const dispatch = useAppDispatch();
   const token = useAppSelector(state => state.session.token);
-  useSettingsQuery();
+  const { isError: lacksSettings, refetch: refetchSettings } = useSettingsQuery();
+  // Nothing on screen offers a retry for these, and the sign-in buttons and the map depend on them.
+  useEffect(() => {
+    const timer = lacksSettings ? setInterval(refetchSettings, SETTINGS_RETRY_MS) : undefined;
+    return () => clearInterval(timer);
+  }, [lacksSettings, refetchSettings]);
+
   const { fulfilledTimeStamp: checkedAt } = useMeQuery(undefined, { skip: !token });
 
   // After each look at the account, by when the server's clock is known. A failure is tried again at the next.

@@ -34,14 +34,18 @@ export function connectSession(hooks: SessionHooks): void {
   session = hooks;
 }
 
-function failureOf(error: unknown): Failure {
-  if (!isAxiosError<Partial<Problem> | undefined>(error)) {
+async function failureOf(error: unknown): Promise<Failure> {
+  if (!isAxiosError<Partial<Problem> | Blob | undefined>(error)) {
     return SERVER_ERROR;
   }
   if (!error.response) {
     return error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT' ? TIMEOUT : OFFLINE;
   }
-  const { code, message, fields } = error.response.data ?? {};
+  const { data = {} } = error.response;
+  // A refused download arrives as a file too.
+  const problem: Partial<Problem> =
+    data instanceof Blob ? await new Response(data).json().catch(() => ({})) : data;
+  const { code, message, fields } = problem ?? {};
   return code && message ? { kind: code, message, fields } : SERVER_ERROR;
 }
 
@@ -62,7 +66,7 @@ export async function request<Data>(config: AxiosRequestConfig): Promise<Data> {
     }
     return response.data;
   } catch (error) {
-    const failure = failureOf(error);
+    const failure = await failureOf(error);
     if (failure.kind === 'signed_out' && token && token === session.getToken()) {
       session.onSignedOut();
     }

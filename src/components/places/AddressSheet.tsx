@@ -18,7 +18,7 @@ interface Props {
 }
 
 export default function AddressSheet({ address, isFirst, onSaved, onClose }: Props) {
-  const { control, pin, setPin, hasChanges, busy, submit } = useAddressForm(
+  const { control, pin, setPin, guessedSpot, hasChanges, busy, submit } = useAddressForm(
     address,
     isFirst ? 'Home' : '',
     onSaved,
@@ -28,7 +28,7 @@ export default function AddressSheet({ address, isFirst, onSaved, onClose }: Pro
   return (
     <Sheet
       title={isLeaving ? 'Leave without saving?' : title}
-      onClose={hasChanges && !isLeaving ? () => setLeaving(true) : onClose}
+      onClose={hasChanges ? () => setLeaving(!isLeaving) : onClose}
     >
       {isLeaving ? (
         <Stack>
@@ -51,6 +51,9 @@ export default function AddressSheet({ address, isFirst, onSaved, onClose }: Pro
             label="Landmark (optional)"
             placeholder="Blue gate, opposite the bank"
           />
+          {guessedSpot && (
+            <Notice>{`The pin starts in ${guessedSpot}. Move it to this address: the baker follows the pin.`}</Notice>
+          )}
           <PlaceField value={pin} onChange={setPin} />
           {!pin && <Notice>You can save it without a pin, and add one before a delivery.</Notice>}
           <FormField control={control} name="label" label="Save as" placeholder="Home, Work, Mum’s" />

@@ -6,6 +6,7 @@ import { useCurrentPlace } from '../../hooks/useCurrentPlace';
 import { useDestination } from '../../hooks/useDestination';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { destinationAt, destinationChosen, type Destination } from '../../stores/place';
+import { useAddressesQuery } from '../../stores/placesApi';
 import { Button } from '../ui/Button';
 import { Stack } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
@@ -28,6 +29,7 @@ export function LocationChooser({ intro, onChosen }: Props) {
   const account = useAccount();
   const destination = useDestination();
   const isDemo = useAppSelector(state => state.settings.isDemo);
+  const hasAddresses = Boolean(useAddressesQuery(undefined, { skip: !account }).data?.items.length);
   const [hasTyped, setTyped] = useState(false);
   const field = useRef<TextInput>(null);
 
@@ -71,10 +73,10 @@ export function LocationChooser({ intro, onChosen }: Props) {
       )}
       <PlaceSearch ref={field} label="Type an address" onStart={() => setTyped(true)} onChoose={choose} />
       {isTyping && shortcuts}
-      {account && destination && (
+      {account && (destination || hasAddresses) && (
         <Section title="Saved addresses">
           <AddressPicker
-            value={destination.addressId ?? null}
+            value={destination?.addressId ?? null}
             onChange={address => choose(destinationAt(address))}
           />
         </Section>
