@@ -224,5 +224,11 @@ export const discoveryRoutes = {
     params: z.object({ code: z.string().max(200) }),
     produces: 'image/png',
   },
+  'GET /previews/photos/:id': {
+    summary: 'A public photo as the picture of a shared link',
+    access: 'public',
+    params: byId,
+    produces: 'image/jpeg',
+  },
   ...favouriteRoutes,
 } as const satisfies Routes;

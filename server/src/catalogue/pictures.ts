@@ -2,7 +2,9 @@ import type { Picture } from '@homebaker/domain/contract';
 import { drawingCode, drawingFromCode, drawSvg, type Drawing } from '@homebaker/domain/drawing';
 import { LRUCache } from 'lru-cache';
 import type { Sharp } from 'sharp';
+import { readPublicPhoto } from '../media';
 import type { Api } from '../platform/api';
+import type { Context } from '../platform/context';
 
 const CARD_WIDTH = 480;
 const PREVIEW = { width: 1200, height: 630, background: '#FBEBDD' };
@@ -12,15 +14,19 @@ export const pictureOf = (drawing: Drawing, photoIds: readonly string[]): Pictur
   photoId: photoIds[0] ?? null,
 });
 
+async function openImage(bytes: Buffer, density?: number): Promise<Sharp> {
+  // Loaded on first use, to keep it out of the server's start.
+  const { default: sharp } = await import('sharp');
+  return sharp(bytes, { density });
+}
+
 const imageCache = (max: number, density: number, encode: (image: Sharp) => Sharp) =>
   new LRUCache<string, Buffer>({
     max,
     // An image that is pushed out while it is being made must still reach whoever asked for it.
     ignoreFetchAbort: true,
     async fetchMethod(code) {
-      // Loaded on first use, to keep it out of the server's start.
-      const { default: sharp } = await import('sharp');
-      return encode(sharp(Buffer.from(drawSvg(drawingFromCode(code))), { density })).toBuffer();
+      return encode(await openImage(Buffer.from(drawSvg(drawingFromCode(code))), density)).toBuffer();
     },
   });
 
@@ -37,7 +43,14 @@ const IMAGES = [
   ],
 ] as const;
 
-export function drawingRoutes(api: Api): void {
+export function pictureRoutes(api: Api, ctx: Context): void {
+  // Chat apps do not all read WebP, in which photos are stored.
+  api.route('GET /previews/photos/:id', async ({ params, reply }) => {
+    const photo = await openImage(await readPublicPhoto(ctx, params.id));
+    reply.header('cache-control', 'public, max-age=86400');
+    return photo.resize(PREVIEW).flatten(PREVIEW).jpeg().toBuffer();
+  });
+
   for (const [route, images] of IMAGES) {
     api.route(route, ({ params, reply }) => {
       reply.header('cache-control', 'public, max-age=2592000');

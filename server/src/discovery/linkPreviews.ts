@@ -45,7 +45,7 @@ export async function serveLinkPreviews(api: Api, ctx: Context, follower: Market
   const origin = ctx.config.PUBLIC_URL;
 
   function pageFor({ title, description, picture }: Preview, path: string): string {
-    const image = picture.photoId ? `media/${picture.photoId}/full` : `previews/${picture.drawingCode}`;
+    const image = picture.photoId ? `photos/${picture.photoId}` : picture.drawingCode;
     const tags = html`<title>${title} · Homebaker</title>
       <meta name="description" content="${description}" />
       <meta property="og:type" content="website" />
@@ -53,7 +53,7 @@ export async function serveLinkPreviews(api: Api, ctx: Context, follower: Market
       <meta property="og:title" content="${title}" />
       <meta property="og:description" content="${description}" />
       <meta property="og:url" content="${origin}${path}" />
-      <meta property="og:image" content="${origin}${API_PREFIX}/${image}" />
+      <meta property="og:image" content="${origin}${API_PREFIX}/previews/${image}" />
       <meta name="twitter:card" content="summary_large_image" />`;
     // A function, because a replacement string would give "$&" in a name a meaning.
     return page.replace(/<title>.*?<\/title>/, () => tags.markup);
