@@ -1,18 +1,45 @@
 import { button, expect, YABA } from './fixtures';
 
-/** Puts 1 kg of Chocolate fudge from Ada's Oven in a new tab's cart, and opens Checkout. */
+/** Opens Checkout on a saved cart of 2 kg of Chocolate fudge from Ada's Oven. */
 export async function openCheckout({ openAs, request }, email) {
-  const { rows } = await (
-    await request.get('/api/v1/home', { params: { lat: YABA.lat, lng: YABA.lng } })
-  ).json();
-  expect(rows.length).toBeGreaterThan(0);
+  const get = async path =>
+    (await request.get(`/api/v1${path}`, { params: { lat: YABA.lat, lng: YABA.lng } })).json();
+  const product = (await get('/home')).rows
+    .flatMap(row => row.items)
+    .find(item => item.name === 'Chocolate fudge');
+  const offer = (await get(`/products/${product.id}/offers`)).items.find(
+    item => item.kitchenName === 'Ada’s Oven',
+  );
+  const { listingId, bakerId, kitchenName, pricePerKgMinor } = offer;
+  const cart = {
+    kitchen: { id: bakerId, name: kitchenName },
+    lines: [
+      {
+        listingId,
+        weightGrams: 2000,
+        quantity: 1,
+        flavour: null,
+        shape: null,
+        tiers: 1,
+        eggless: false,
+        message: 'Happy 60th, Mum',
+      },
+    ],
+    listings: { [listingId]: { listingId, rateMinor: pricePerKgMinor } },
+    preselect: null,
+    waiting: null,
+  };
   const page = await openAs(email);
-  await button(page, /Chocolate fudge/)
-    .first()
-    .click();
-  await page.getByRole('radio', { name: /Ada’s Oven/ }).click();
-  await button(page, /^Add/).click();
-  await button(page, /^Checkout/).click();
-  await expect(button(page, /^Pay ₦/)).toBeEnabled();
-  return page;
+  // Away from the app, which would save its own cart over this one.
+  await page.goto('/sandbox');
+  await page.evaluate(saved => {
+    const state = JSON.parse(sessionStorage.getItem('persist:homebaker'));
+    sessionStorage.setItem('persist:homebaker', JSON.stringify({ ...state, cart: JSON.stringify(saved) }));
+  }, cart);
+  await page.goto('/checkout');
+  await expect(payButton(page)).toBeEnabled();
+  return { page, product, offer };
 }
+
+export const payButton = page => button(page, /^Pay ₦/);
+export const choice = (page, name) => page.getByRole('radio', { name, exact: typeof name === 'string' });

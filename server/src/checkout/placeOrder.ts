@@ -1,6 +1,5 @@
 import { formatMoney, MARKETS, SURPRISE_NEEDS_PHONE } from '@homebaker/domain';
 import { readPhone } from '@homebaker/domain/phone';
-import { sql } from 'kysely';
 import {
   createOrder,
   findOrder,
@@ -12,7 +11,7 @@ import {
 } from '../orders';
 import type { Context } from '../platform/context';
 import { violates, type Db } from '../platform/database';
-import { conflict, invalid, notFound } from '../platform/errors';
+import { conflict, invalid, notFound, signedOut } from '../platform/errors';
 import { priceBasket } from './basket';
 import { earlierOrders, type OrderRequest } from './earlierOrders';
 import { deliveryFrom, pickupFrom, type Handover } from './handover';
@@ -28,15 +27,14 @@ function phoneIn(ctx: Context, request: OrderRequest, field: 'buyerPhone' | 'rec
   return reading?.value ?? null;
 }
 
-async function buyerPhoneFor(db: Db, buyerId: string, request: OrderRequest): Promise<string | null> {
-  const phone =
-    request.buyerPhone ??
-    (await db.selectFrom('users').select('phone').where('id', '=', buyerId).executeTakeFirstOrThrow()).phone;
-  if (request.isSurprise && !phone) {
-    throw invalid('buyerPhone', SURPRISE_NEEDS_PHONE);
-  }
-  return phone;
-}
+/** A retry may arrive while the first request is still running, and she may be deleting her account. */
+const lockBuyer = (trx: Db, buyerId: string): Promise<{ phone: string | null }> =>
+  trx
+    .selectFrom('users')
+    .select('phone')
+    .where(eb => eb.and({ id: buyerId, deletedAt: null }))
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(signedOut);
 
 /** Locks the buyer, then the kitchen, then orders. A refusal undoes the replacing too. */
 async function takePlace(
@@ -46,13 +44,15 @@ async function takePlace(
   request: OrderRequest,
   delivery?: Handover,
 ): Promise<OrderRow> {
-  // A retry may arrive while the first request is still running.
-  await sql`select pg_advisory_xact_lock(hashtext(${buyerId}))`.execute(trx);
+  const buyer = await lockBuyer(trx, buyerId);
   const { same, replaced } = await earlierOrders(trx, buyerId, request);
   if (same) {
     return same;
   }
-  const buyerPhone = await buyerPhoneFor(trx, buyerId, request);
+  const buyerPhone = request.buyerPhone ?? buyer.phone;
+  if (request.isSurprise && !buyerPhone) {
+    throw invalid('buyerPhone', SURPRISE_NEEDS_PHONE);
+  }
   const basket = await priceBasket(trx, buyerId, request, ctx.clock.now(), { lock: true });
   const { kitchen, items, subtotalMinor } = basket;
   const handover = delivery ?? pickupFrom(kitchen);
@@ -72,20 +72,21 @@ async function takePlace(
       throw statusChanged();
     }
   }
-  const {
-    idempotencyKey,
-    quoteId,
-    slotStart,
-    allergyNote,
-    giftNote,
-    recipientName,
-    recipientPhone,
-    isSurprise,
-  } = request;
+  const { idempotencyKey, slotStart } = request;
   return createOrder(ctx, trx, {
     ...handover,
-    ...{ buyerId, buyerPhone, idempotencyKey, quoteId, slotStart, subtotalMinor, totalMinor },
-    ...{ allergyNote, giftNote, recipientName, recipientPhone, isSurprise },
+    buyerId,
+    buyerPhone,
+    idempotencyKey,
+    slotStart,
+    subtotalMinor,
+    totalMinor,
+    quoteId: request.quoteId,
+    allergyNote: request.allergyNote,
+    giftNote: request.giftNote,
+    recipientName: request.recipientName,
+    recipientPhone: request.recipientPhone,
+    isSurprise: request.isSurprise,
     bakerId: kitchen.id,
     cityId: kitchen.cityId,
     kitchenName: kitchen.kitchenName,

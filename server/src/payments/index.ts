@@ -5,7 +5,6 @@ import { followRefunds, onRefundEvent, sendRefund } from './refundDelivery';
 import { routes } from './routes';
 
 export { refundableMinor } from './refundable';
-export { refundStuck } from './refundNews';
 export { retryRefund, startRefund, withdrawRefunds } from './refunds';
 export { askTogether, AT_ONCE } from './sweeping';
 export type { PaymentRow, RefundRow } from './tables';

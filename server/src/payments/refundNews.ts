@@ -4,13 +4,9 @@ import { post } from '../ledger';
 import { notify } from '../notifications';
 import type { Context } from '../platform/context';
 import type { Db, Tables } from '../platform/database';
-import type { Event } from '../platform/jobs';
 import { announce } from '../platform/live';
 import type { ProviderRefund } from '../providers/paystack/refunds';
 import type { RefundRow } from './tables';
-
-/** A refund has failed, and waits for an operator to send it again. */
-export const refundStuck: Event<{ refundId: string; orderId: string }> = { name: 'refund stuck' };
 
 const POLL_EVERY_MS = HOUR_MS;
 
@@ -75,9 +71,6 @@ async function change(
     if (refund.status === 'processed') {
       const lines = { refunds_due: refund.amountMinor, paystack: -refund.amountMinor };
       await post(trx, { kind: 'refund_paid', reference: refund.id, at: now, orderId: refund.orderId, lines });
-    }
-    if (refund.status === 'failed') {
-      await ctx.jobs.emit(trx, refundStuck, { refundId: refund.id, orderId: refund.orderId });
     }
     await tellOfRefund(ctx, trx, refund);
   });

@@ -26,10 +26,9 @@ export function PayBar({ choices: { query, basket, slotStart, hasLostSlot }, pri
     slotStart &&
     timeZone &&
     formatSlot({ slotStart, slotEnd: Date.parse(slotStart) + HOUR_MS, timeZone }, now);
-  const needsAddress =
-    isDelivery &&
-    (!basket.addressId ||
-      Boolean(query.currentData?.obstacle && query.currentData.obstacle.code !== 'provider_down'));
+  const obstacle = query.currentData?.obstacle;
+  const missing =
+    obstacle?.code === 'provider_down' ? 'Waiting for the delivery fee' : 'Choose an address for delivery';
   const moreChanges = priceChanges.length > CHANGES_SHOWN ? ' Other prices have changed too.' : '';
   return (
     <>
@@ -44,9 +43,7 @@ export function PayBar({ choices: { query, basket, slotStart, hasLostSlot }, pri
         </Notice>
       )}
       <Text variant="label" colour="quiet" centred aria-live="polite">
-        {needsAddress
-          ? 'Choose an address for delivery'
-          : dotted(isDelivery ? 'Delivery' : 'Pick-up', slot || 'choose a time')}
+        {obstacle ? missing : dotted(isDelivery ? 'Delivery' : 'Pick-up', slot || 'choose a time')}
       </Text>
       <Button
         label={totalMinor === null ? 'Pay' : `Pay ${money.exact(totalMinor)}`}
