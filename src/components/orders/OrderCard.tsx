@@ -21,7 +21,7 @@ export function OrderCard({ order, nowMs }: { order: OrderSummary; nowMs: number
       onPress={() => navigation.navigate('Order', { id: order.id })}
     >
       <Row gap="md">
-        {first && <PictureTile picture={first.picture} width={84} />}
+        {first && <PictureTile picture={first.picture} width={72} />}
         <Stack grow gap="xs">
           <Row spread wrap>
             <OrderStatusBadge status={order.status} />
