@@ -1,18 +1,16 @@
-import { z } from 'zod';
-import { TEXT_LIMITS } from '../limits';
-import { byId, text } from './fields';
-import type { Routes } from './route';
+import { operatorBooksRoutes } from './operatorBooks';
+import { operatorMarketRoutes } from './operatorMarket';
+import { operatorOrderRoutes } from './operatorOrders';
+import { operatorPeopleRoutes } from './operatorPeople';
 
-export type AuditAction = 'baker_approved' | 'baker_refused' | 'baker_suspended' | 'baker_reinstated';
+export * from './operatorBooks';
+export * from './operatorMarket';
+export * from './operatorOrders';
+export * from './operatorPeople';
 
 export const operatorRoutes = {
-  'POST /operator/bakers/:id/status': {
-    summary: 'Approves, refuses, suspends or reinstates a kitchen',
-    access: 'operator',
-    params: byId,
-    body: z.object({
-      status: z.enum(['approved', 'refused', 'suspended']),
-      reason: text(TEXT_LIMITS.note).default(''),
-    }),
-  },
-} as const satisfies Routes;
+  ...operatorBooksRoutes,
+  ...operatorMarketRoutes,
+  ...operatorOrderRoutes,
+  ...operatorPeopleRoutes,
+};

@@ -1,12 +1,13 @@
 import type { BakerStatus } from '@homebaker/domain';
 import type { AuditAction } from '@homebaker/domain/contract';
-import { kitchenStatusChanged, loadKitchen } from '../kitchens';
+import { kitchenStatusChanged, loadKitchen, type Kitchen } from '../kitchens';
 import { notify } from '../notifications';
-import type { Viewer } from '../platform/api';
+import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
+import type { Db } from '../platform/database';
 import { conflict, forbidden, invalid } from '../platform/errors';
 import { announce } from '../platform/live';
-import { audited } from './audit';
+import { audited, type Deed } from './audit';
 
 interface Decision {
   from: BakerStatus[];
@@ -25,50 +26,53 @@ const DECISIONS: Decision[] = [
   { from: ['suspended'], to: 'approved', action: 'baker_reinstated', title: 'Your kitchen is open again', body: 'Buyers can see your listings, and your payouts will resume.' },
 ];
 
-export async function setBakerStatus(
+/** The caller holds the kitchen's lock. Orders, quotes and payouts follow through the event. */
+export async function changeKitchenStatus(
   ctx: Context,
-  operator: Viewer,
-  bakerId: string,
-  { status, reason }: { status: BakerStatus; reason: string },
-): Promise<void> {
-  await audited(ctx, operator, async trx => {
-    const kitchen = await loadKitchen(trx, bakerId, { lock: true });
-    if (kitchen.userId === operator.id) {
-      throw forbidden('Another operator must decide about your own kitchen.');
-    }
-    const decision = DECISIONS.find(({ from, to }) => from.includes(kitchen.status) && to === status);
-    if (!decision) {
-      throw conflict('status_changed', `This kitchen is ${kitchen.status} now. Please check it again.`);
-    }
-    if (!decision.body && !reason) {
-      throw invalid('reason', 'Give a reason. The baker will read it.');
-    }
-    if (status === 'approved') {
-      await trx
+  trx: Db,
+  kitchen: Kitchen,
+  status: BakerStatus,
+  reason: string,
+): Promise<Deed> {
+  const decision = DECISIONS.find(({ from, to }) => from.includes(kitchen.status) && to === status);
+  if (!decision) {
+    throw conflict('status_changed', `This kitchen is ${kitchen.status} now. Please check it again.`);
+  }
+  const { action, title, body = reason } = decision;
+  if (!body) {
+    throw invalid('reason', 'Give a reason. The baker will read it.');
+  }
+  const { id: bakerId, userId } = kitchen;
+  const statusReason = decision.body ? '' : reason;
+  await trx.updateTable('bakers').set({ status, statusReason }).where('id', '=', bakerId).execute();
+  await notify(ctx, trx, { userId, kind: 'kitchen', title, body, link: '/kitchen', byEmail: true });
+  await announce(trx, [userId], ['Account', 'Kitchen']);
+  await ctx.jobs.emit(trx, kitchenStatusChanged, { bakerId, status });
+  return {
+    action,
+    subject: kitchen.kitchenName,
+    about: [userId],
+    before: { status: kitchen.status },
+    after: { status, ...(reason && { reason }) },
+  };
+}
+
+export function bakerStatusRoutes(api: Api, ctx: Context): void {
+  api.route('POST /operator/bakers/:id/status', async ({ viewer, params, body: { status, reason } }) => {
+    await audited(ctx, viewer, async trx => {
+      const kitchen = await loadKitchen(trx, params.id, { lock: true });
+      if (kitchen.userId === viewer.id) {
+        throw forbidden('Another operator must decide about your own kitchen.');
+      }
+      const owner = await trx
         .selectFrom('users')
-        .select('id')
-        .where(eb => eb.and({ id: kitchen.userId }))
-        .where('deletedAt', 'is', null)
-        .where('blockedAt', 'is', null)
-        .executeTakeFirstOrThrow(() => conflict('account_closed', 'Her account is blocked or deleted.'));
-    }
-    const statusReason = decision.body ? '' : reason;
-    await trx.updateTable('bakers').set({ status, statusReason }).where('id', '=', bakerId).execute();
-    await notify(ctx, trx, {
-      userId: kitchen.userId,
-      kind: 'kitchen',
-      title: decision.title,
-      body: decision.body ?? reason,
-      link: '/kitchen',
+        .selectAll()
+        .where('id', '=', kitchen.userId)
+        .executeTakeFirstOrThrow();
+      if (status === 'approved' && (owner.blockedAt || owner.deletedAt)) {
+        throw conflict('account_closed', `Her account is ${owner.deletedAt ? 'deleted' : 'blocked'}.`);
+      }
+      return changeKitchenStatus(ctx, trx, kitchen, status, reason);
     });
-    await announce(trx, [kitchen.userId], ['Account', 'Kitchen']);
-    await ctx.jobs.emit(trx, kitchenStatusChanged, { bakerId, status });
-    return {
-      action: decision.action,
-      subject: kitchen.kitchenName,
-      about: [kitchen.userId],
-      before: { status: kitchen.status },
-      after: { status, ...(reason && { reason }) },
-    };
   });
 }

@@ -1,5 +1,5 @@
-import type { AuditAction } from '@homebaker/domain/contract';
-import type { Generated } from 'kysely';
+import type { AuditAction, BookDifference } from '@homebaker/domain/contract';
+import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 import type { Json } from '../platform/database';
 
 interface AuditEntryTable {
@@ -16,8 +16,20 @@ interface AuditEntryTable {
   at: Date;
 }
 
+/** One day's check of the ledger against Paystack. */
+interface ReconciliationTable {
+  id: Generated<string>;
+  day: string;
+  checkedAt: Date | null;
+  checkedCount: Generated<number>;
+  differences: ColumnType<BookDifference[], never, string>;
+  differenceCount: GeneratedAlways<number>;
+  explanation: Generated<string>;
+}
+
 declare module '../platform/database' {
   interface Tables {
     auditEntries: AuditEntryTable;
+    reconciliations: ReconciliationTable;
   }
 }

@@ -1,0 +1,176 @@
+import { z } from 'zod';
+import { ORDER_STATUSES } from '../lifecycle';
+import { TEXT_LIMITS } from '../limits';
+import { DISPUTE_KINDS, REFUND_BEARERS } from '../orders';
+import { PAYMENT_STATUSES, REFUND_STATUSES } from '../statuses';
+import { dispute } from './disputes';
+import { byId, instant, listOf, minor, photo, requiredText } from './fields';
+import { marketDay } from './operatorBooks';
+import { searchPage } from './operatorMarket';
+import { orderAddress, orderSummary } from './orders';
+import type { Routes } from './route';
+
+const party = z.object({ name: z.string(), email: z.string().nullable(), phone: z.string().nullable() });
+
+const managedOrder = orderSummary.extend({
+  buyer: party,
+  baker: party,
+  address: orderAddress.nullable(),
+  recipientName: z.string(),
+  recipientPhone: z.string().nullable(),
+  allergyNote: z.string(),
+  giftNote: z.string(),
+  subtotalMinor: z.number(),
+  deliveryFeeMinor: z.number(),
+  commissionMinor: z.number(),
+  bakerEarningsMinor: z.number(),
+  leftToRefundMinor: z.number(),
+  isFrozen: z.boolean(),
+  readyPhotos: z.array(photo),
+  designPhotos: z.array(photo),
+  history: z.array(
+    z.object({
+      status: z.enum(ORDER_STATUSES),
+      actor: z.enum(['buyer', 'baker', 'operator', 'system']),
+      reason: z.string(),
+      at: instant,
+    }),
+  ),
+  payments: z.array(
+    z.object({ id: z.string(), method: z.string(), status: z.enum(PAYMENT_STATUSES), paidMinor: z.number() }),
+  ),
+  refunds: z.array(
+    z.object({
+      id: z.string(),
+      amountMinor: z.number(),
+      status: z.enum(REFUND_STATUSES),
+      failureReason: z.string(),
+      createdAt: instant,
+    }),
+  ),
+  disputes: z.array(dispute),
+  review: z
+    .object({
+      id: z.string(),
+      stars: z.number(),
+      text: z.string(),
+      reply: z.string().nullable(),
+      photos: z.array(photo),
+      hiddenAt: instant.nullable(),
+    })
+    .nullable(),
+});
+export type ManagedOrder = z.output<typeof managedOrder>;
+
+const queueItem = z.object({
+  id: z.string(),
+  kind: z.enum([
+    ...DISPUTE_KINDS,
+    'refund_failed',
+    'refund_needs_attention',
+    'payout_needs_otp',
+    'payout_needs_attention',
+    'dead_jobs',
+    'application',
+    'books',
+  ]),
+  /** The order, kitchen, day or name of the job that it opens. */
+  target: z.string(),
+  title: z.string(),
+  subject: z.string(),
+  detail: z.string(),
+  amountMinor: z.number().nullable(),
+  dueAt: instant.nullable(),
+  since: instant,
+});
+export type QueueItem = z.output<typeof queueItem>;
+
+const note = requiredText(TEXT_LIMITS.note);
+const refund = z.object({ amountMinor: minor, borneBy: z.enum(REFUND_BEARERS) });
+const deadJobs = z.object({ name: requiredText(TEXT_LIMITS.line) });
+
+const onId = { access: 'operator', params: byId } as const;
+
+export const operatorOrderRoutes = {
+  'GET /operator/queue': {
+    summary: 'The first 100 things that wait for an operator: chargebacks by deadline, then the oldest',
+    access: 'operator',
+    response: listOf(queueItem).extend({ total: z.number() }),
+  },
+  'GET /operator/orders': {
+    summary: 'Orders by number, e-mail address, phone or kitchen, newest first',
+    access: 'operator',
+    query: searchPage.extend({
+      status: z.enum(ORDER_STATUSES).optional(),
+      from: marketDay.optional(),
+      to: marketDay.optional(),
+    }),
+    response: listOf(
+      orderSummary
+        .pick({ id: true, number: true, status: true, kitchenName: true, totalMinor: true, createdAt: true })
+        .extend({ buyerEmail: z.string().nullable(), isDisputed: z.boolean() }),
+    ),
+  },
+  'GET /operator/orders/:id': {
+    ...onId,
+    summary: 'An order with its people, timeline, photos, money and disputes',
+    response: managedOrder,
+  },
+  'GET /operator/orders/:id/messages': {
+    ...onId,
+    summary: 'What its buyer and baker wrote, hidden messages too, oldest first',
+    query: searchPage.omit({ q: true }),
+    response: listOf(
+      z.object({
+        id: z.string(),
+        isFromBuyer: z.boolean(),
+        text: z.string(),
+        photos: z.array(photo),
+        hiddenAt: instant.nullable(),
+        createdAt: instant,
+      }),
+    ),
+  },
+  'POST /operator/orders/:id/steps': {
+    ...onId,
+    summary: 'Cancels a live order with all its money back, or completes one that nobody came for',
+    body: z.object({ action: z.enum(['call_off', 'close_unclaimed']), reason: note }),
+  },
+  'POST /operator/orders/:id/refunds': {
+    ...onId,
+    summary: 'Refunds part or all, if what is left to refund is still what the operator saw',
+    body: refund.extend({ expectedLeftMinor: minor, note }),
+  },
+  'POST /operator/disputes/:id/resolution': {
+    ...onId,
+    summary: 'Ends a dispute with or without a refund. Both sides read the note',
+    body: z.object({ note, refund: refund.optional(), chargeback: z.enum(['won', 'lost']).optional() }),
+  },
+  'POST /operator/refunds/:id/retry': { ...onId, summary: 'Sends a failed refund again' },
+  'POST /operator/payouts/:id/retry': { ...onId, summary: 'Sends a refused payout again' },
+  'POST /operator/payouts/:id/otp': {
+    ...onId,
+    summary: 'Releases a payout with the code that Paystack sent',
+    body: z.object({ otp: requiredText(20).transform(typed => typed.replace(/[\s-]/g, '')) }),
+  },
+  'POST /operator/dead-jobs/retry': {
+    summary: 'Queues the oldest 500 dead jobs of one name again',
+    access: 'operator',
+    body: deadJobs,
+  },
+  'POST /operator/dead-jobs/discard': {
+    summary: 'Drops the oldest 500 dead jobs of one name',
+    access: 'operator',
+    body: deadJobs.extend({ reason: note }),
+  },
+  'POST /operator/reviews/:id/hide': {
+    ...onId,
+    summary: 'Hides a review and takes it out of the rating',
+    body: z.object({ reason: note }),
+  },
+  'POST /operator/messages/:id/hide': {
+    ...onId,
+    summary: 'Hides a message from both sides',
+    body: z.object({ reason: note }),
+  },
+} as const satisfies Routes;

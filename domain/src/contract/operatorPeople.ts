@@ -1,0 +1,113 @@
+import { z } from 'zod';
+import { BAKER_STATUSES } from '../eligibility';
+import { WEEKDAYS } from '../hours';
+import { TEXT_LIMITS } from '../limits';
+import { byId, email, instant, listOf, photo, requiredText, text } from './fields';
+import { searchPage } from './operatorMarket';
+import { orderAddress } from './orders';
+import type { Routes } from './route';
+
+const managedBakerRow = z.object({
+  id: z.string(),
+  kitchenName: z.string(),
+  cityName: z.string(),
+  pickupArea: z.string(),
+  email: z.string().nullable(),
+  status: z.enum(BAKER_STATUSES),
+  ratingAvg: z.number().nullable(),
+  ratingCount: z.number(),
+  createdAt: instant,
+});
+
+const managedBaker = managedBakerRow.extend({
+  userId: z.string(),
+  name: z.string(),
+  phone: z.string(),
+  story: z.string(),
+  photos: z.array(photo),
+  exactAddress: orderAddress.nullable(),
+  radiusKm: z.number(),
+  offersDelivery: z.boolean(),
+  offersPickup: z.boolean(),
+  hours: z.record(z.enum(WEEKDAYS), z.array(z.object({ open: z.string(), close: z.string() }))),
+  leadTimeHours: z.number(),
+  dailyCap: z.number().nullable(),
+  paused: z.boolean(),
+  statusReason: z.string(),
+  listingCount: z.number(),
+  bankAccount: z
+    .object({
+      bankName: z.string(),
+      lastDigits: z.string(),
+      holderName: z.string(),
+      isConfirmed: z.boolean(),
+    })
+    .nullable(),
+  heldMinor: z.number(),
+  payableMinor: z.number(),
+});
+export type ManagedBaker = z.output<typeof managedBaker>;
+
+const managedAccount = z.object({
+  id: z.string(),
+  email: z.string(),
+  name: z.string(),
+  phone: z.string().nullable(),
+  isOperator: z.boolean(),
+  blockedAt: instant.nullable(),
+  kitchenId: z.string().nullable(),
+  kitchenName: z.string().nullable(),
+  createdAt: instant,
+});
+export type ManagedAccount = z.output<typeof managedAccount>;
+
+const reason = text(TEXT_LIMITS.note).default('');
+
+export const operatorPeopleRoutes = {
+  'GET /operator/bakers': {
+    summary: 'Kitchens, newest first',
+    access: 'operator',
+    query: searchPage.extend({ status: z.enum(BAKER_STATUSES).optional() }),
+    response: listOf(managedBakerRow),
+  },
+  'GET /operator/bakers/:id': {
+    summary: 'A kitchen, with everything that its baker sent',
+    access: 'operator',
+    params: byId,
+    response: managedBaker,
+  },
+  'POST /operator/bakers/:id/status': {
+    summary: 'Approves, refuses, suspends or reinstates a kitchen',
+    access: 'operator',
+    params: byId,
+    body: z.object({ status: z.enum(['approved', 'refused', 'suspended']), reason }),
+  },
+  'POST /operator/bakers/:id/settlement': {
+    summary: 'Records that her payable balance, if it is still the one shown, was settled outside Paystack',
+    access: 'operator',
+    params: byId,
+    body: z.object({ expectedMinor: z.int(), note: requiredText(TEXT_LIMITS.note) }),
+  },
+  'GET /operator/accounts': {
+    summary: 'Accounts by e-mail address, phone or name, newest first',
+    access: 'operator',
+    query: searchPage.extend({ only: z.enum(['operators', 'blocked']).optional() }),
+    response: listOf(managedAccount),
+  },
+  'POST /operator/accounts/:id/block': {
+    summary: 'Blocks or unblocks an account. Blocking signs it out and suspends its kitchen',
+    access: 'operator',
+    params: byId,
+    body: z.object({ blocked: z.boolean(), reason }),
+  },
+  'POST /operator/operators': {
+    summary: 'Makes the account with this address an operator, creating it if need be',
+    access: 'operator',
+    body: z.object({ email }),
+  },
+  'DELETE /operator/operators/:id': {
+    summary: 'Takes away an operator’s rights, unless she is the last',
+    access: 'operator',
+    params: byId,
+  },
+} as const satisfies Routes;

@@ -1,0 +1,112 @@
+import { inZone } from '@homebaker/domain';
+import { sql } from 'kysely';
+import type { Api } from '../platform/api';
+import type { Context } from '../platform/context';
+import { csvDownload, inBatches, type CsvCell } from '../platform/csv';
+import type { Db } from '../platform/database';
+import { audited } from './audit';
+import { marketZone, spanOf, within, type Span } from './days';
+import { pastCursor } from './lists';
+
+interface Book {
+  columns: string[];
+  rows(db: Db, span: Span, stamp: (instant: Date) => string): AsyncGenerator<CsvCell[]>;
+}
+
+const creditedTo = (...accounts: string[]) => sql<number>`(
+  select coalesce(-sum(amount_minor), 0) from ledger_entries where order_id = orders.id and account = any(${accounts}))`;
+
+const orders: Book = {
+  // prettier-ignore
+  columns: ['Order', 'Ordered', 'Slot', 'Status', 'City', 'Kitchen', 'Buyer', 'Fulfilment', 'Currency', 'Subtotal', 'Delivery fee', 'Total', 'Refunded', 'Commission', 'Baker’s earnings', 'Paystack reference'],
+  async *rows(db, span, stamp) {
+    const read = (last: { id: string } | undefined, limit: number) =>
+      db
+        .selectFrom('orders')
+        .innerJoin('users', 'users.id', 'buyerId')
+        .innerJoin('cities', 'cities.id', 'cityId')
+        .selectAll('orders')
+        .select([
+          'users.name as buyerName',
+          'cities.name as cityName',
+          sql<number>`(select coalesce(sum(amount_minor), 0) from refunds where payment_id = orders.payment_id)`.as(
+            'refundedMinor',
+          ),
+          creditedTo('commission').as('commissionMinor'),
+          creditedTo('baker_held', 'baker_payable').as('earningsMinor'),
+        ])
+        .where(within('orders.createdAt', span))
+        .where('paymentId', 'is not', null)
+        .where(pastCursor('orders', ['createdAt', 'position'], '>', last?.id))
+        .orderBy('orders.createdAt')
+        .orderBy('orders.position')
+        .limit(limit)
+        .execute();
+    for await (const order of inBatches<Awaited<ReturnType<typeof read>>[number]>(read)) {
+      const { subtotalMinor, deliveryFeeMinor, totalMinor, refundedMinor, commissionMinor, earningsMinor } =
+        order;
+      const amounts = [
+        subtotalMinor,
+        deliveryFeeMinor,
+        totalMinor,
+        refundedMinor,
+        commissionMinor,
+        earningsMinor,
+      ];
+      // prettier-ignore
+      yield [order.number, stamp(order.createdAt), stamp(order.slotStart), order.status, order.cityName, order.kitchenName, order.buyerName, order.fulfilment, order.currency, ...amounts.map(minor => ({ minor })), order.paymentId];
+    }
+  },
+};
+
+const ledger: Book = {
+  columns: ['Entry', 'Time', 'Kind', 'Reference', 'Account', 'Debit', 'Credit', 'Order', 'Kitchen'],
+  async *rows(db, span, stamp) {
+    const read = (last: { id: number } | undefined, limit: number) =>
+      db
+        .selectFrom('ledgerEntries')
+        .leftJoin('orders', 'orders.id', 'orderId')
+        .leftJoin('bakers', 'bakers.id', 'ledgerEntries.bakerId')
+        .selectAll('ledgerEntries')
+        .select(['number', 'bakers.kitchenName'])
+        .where(within('at', span))
+        .where(pastCursor('ledgerEntries', ['at', 'id'], '>', last?.id))
+        .orderBy('at')
+        .orderBy('ledgerEntries.id')
+        .limit(limit)
+        .execute();
+    for await (const entry of inBatches<Awaited<ReturnType<typeof read>>[number]>(read)) {
+      const amount = { minor: Math.abs(entry.amountMinor) };
+      const sides = entry.amountMinor > 0 ? [amount, null] : [null, amount];
+      yield [
+        entry.id,
+        stamp(entry.at),
+        entry.kind,
+        entry.reference,
+        entry.account,
+        ...sides,
+        entry.number,
+        entry.kitchenName,
+      ];
+    }
+  },
+};
+
+const BOOKS = { orders, ledger };
+
+export function exportRoutes(api: Api, ctx: Context): void {
+  api.route(
+    'GET /operator/exports/:book',
+    async ({ viewer, params: { book }, query: { from, to }, reply }) => {
+      await audited(ctx, viewer, async () => ({
+        action: 'exported',
+        subject: `The ${book}`,
+        after: { from, to },
+      }));
+      const timeZone = await marketZone(ctx.db);
+      const stamp = (instant: Date): string => inZone(instant, timeZone).format('YYYY-MM-DD HH:mm:ss');
+      const rows = BOOKS[book].rows(ctx.db, spanOf(from, to, timeZone), stamp);
+      return csvDownload(reply, `${book}-${from}-to-${to}.csv`, BOOKS[book].columns, rows);
+    },
+  );
+}

@@ -1,0 +1,76 @@
+import { formatMoney } from '@homebaker/domain';
+import { resolveDispute } from '../disputes';
+import {
+  bakerUserIdOf,
+  findOrder,
+  leftToRefundMinor,
+  lockOrder,
+  refundByOperator,
+  transition,
+  type OrderRow,
+} from '../orders';
+import type { Api } from '../platform/api';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/database';
+import { conflict } from '../platform/errors';
+import { audited, type Deed } from './audit';
+
+export const aboutOrder = async (trx: Db, order: OrderRow): Promise<Pick<Deed, 'subject' | 'about'>> => ({
+  subject: `Order ${order.number}`,
+  about: [order.buyerId, await bakerUserIdOf(trx, order)],
+});
+
+export function orderActionRoutes(api: Api, ctx: Context): void {
+  api.route('POST /operator/orders/:id/steps', async ({ viewer, params, body: { action, reason } }) => {
+    await audited(ctx, viewer, async trx => {
+      const order = await lockOrder(trx, params);
+      const { status } = await transition(ctx, trx, order, { action, actor: 'operator', reason });
+      return {
+        ...(await aboutOrder(trx, order)),
+        action: action === 'call_off' ? 'order_cancelled' : 'order_completed',
+        before: { status: order.status },
+        after: { status, reason },
+      };
+    });
+  });
+
+  api.route(
+    'POST /operator/orders/:id/refunds',
+    async ({ viewer, params, body: { expectedLeftMinor, note, ...refund } }) => {
+      await audited(ctx, viewer, async trx => {
+        const order = await lockOrder(trx, params);
+        const leftMinor = await leftToRefundMinor(trx, order);
+        // What makes a second click, or a second operator with the same idea, refund nothing.
+        if (leftMinor !== expectedLeftMinor) {
+          throw conflict(
+            'refund_changed',
+            `This order has just had a refund. ${formatMoney(leftMinor, order.currency)} is left.`,
+          );
+        }
+        const { status } = await refundByOperator(ctx, trx, order, { ...refund, reason: note });
+        return {
+          ...(await aboutOrder(trx, order)),
+          action: 'order_refunded',
+          before: { status: order.status, leftToRefundMinor: leftMinor },
+          after: { status, leftToRefundMinor: leftMinor - refund.amountMinor, ...refund, note },
+        };
+      });
+    },
+  );
+
+  api.route('POST /operator/disputes/:id/resolution', async ({ viewer, params, body }) => {
+    await audited(ctx, viewer, async trx => {
+      const { orderId, refundedMinor } = await resolveDispute(ctx, trx, params.id, {
+        ...body,
+        operatorId: viewer.id,
+      });
+      const { note, refund, chargeback } = body;
+      return {
+        ...(await aboutOrder(trx, await findOrder(trx, { id: orderId }))),
+        action: 'dispute_resolved',
+        before: { status: 'open' },
+        after: { status: chargeback ?? 'resolved', refundedMinor, borneBy: refund?.borneBy, note },
+      };
+    });
+  });
+}

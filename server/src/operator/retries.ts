@@ -1,0 +1,93 @@
+import { sql } from 'kysely';
+import { loadKitchen } from '../kitchens';
+import { findOrder } from '../orders';
+import { retryRefund } from '../payments';
+import { finalizePayout, retryPayout } from '../payouts';
+import type { Api } from '../platform/api';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/database';
+import { conflict, notFound } from '../platform/errors';
+import { DEAD_QUEUE } from '../platform/jobs';
+import { audited, type Deed } from './audit';
+import { aboutOrder } from './orderActions';
+
+const DEAD_JOBS_AT_ONCE = 500;
+
+/** Gives their payloads. */
+async function takeDeadJobs(trx: Db, name: string): Promise<unknown[]> {
+  const { rows } = await sql<{ payload: unknown }>`
+    delete from pgboss.job where name = ${DEAD_QUEUE} and id in (
+      select id from pgboss.job where name = ${DEAD_QUEUE} and data->>'job' = ${name}
+      order by created_on limit ${DEAD_JOBS_AT_ONCE}
+    ) returning data->'payload' as payload`.execute(trx);
+  if (rows.length === 0) {
+    throw conflict('status_changed', 'This has already been dealt with.');
+  }
+  return rows.map(row => row.payload);
+}
+
+async function aboutPayout(trx: Db, id: string): Promise<Omit<Deed, 'action'>> {
+  const { bakerId, amountMinor } = await trx
+    .selectFrom('payouts')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  const { kitchenName, userId } = await loadKitchen(trx, bakerId);
+  return { subject: kitchenName, about: [userId], after: { amountMinor } };
+}
+
+export function retryRoutes(api: Api, ctx: Context): void {
+  api.route('POST /operator/refunds/:id/retry', async ({ viewer, params: { id } }) => {
+    await audited(ctx, viewer, async trx => {
+      const { orderId, amountMinor, status } = await trx
+        .selectFrom('refunds')
+        .selectAll()
+        .where('id', '=', id)
+        .executeTakeFirstOrThrow(() => notFound('refund'));
+      await retryRefund(ctx, trx, id);
+      return {
+        ...(await aboutOrder(trx, await findOrder(trx, { id: orderId }))),
+        action: 'refund_retried',
+        before: { status },
+        after: { status: 'pending', amountMinor },
+      };
+    });
+  });
+
+  api.route('POST /operator/payouts/:id/retry', async ({ viewer, params: { id } }) => {
+    await audited(ctx, viewer, async trx => {
+      await retryPayout(ctx, trx, id);
+      return { action: 'payout_retried', ...(await aboutPayout(trx, id)) };
+    });
+  });
+
+  api.route('POST /operator/payouts/:id/otp', async ({ viewer, params: { id }, body }) => {
+    // The change is Paystack's, so its entry follows the call instead of sharing a transaction with it.
+    await finalizePayout(ctx, id, body.otp);
+    await audited(ctx, viewer, async trx => ({
+      action: 'payout_confirmed',
+      ...(await aboutPayout(trx, id)),
+    }));
+  });
+
+  api.route('POST /operator/dead-jobs/retry', async ({ viewer, body: { name } }) => {
+    const job = ctx.features.flatMap(feature => feature.jobs ?? []).find(known => known.name === name);
+    if (!job) {
+      throw notFound('kind of work');
+    }
+    await audited(ctx, viewer, async trx => {
+      const payloads = await takeDeadJobs(trx, name);
+      for (const payload of payloads) {
+        await ctx.jobs.enqueue(trx, job, payload);
+      }
+      return { action: 'jobs_retried', subject: name, after: { count: payloads.length } };
+    });
+  });
+
+  api.route('POST /operator/dead-jobs/discard', async ({ viewer, body: { name, reason } }) => {
+    await audited(ctx, viewer, async trx => {
+      const { length: count } = await takeDeadJobs(trx, name);
+      return { action: 'jobs_discarded', subject: name, after: { count, reason } };
+    });
+  });
+}

@@ -1,0 +1,63 @@
+import type { AuditEntry } from '@homebaker/domain/contract';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import { useState } from 'react';
+import { formatAuditValue, inWords } from '../../helpers/operatorWords';
+import { useMarketTime } from '../../hooks/useConsole';
+import { useMoney } from '../../hooks/useMoney';
+import { operatorBooksApi } from '../../stores/operatorBooksApi';
+import { EmptyState } from '../ui/EmptyState';
+import { Stack } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { ConsoleScreen } from './ConsoleScreen';
+import { SearchBox } from './SearchBox';
+import { PagedTable, TwoLines } from './Table';
+
+function Changes({ entry: { before, after } }: { entry: AuditEntry }) {
+  const { currency } = useMoney();
+  const valuesOf = (name: string): string =>
+    [before, after]
+      .flatMap(side => (side && name in side ? formatAuditValue(name, side[name], currency) : []))
+      .join(' → ');
+  return (
+    <Stack gap="none">
+      {Object.keys({ ...before, ...after }).map(name => (
+        <Text key={name} variant="small">{`${inWords(name)}: ${valuesOf(name)}`}</Text>
+      ))}
+    </Stack>
+  );
+}
+
+export default function AuditScreen() {
+  const { stamp } = useMarketTime();
+  const [q, setQ] = useState('');
+  const entries = operatorBooksApi.useAuditLogInfiniteQuery({ query: { q } });
+  return (
+    <ConsoleScreen section="OperatorAudit" title="Audit log" isRoot>
+      <SearchBox label="Operator, order number, kitchen or product" onSearch={setQ} />
+      <PagedTable
+        query={entries}
+        columns={[
+          {
+            title: 'What',
+            share: 1.4,
+            cell: entry => <TwoLines main={inWords(entry.action)} detail={entry.subject} />,
+          },
+          { title: 'Who', share: 1.3, cell: entry => entry.operator },
+          { title: 'When', cell: entry => stamp(entry.at) },
+          {
+            title: 'Change',
+            share: 2,
+            cell: entry => (entry.before || entry.after) && <Changes entry={entry} />,
+          },
+        ]}
+        empty={
+          <EmptyState
+            icon={ScrollText}
+            title="Nothing matches"
+            body="Everything that an operator changes is listed here."
+          />
+        }
+      />
+    </ConsoleScreen>
+  );
+}

@@ -1,0 +1,57 @@
+import { BAKER_STATUSES, type BakerStatus } from '@homebaker/domain';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
+import { useState } from 'react';
+import { formatRating } from '../../helpers/format';
+import { BAKER_STATUS_LABELS } from '../../helpers/operatorWords';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useMarketTime } from '../../hooks/useConsole';
+import { operatorPeopleApi } from '../../stores/operatorPeopleApi';
+import { Chips, type Option } from '../ui/Chips';
+import { EmptyState } from '../ui/EmptyState';
+import { BakerStatusBadge } from './BakerDecisions';
+import { ConsoleScreen } from './ConsoleScreen';
+import { SearchBox } from './SearchBox';
+import { PagedTable, TwoLines } from './Table';
+
+const FILTERS: Option<BakerStatus | ''>[] = [
+  { value: '', label: 'All' },
+  ...BAKER_STATUSES.map(value => ({ value, label: BAKER_STATUS_LABELS[value] })),
+];
+
+export default function BakersScreen() {
+  const { navigate } = useAppNavigation();
+  const { stamp } = useMarketTime();
+  const [q, setQ] = useState('');
+  const [status, setStatus] = useState<BakerStatus | ''>('');
+  const bakers = operatorPeopleApi.useManagedBakersInfiniteQuery({
+    query: { q, status: status || undefined },
+  });
+  return (
+    <ConsoleScreen section="OperatorBakers" title="Bakers" isRoot>
+      <SearchBox label="Kitchen, e-mail or phone" onSearch={setQ} />
+      <Chips scroll label="Status" options={FILTERS} selected={status} onPress={setStatus} />
+      <PagedTable
+        query={bakers}
+        onOpen={({ id }) => navigate('OperatorBaker', { id })}
+        columns={[
+          {
+            title: 'Kitchen',
+            share: 2,
+            cell: baker => <TwoLines main={baker.kitchenName} detail={baker.email} />,
+          },
+          { title: 'Status', share: 1.3, cell: baker => <BakerStatusBadge status={baker.status} /> },
+          { title: 'Area', share: 1.4, cell: baker => `${baker.pickupArea}, ${baker.cityName}` },
+          { title: 'Rating', cell: baker => formatRating(baker.ratingAvg, baker.ratingCount) },
+          { title: 'Applied', share: 1.3, cell: baker => stamp(baker.createdAt) },
+        ]}
+        empty={
+          <EmptyState
+            icon={ChefHat}
+            title={q || status ? 'No kitchen matches' : 'Nobody has applied yet'}
+            body="Bakers apply from Account in the app, once their city has been added."
+          />
+        }
+      />
+    </ConsoleScreen>
+  );
+}

@@ -1,0 +1,111 @@
+import { plural } from '@homebaker/domain';
+import type { BookDifference } from '@homebaker/domain/contract';
+import { formatMarketDay } from '../../helpers/operatorWords';
+import type { ScreenProps } from '../../helpers/routes';
+import { useAction } from '../../hooks/useAction';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useMarketTime } from '../../hooks/useConsole';
+import { useMoney } from '../../hooks/useMoney';
+import { operatorBooksApi } from '../../stores/operatorBooksApi';
+import { Button } from '../ui/Button';
+import { Row } from '../ui/Layout';
+import { Loaded } from '../ui/Loaded';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+import { ConsoleScreen } from './ConsoleScreen';
+import { Decision, reasonField } from './Decision';
+import { ReconciliationBadge } from './ReconciliationBadge';
+import { Table, TwoLines } from './Table';
+
+const KINDS: Record<BookDifference['kind'], string> = {
+  charge: 'Payment',
+  fee: 'Paystack’s fee',
+  refund: 'Refund',
+  transfer: 'Transfer',
+};
+
+function Differences({ differences }: { differences: BookDifference[] }) {
+  const { navigate } = useAppNavigation();
+  const money = useMoney();
+  const amount = (minor: number | null): string => (minor === null ? 'No record' : money.exact(minor));
+  return (
+    <Table
+      items={differences.map(each => ({ ...each, id: `${each.kind} ${each.reference}` }))}
+      columns={[
+        {
+          title: 'What',
+          share: 3,
+          cell: ({ kind, reference }) => (
+            <TwoLines main={KINDS[kind]} detail={`Paystack reference ${reference}`} />
+          ),
+        },
+        { title: 'Our ledger', numeric: true, cell: ({ ledgerMinor }) => amount(ledgerMinor) },
+        { title: 'Paystack', numeric: true, cell: ({ paystackMinor }) => amount(paystackMinor) },
+        {
+          title: '',
+          numeric: true,
+          cell: ({ orderId }) =>
+            orderId && (
+              <Button
+                compact
+                variant="secondary"
+                label="Open order"
+                onPress={() => navigate('OperatorOrder', { id: orderId })}
+              />
+            ),
+        },
+      ]}
+    />
+  );
+}
+
+export default function BooksDayScreen({ route: { params } }: ScreenProps<'OperatorBooksDay'>) {
+  const { stamp } = useMarketTime();
+  const query = operatorBooksApi.useReconciliationQuery({ params });
+  const [reconcile] = operatorBooksApi.useReconcileMutation();
+  const [explain] = operatorBooksApi.useExplainDifferencesMutation();
+  const checkAgain = useAction(() => reconcile({ params }).unwrap());
+  return (
+    <ConsoleScreen
+      section="OperatorBooks"
+      title={query.data ? `Books for ${formatMarketDay(query.data.day)}` : 'Books'}
+    >
+      <Loaded query={query}>
+        {check => (
+          <>
+            <ReconciliationBadge check={check} />
+            <Text colour="quiet">
+              {check.checkedAt
+                ? `${plural(check.checkedCount, 'record')} read from Paystack on ${stamp(check.checkedAt)}.`
+                : 'Reading Paystack’s lists. The result appears here by itself.'}
+            </Text>
+            {check.explanation ? <Notice>{check.explanation}</Notice> : null}
+            {check.differenceCount > 0 && <Differences differences={check.differences} />}
+            <Row wrap>
+              <Button
+                compact
+                variant="secondary"
+                label="Check again"
+                busy={checkAgain.busy}
+                onPress={checkAgain.run}
+              />
+              {check.differenceCount > 0 && !check.explanation && (
+                <Decision
+                  compact
+                  variant="primary"
+                  label="Explain"
+                  question="Explain these differences"
+                  effect="The day leaves the queue, and your note stays with it. The ledger is not changed."
+                  field={reasonField('Explanation')}
+                  confirm="Save explanation"
+                  done="Explanation saved"
+                  act={explanation => explain({ params, body: { explanation } }).unwrap()}
+                />
+              )}
+            </Row>
+          </>
+        )}
+      </Loaded>
+    </ConsoleScreen>
+  );
+}

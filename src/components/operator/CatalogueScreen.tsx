@@ -1,0 +1,84 @@
+import Cake from 'lucide-react-native/icons/cake';
+import { useState } from 'react';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useStarterCatalogue } from '../../hooks/useStarterCatalogue';
+import { operatorMarketApi } from '../../stores/operatorMarketApi';
+import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { Chips } from '../ui/Chips';
+import { EmptyState } from '../ui/EmptyState';
+import { Row, Stack } from '../ui/Layout';
+import { PictureTile } from '../ui/PictureTile';
+import { ConsoleScreen } from './ConsoleScreen';
+import { SearchBox } from './SearchBox';
+import { PagedTable, TwoLines } from './Table';
+
+export default function CatalogueScreen() {
+  const { navigate } = useAppNavigation();
+  const [q, setQ] = useState('');
+  const [category, setCategory] = useState('');
+  const categories = operatorMarketApi.useManagedCategoriesQuery().data?.items ?? [];
+  const products = operatorMarketApi.useManagedProductsInfiniteQuery({
+    query: { q, category: category || undefined },
+  });
+  const starter = useStarterCatalogue();
+  return (
+    <ConsoleScreen section="OperatorCatalogue" title="Catalogue" isRoot>
+      <Row wrap>
+        <Button compact label="Add a product" onPress={() => navigate('OperatorProduct')} />
+        <Button
+          compact
+          variant="secondary"
+          label="Edit categories"
+          onPress={() => navigate('OperatorCategories')}
+        />
+      </Row>
+      <SearchBox label="Find a product" onSearch={setQ} />
+      <Chips
+        scroll
+        label="Category"
+        options={[
+          { value: '', label: 'All' },
+          ...categories.map(({ id, name }) => ({ value: id, label: name })),
+        ]}
+        selected={category}
+        onPress={setCategory}
+      />
+      <PagedTable
+        query={products}
+        onOpen={({ id }) => navigate('OperatorProduct', { id })}
+        columns={[
+          {
+            title: 'Product',
+            share: 3,
+            cell: product => (
+              <Row gap="md">
+                <PictureTile picture={product.picture} width={48} />
+                <Stack grow>
+                  <TwoLines main={product.name} detail={product.unit ?? 'By weight'} />
+                </Stack>
+              </Row>
+            ),
+          },
+          { title: 'Category', cell: product => product.categoryName },
+          { title: 'Bakers listing it', cell: product => String(product.listingCount) },
+          {
+            title: 'Status',
+            cell: ({ active }) => <Badge label={active ? 'On' : 'Off'} tone={active ? 'good' : 'neutral'} />,
+          },
+        ]}
+        empty={
+          q || category ? (
+            <EmptyState icon={Cake} title="No product matches" body="Try fewer words or another category." />
+          ) : (
+            <EmptyState
+              icon={Cake}
+              title="The catalogue is empty"
+              action={{ label: 'Load the starter catalogue', run: starter.run }}
+            />
+          )
+        }
+      />
+    </ConsoleScreen>
+  );
+}

@@ -1,0 +1,100 @@
+import type { ManagedCity } from '@homebaker/domain/contract';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useWatch } from 'react-hook-form';
+import { formatCoordinates, readCoordinates } from '../../helpers/operatorForms';
+import type { ScreenProps } from '../../helpers/routes';
+import { useCityForm } from '../../hooks/useCityForm';
+import { operatorMarketApi } from '../../stores/operatorMarketApi';
+import { PinMap } from '../places/PinMap';
+import { PlaceSearch } from '../places/PlaceSearch';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { FormField } from '../ui/FormField';
+import { Loaded } from '../ui/Loaded';
+import { Section } from '../ui/Section';
+import { Columns } from './Columns';
+import { ConsoleScreen } from './ConsoleScreen';
+import { EditorExit } from './EditorExit';
+
+function CityEditor({ city }: { city?: ManagedCity }) {
+  const { form, busy, isSaved, submit } = useCityForm(city);
+  const { control } = form;
+  const [typedCentre, typedRadius] = useWatch({ control, name: ['centre', 'radiusKm'] });
+  const centre = readCoordinates(typedCentre);
+  const place: Parameters<typeof PinMap>[0]['onChange'] = point =>
+    form.setValue('centre', formatCoordinates(point), { shouldDirty: true, shouldValidate: true });
+  return (
+    <ConsoleScreen
+      section="OperatorCities"
+      title={city?.name ?? 'Add a city'}
+      footer={<Button label="Save city" busy={busy} onPress={submit} />}
+    >
+      <Columns
+        first={
+          <Section title="Where">
+            <FormField control={control} name="name" label="Name" />
+            <PlaceSearch label="Find its centre" onChoose={place} />
+            <FormField control={control} name="centre" label="Latitude and longitude" autoCorrect={false} />
+            <FormField
+              control={control}
+              name="radiusKm"
+              label="Radius in km"
+              inputMode="numeric"
+              hint="Buyers and bakers inside it belong to this city."
+            />
+            {centre.ok && (
+              <PinMap
+                value={centre.value}
+                radiusKm={Math.min(200, parseInt(typedRadius, 10)) || undefined}
+                onChange={place}
+              />
+            )}
+          </Section>
+        }
+        second={
+          <Section title="Time and money">
+            <FormField
+              control={control}
+              name="timeZone"
+              label="Time zone"
+              autoCapitalize="none"
+              autoCorrect={false}
+              hint="Every slot and deadline follows these clocks."
+            />
+            <FormField control={control} name="baseFeeMinor" label="Base delivery fee" inputMode="decimal" />
+            <FormField
+              control={control}
+              name="perKmFeeMinor"
+              label="Fee for each km"
+              inputMode="decimal"
+              hint="By road. The baker keeps the whole delivery fee."
+            />
+            <FormField
+              control={control}
+              name="commissionBasisPoints"
+              label="Commission in %"
+              inputMode="decimal"
+              hint="Of the subtotal. Orders already placed keep their own."
+            />
+          </Section>
+        }
+      />
+      <EditorExit isDirty={form.formState.isDirty} isSaved={isSaved} list="OperatorCities" />
+    </ConsoleScreen>
+  );
+}
+
+export default function CityScreen({ route }: ScreenProps<'OperatorCity'>) {
+  const id = route.params?.id;
+  const cities = operatorMarketApi.useManagedCitiesQuery();
+  const city = cities.data?.items.find(candidate => candidate.id === id);
+  return city || !id ? (
+    <CityEditor key={id} city={city} />
+  ) : (
+    <ConsoleScreen section="OperatorCities" title="City">
+      <Loaded query={cities}>
+        {() => <EmptyState icon={SearchX} title="We could not find that city." />}
+      </Loaded>
+    </ConsoleScreen>
+  );
+}

@@ -1,0 +1,150 @@
+import { plural } from '@homebaker/domain';
+import type { Dashboard } from '@homebaker/domain/contract';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatMarketDay } from '../../helpers/operatorWords';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useMarketTime } from '../../hooks/useConsole';
+import { useMoney } from '../../hooks/useMoney';
+import { operatorBooksApi } from '../../stores/operatorBooksApi';
+import { operatorMarketApi } from '../../stores/operatorMarketApi';
+import { Card } from '../ui/Card';
+import { Chips } from '../ui/Chips';
+import { Fact } from '../ui/Fact';
+import { Row, Stack } from '../ui/Layout';
+import { Loaded } from '../ui/Loaded';
+import { Notice } from '../ui/Notice';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+import { Columns } from './Columns';
+import { ConsoleScreen } from './ConsoleScreen';
+import { LaunchChecklist } from './LaunchChecklist';
+import { Table } from './Table';
+import { TakingsChart } from './TakingsChart';
+
+const PERIODS = [7, 30, 90].map(value => ({ value, label: `${value} days` }));
+
+const formatRate = (rate: number | null): string => (rate === null ? '–' : `${Math.round(rate * 100)} %`);
+
+function Figures({ dashboard: { days, acceptanceRate, onTimeRate } }: { dashboard: Dashboard }) {
+  const money = useMoney();
+  const total = (figure: Exclude<keyof Dashboard['days'][number], 'day'>): number =>
+    days.reduce((sum, day) => sum + day[figure], 0);
+  const figures = {
+    Takings: money.price(total('takingsMinor')),
+    Commission: money.price(total('commissionMinor')),
+    Refunded: money.price(total('refundsMinor')),
+    'Paid orders': String(total('orders')),
+    'Accepted by bakers': formatRate(acceptanceRate),
+    'On time': formatRate(onTimeRate),
+  };
+  return (
+    <Row wrap gap="md" align="stretch">
+      {Object.entries(figures).map(([label, figure]) => (
+        <View key={label} style={styles.figure}>
+          <Card>
+            <Stack gap="xs">
+              <Text variant="small" colour="quiet">
+                {label}
+              </Text>
+              <Text variant="figure">{figure}</Text>
+            </Stack>
+          </Card>
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+function Trade({ dashboard }: { dashboard: Dashboard }) {
+  const money = useMoney();
+  const { days, emptySearches } = dashboard;
+  const busyDays = days.filter(day => day.orders || day.commissionMinor || day.refundsMinor).reverse();
+  return (
+    <>
+      <Figures dashboard={dashboard} />
+      <Columns
+        first={
+          <Section title="Takings by day">
+            <TakingsChart days={days} />
+          </Section>
+        }
+        second={
+          <Section title="Searched for, not found">
+            <Card>
+              {emptySearches.length === 0 && (
+                <Text colour="quiet">Every search in these days found something.</Text>
+              )}
+              {emptySearches.map(({ text, cityName, count }) => (
+                <Fact
+                  key={`${cityName} ${text}`}
+                  label={`“${text}” in ${cityName}`}
+                  value={plural(count, 'time')}
+                />
+              ))}
+            </Card>
+          </Section>
+        }
+      />
+      {busyDays.length > 0 && (
+        <Section title="Day by day">
+          <Table
+            items={busyDays.map(day => ({ ...day, id: day.day }))}
+            columns={[
+              { title: 'Day', cell: ({ day }) => formatMarketDay(day) },
+              { title: 'Paid orders', numeric: true, cell: day => String(day.orders) },
+              { title: 'Takings', numeric: true, cell: day => money.exact(day.takingsMinor) },
+              { title: 'Refunded', numeric: true, cell: day => money.exact(day.refundsMinor) },
+              { title: 'Commission', numeric: true, cell: day => money.exact(day.commissionMinor) },
+            ]}
+          />
+        </Section>
+      )}
+    </>
+  );
+}
+
+function Period() {
+  const [days, setDays] = useState(30);
+  const { daysAgo } = useMarketTime();
+  const dashboard = operatorBooksApi.useDashboardQuery({
+    query: { from: daysAgo(days - 1), to: daysAgo(0) },
+  });
+  return (
+    <>
+      <Chips label="Period" options={PERIODS} selected={days} onPress={setDays} />
+      <Loaded query={{ ...dashboard, data: dashboard.currentData }}>
+        {data => <Trade dashboard={data} />}
+      </Loaded>
+    </>
+  );
+}
+
+export default function DashboardScreen() {
+  const { navigate } = useAppNavigation();
+  const query = operatorMarketApi.useConsoleOverviewQuery();
+  return (
+    <ConsoleScreen section="Operator" title="Dashboard" isRoot>
+      <Loaded query={query}>
+        {overview => (
+          <>
+            {overview.queueCount > 0 && (
+              <Notice
+                tone="warning"
+                action={{ label: 'Open the queue', run: () => navigate('OperatorQueue') }}
+              >
+                {`${plural(overview.queueCount, 'thing is', 'things are')} waiting for an operator.`}
+              </Notice>
+            )}
+            <LaunchChecklist overview={overview} />
+            {overview.hasBaker && <Period />}
+          </>
+        )}
+      </Loaded>
+    </ConsoleScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { flexGrow: 1, flexBasis: '30%', minWidth: 'auto', maxWidth: '100%' },
+});

@@ -1,0 +1,70 @@
+import { TEXT_LIMITS } from '@homebaker/domain';
+import { useState, type ComponentProps } from 'react';
+import { useAction } from '../../hooks/useAction';
+import { showAlert } from '../../services/alerts';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { TextField, type TextFieldProps } from '../ui/TextField';
+
+interface Props extends Omit<ComponentProps<typeof Button>, 'onPress'> {
+  question: string;
+  /** What will happen. */
+  effect: string;
+  /** The words on the button that does it. */
+  confirm: string;
+  /** Announced when it has worked. */
+  done: string;
+  field?: TextFieldProps;
+  act(typed: string): Promise<unknown>;
+}
+
+export const reasonField = (label: string): TextFieldProps => ({
+  label,
+  multiline: true,
+  maxCharacters: TEXT_LIMITS.note,
+});
+
+/** A button that asks before it acts. What was typed is still there if the question is closed and opened again. */
+export function Decision({ question, effect, confirm, done, field, act, ...button }: Props) {
+  const [isOpen, setIsOpen] = useState(false);
+  const [typed, setTyped] = useState(field?.defaultValue ?? '');
+  const [error, setError] = useState<string>();
+  const action = useAction(
+    async (text: string) => {
+      await act(text);
+      setIsOpen(false);
+      setTyped(field?.defaultValue === undefined ? '' : text);
+      showAlert({ tone: 'good', title: done });
+    },
+    failure => {
+      const belongsToField = field !== undefined && failure.fields !== undefined;
+      setError(belongsToField ? failure.message : undefined);
+      return belongsToField;
+    },
+  );
+  function change(text: string): void {
+    setTyped(text);
+    setError(undefined);
+  }
+  return (
+    <>
+      <Button variant="secondary" {...button} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet title={question} onClose={() => setIsOpen(false)}>
+          <Text colour="quiet">{effect}</Text>
+          {field && (
+            <TextField
+              {...field}
+              defaultValue={undefined}
+              value={typed}
+              onChangeText={change}
+              error={error}
+            />
+          )}
+          <Button label={confirm} busy={action.busy} onPress={() => action.run(typed)} />
+        </Sheet>
+      )}
+    </>
+  );
+}

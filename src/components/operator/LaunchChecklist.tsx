@@ -1,0 +1,67 @@
+import type { ResponseOf } from '@homebaker/domain/contract';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useStarterCatalogue } from '../../hooks/useStarterCatalogue';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Row, Stack } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { useTheme } from '../ui/theme';
+
+export function LaunchChecklist({ overview }: { overview: ResponseOf<'GET /operator/overview'> }) {
+  const theme = useTheme();
+  const { navigate } = useAppNavigation();
+  const starter = useStarterCatalogue();
+  // prettier-ignore
+  const steps = [
+    { isDone: overview.hasCity, title: 'Add a city', detail: 'Its centre, reach, fees and commission. Bakers there can then apply.', label: 'Add a city', run: () => navigate('OperatorCity') },
+    { isDone: overview.hasProducts, title: 'Fill the catalogue', detail: 'Start with our cakes, cookies and desserts. You can edit each one.', label: 'Load the starter catalogue', ...starter },
+    { isDone: overview.hasHelpContact, title: 'Say how to reach you', detail: 'The help contact, your terms and your privacy text.', label: 'Set the help contact', run: () => navigate('OperatorSettings') },
+    { isDone: overview.hasBaker, title: 'Approve bakers', detail: 'They apply from Account in the app. We e-mail you each application.', label: 'See applications', run: () => navigate('OperatorBakers') },
+    { isDone: overview.isLive, title: 'Go live', detail: 'Open the city to buyers. You can pause it at any time.', label: 'Choose a city to open', run: () => navigate('OperatorCities') },
+  ];
+  const next = steps.find(step => !step.isDone);
+  if (!next) {
+    return null;
+  }
+  return (
+    <Card highlighted>
+      <Row spread wrap>
+        <Text variant="heading">Get ready to launch</Text>
+        <Text
+          variant="small"
+          colour="quiet"
+        >{`${steps.filter(step => step.isDone).length} of ${steps.length} done`}</Text>
+      </Row>
+      {steps.map(step => (
+        <Row key={step.title} gap="md" align="flex-start">
+          {step.isDone ? (
+            <CircleCheck size={22} color={theme.good} />
+          ) : (
+            <Circle size={22} color={theme.fieldLine} />
+          )}
+          <Stack grow gap="xs" align="flex-start">
+            <Text variant="strong" colour={step.isDone ? 'quiet' : 'text'}>
+              {step.isDone ? `${step.title}: done` : step.title}
+            </Text>
+            {!step.isDone && (
+              <>
+                <Text variant="small" colour="quiet">
+                  {step.detail}
+                </Text>
+                <Button
+                  compact
+                  variant={step === next ? 'primary' : 'secondary'}
+                  label={step.label}
+                  busy={'busy' in step && step.busy}
+                  onPress={step.run}
+                />
+              </>
+            )}
+          </Stack>
+        </Row>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,78 @@
+import { isFinal, PAYMENT_METHOD_LABELS, type RefundStatus } from '@homebaker/domain';
+import type { ManagedOrder } from '@homebaker/domain/contract';
+import { useAction } from '../../hooks/useAction';
+import { useMoney } from '../../hooks/useMoney';
+import { operatorOrdersApi } from '../../stores/operatorOrdersApi';
+import { Card } from '../ui/Card';
+import { Fact } from '../ui/Fact';
+import { Stack } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+import { RefundButton } from './RefundButton';
+
+const METHODS: Partial<Record<string, string>> = PAYMENT_METHOD_LABELS;
+
+const REFUND_LABELS: Record<RefundStatus, string> = {
+  pending: 'Refund on its way',
+  processed: 'Refunded',
+  failed: 'Refund failed',
+  needs_attention: 'Refund waiting',
+};
+
+function Refund({
+  refund: { id, status, amountMinor, failureReason },
+}: {
+  refund: ManagedOrder['refunds'][number];
+}) {
+  const money = useMoney();
+  const [retryRefund] = operatorOrdersApi.useRetryRefundMutation();
+  const retry = useAction(() => retryRefund({ params: { id } }).unwrap());
+  return (
+    <>
+      <Fact label={REFUND_LABELS[status]} value={money.exact(-amountMinor)} />
+      {status === 'failed' && (
+        <Notice tone="warning" action={{ label: 'Send again', run: retry.run }}>
+          {failureReason || 'Paystack could not send it.'}
+        </Notice>
+      )}
+      {status === 'needs_attention' && (
+        <Notice tone="warning">
+          Paystack needs the buyer’s bank account. Her order’s page asks for it; remind her if she is slow.
+        </Notice>
+      )}
+    </>
+  );
+}
+
+export function OrderMoney({ order }: { order: ManagedOrder }) {
+  const money = useMoney();
+  const hasEnded = isFinal(order.status);
+  const isDisputed = order.disputes.some(({ status }) => status === 'open');
+  return (
+    <Section title="Money">
+      <Card>
+        <Fact label="Subtotal" value={money.exact(order.subtotalMinor)} />
+        {order.fulfilment === 'delivery' && (
+          <Fact label="Delivery" value={money.exact(order.deliveryFeeMinor)} />
+        )}
+        {order.payments.length === 0 && (
+          <Fact strong label="Not paid" value={money.exact(order.totalMinor)} />
+        )}
+        {order.payments.map(({ id, method, paidMinor }) => (
+          <Stack key={id} gap="none">
+            <Fact strong label={`Paid: ${METHODS[method] ?? 'another way'}`} value={money.exact(paidMinor)} />
+            <Text selectable variant="small" colour="quiet">{`Paystack reference ${id}`}</Text>
+          </Stack>
+        ))}
+        {order.refunds.map(refund => (
+          <Refund key={refund.id} refund={refund} />
+        ))}
+        <Fact strong label="Left to refund" value={money.exact(order.leftToRefundMinor)} />
+        {hasEnded && <Fact label="The baker earns" value={money.exact(order.bakerEarningsMinor)} />}
+        {hasEnded && <Fact label="Commission" value={money.exact(order.commissionMinor)} />}
+        {hasEnded && !isDisputed && order.leftToRefundMinor > 0 && <RefundButton order={order} />}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,173 @@
+import type { ManagedOrder } from '@homebaker/domain/contract';
+import { dotted, formatSlot, ORDER_STATUS_LABELS } from '../../helpers/format';
+import type { ScreenProps } from '../../helpers/routes';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useMarketTime } from '../../hooks/useConsole';
+import { useMoney } from '../../hooks/useMoney';
+import { useNow } from '../../hooks/useNow';
+import { operatorOrdersApi } from '../../stores/operatorOrdersApi';
+import { OrderItemRow } from '../orders/OrderItemRow';
+import { OrderStatusBadge } from '../orders/OrderStatusBadge';
+import { Card } from '../ui/Card';
+import { Fact } from '../ui/Fact';
+import { Row, Stack } from '../ui/Layout';
+import { LinkRow } from '../ui/LinkRow';
+import { Loaded } from '../ui/Loaded';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+import { Columns } from './Columns';
+import { ConsoleScreen } from './ConsoleScreen';
+import { Decision, reasonField } from './Decision';
+import { OrderDispute } from './OrderDispute';
+import { OrderMoney } from './OrderMoney';
+import { OrderMessages, OrderReview } from './OrderWords';
+import { Quotation } from './Quotation';
+
+const ACTORS = { buyer: 'by the buyer', baker: 'by the baker', operator: 'by an operator', system: '' };
+
+function Goods({ order }: { order: ManagedOrder }) {
+  const now = useNow();
+  return (
+    <Section title="What was ordered">
+      <Card>
+        {order.items.map((item, index) => (
+          <OrderItemRow key={index} item={item} />
+        ))}
+        <Fact
+          label={order.fulfilment === 'delivery' ? 'Delivery' : 'Pick-up'}
+          value={formatSlot(order, now)}
+        />
+        <Fact label="Address" value={dotted(order.address?.line ?? order.area, order.address?.notes)} />
+        <Quotation by="Recipient" text={dotted(order.recipientName, order.recipientPhone)} />
+        <Quotation by="Allergy note" text={order.allergyNote} />
+        <Quotation by="Gift note" text={order.giftNote} />
+        <Quotation by="The buyer’s reference photos" text="" photos={order.designPhotos} />
+        <Quotation by="The baker’s photo when it was ready" text="" photos={order.readyPhotos} />
+      </Card>
+    </Section>
+  );
+}
+
+function People({ order: { buyer, baker, bakerId, kitchenName } }: { order: ManagedOrder }) {
+  const { push } = useAppNavigation();
+  const { email } = buyer;
+  return (
+    <Section title="People">
+      <Card>
+        {email ? (
+          <LinkRow
+            label={`Buyer: ${buyer.name || email}`}
+            detail={dotted(email, buyer.phone)}
+            onPress={() => push('OperatorAccounts', { q: email })}
+          />
+        ) : (
+          <Text colour="quiet">The buyer has deleted her account.</Text>
+        )}
+        <LinkRow
+          label={`Baker: ${kitchenName}`}
+          detail={dotted(baker.email, baker.phone)}
+          onPress={() => push('OperatorBaker', { id: bakerId })}
+        />
+      </Card>
+    </Section>
+  );
+}
+
+function Timeline({ order }: { order: ManagedOrder }) {
+  const { stamp } = useMarketTime();
+  return (
+    <Section title="Timeline">
+      <Card>
+        {order.history.map(({ status, actor, reason, at }, index) => (
+          <Stack key={index} gap="none">
+            <Row spread wrap>
+              <Text variant="label">
+                {status === 'pending_payment' ? 'Ordered' : `${ORDER_STATUS_LABELS[status]} ${ACTORS[actor]}`}
+              </Text>
+              <Text variant="small" colour="quiet">
+                {stamp(at)}
+              </Text>
+            </Row>
+            {reason ? <Text variant="small">{reason}</Text> : null}
+          </Stack>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+function Steps({ order }: { order: ManagedOrder }) {
+  const money = useMoney();
+  const [takeStep] = operatorOrdersApi.useTakeOperatorStepMutation();
+  const steps = [
+    {
+      action: 'call_off',
+      label: 'Cancel order',
+      effect: `The buyer gets ${money.exact(order.leftToRefundMinor)} back, and the baker earns nothing.`,
+      confirm: 'Cancel and refund',
+      done: 'Order cancelled',
+    },
+    {
+      action: 'close_unclaimed',
+      label: 'Complete order',
+      effect: 'For an order that was made and that nobody came for. The baker is paid in full.',
+      confirm: 'Mark as completed',
+      done: 'Order completed',
+    },
+  ] as const;
+  return steps
+    .filter(({ action }) => order.actions.includes(action))
+    .map(({ action, ...words }) => (
+      <Decision
+        key={action}
+        compact
+        {...words}
+        question={`${words.label} ${order.number}?`}
+        field={reasonField('Reason, which both sides read')}
+        act={reason => takeStep({ params: { id: order.id }, body: { action, reason } }).unwrap()}
+      />
+    ));
+}
+
+export default function OrderScreen({ route: { params } }: ScreenProps<'OperatorOrder'>) {
+  const query = operatorOrdersApi.useManagedOrderQuery({ params });
+  return (
+    <ConsoleScreen
+      section="OperatorOrders"
+      title={`Order ${query.data?.number ?? ''}`}
+      onRefresh={query.refetch}
+    >
+      <Loaded query={query}>
+        {order => (
+          <>
+            <Row wrap spread>
+              <OrderStatusBadge status={order.status} />
+              <Row wrap>
+                <Steps order={order} />
+              </Row>
+            </Row>
+            <Columns
+              first={
+                <>
+                  {order.disputes.map(dispute => (
+                    <OrderDispute key={dispute.id} order={order} dispute={dispute} />
+                  ))}
+                  <Goods order={order} />
+                  <OrderMessages orderId={order.id} />
+                  {order.review && <OrderReview review={order.review} />}
+                </>
+              }
+              second={
+                <>
+                  <OrderMoney order={order} />
+                  <People order={order} />
+                  <Timeline order={order} />
+                </>
+              }
+            />
+          </>
+        )}
+      </Loaded>
+    </ConsoleScreen>
+  );
+}

@@ -1,0 +1,93 @@
+import { ORDER_STATUSES, type OrderStatus } from '@homebaker/domain';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useState } from 'react';
+import { ORDER_STATUS_LABELS } from '../../helpers/format';
+import type { ScreenProps } from '../../helpers/routes';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useMarketTime } from '../../hooks/useConsole';
+import { useMoney } from '../../hooks/useMoney';
+import { operatorOrdersApi } from '../../stores/operatorOrdersApi';
+import { OrderStatusBadge } from '../orders/OrderStatusBadge';
+import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import type { Option } from '../ui/Chips';
+import { EmptyState } from '../ui/EmptyState';
+import { Row } from '../ui/Layout';
+import { Select } from '../ui/Select';
+import { ConsoleScreen } from './ConsoleScreen';
+import { DayField } from './DayField';
+import { SearchBox } from './SearchBox';
+import { PagedTable, TwoLines } from './Table';
+
+const STATUSES: Option<OrderStatus | ''>[] = [
+  { value: '', label: 'Any status' },
+  // No order rests in "declined": it is refunded at once.
+  ...ORDER_STATUSES.filter(value => value !== 'declined').map(value => ({
+    value,
+    label: ORDER_STATUS_LABELS[value],
+  })),
+];
+
+export default function OrdersScreen({ route }: ScreenProps<'OperatorOrders'>) {
+  const { navigate } = useAppNavigation();
+  const money = useMoney();
+  const { stamp } = useMarketTime();
+  const [q, setQ] = useState(route.params?.q ?? '');
+  const [status, setStatus] = useState<OrderStatus | ''>('');
+  const [days, setDays] = useState<{ from?: string; to?: string }>({});
+  const orders = operatorOrdersApi.useManagedOrdersInfiniteQuery({
+    query: { q, status: status || undefined, ...days },
+  });
+  const hasDays = Boolean(days.from ?? days.to);
+  return (
+    <ConsoleScreen
+      section="OperatorOrders"
+      title="Orders"
+      isRoot={!route.params?.q}
+      onRefresh={orders.refetch}
+    >
+      <SearchBox label="Order number, e-mail, phone or kitchen" initial={q} onSearch={setQ} />
+      <Row wrap gap="md" align="flex-end">
+        <Select label="Status" options={STATUSES} value={status} onChange={setStatus} />
+        <DayField label="Ordered from" day={days.from} onChange={from => setDays({ ...days, from })} />
+        <DayField label="Ordered until" day={days.to} onChange={to => setDays({ ...days, to })} />
+        {hasDays && <Button variant="link" label="Any date" onPress={() => setDays({})} />}
+      </Row>
+      <PagedTable
+        query={orders}
+        onOpen={({ id }) => navigate('OperatorOrder', { id })}
+        columns={[
+          {
+            title: 'Order',
+            share: 1.3,
+            cell: order => <TwoLines main={order.number} detail={stamp(order.createdAt)} />,
+          },
+          {
+            title: 'Status',
+            share: 1.5,
+            cell: order => (
+              <Row wrap gap="xs">
+                <OrderStatusBadge status={order.status} />
+                {order.isDisputed && <Badge label="Disputed" tone="danger" />}
+              </Row>
+            ),
+          },
+          { title: 'Buyer', share: 1.8, cell: order => order.buyerEmail ?? 'Account deleted' },
+          { title: 'Kitchen', share: 1.4, cell: order => order.kitchenName },
+          { title: 'Total', numeric: true, cell: order => money.exact(order.totalMinor) },
+        ]}
+        empty={
+          q || status || hasDays ? (
+            <EmptyState
+              icon={ReceiptText}
+              title="No order matches"
+              body="An order number, e-mail address or phone must be whole. Part of a kitchen’s name is enough."
+            />
+          ) : (
+            <EmptyState icon={ReceiptText} title="Orders will appear here" />
+          )
+        }
+      />
+    </ConsoleScreen>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ResponseOf } from '@homebaker/domain/contract';
+import { useForm } from 'react-hook-form';
+import { showFieldErrors } from '../../helpers/forms';
+import { useAction } from '../../hooks/useAction';
+import { showAlert } from '../../services/alerts';
+import { operatorMarketApi } from '../../stores/operatorMarketApi';
+import { Button } from '../ui/Button';
+import { FormField } from '../ui/FormField';
+import { Loaded } from '../ui/Loaded';
+import { ConsoleScreen } from './ConsoleScreen';
+import { EditorExit } from './EditorExit';
+
+type Settings = ResponseOf<'GET /help'>;
+
+const FRAME = { section: 'OperatorSettings', title: 'Help and terms', isRoot: true, wide: false } as const;
+const LEGAL = {
+  multiline: true,
+  numberOfLines: 10,
+  maxCharacters: 20_000,
+  hint: 'Plain text. Leave an empty line between paragraphs.',
+};
+
+function SettingsEditor({ settings }: { settings: Settings }) {
+  const [edit] = operatorMarketApi.useEditSiteSettingsMutation();
+  const form = useForm<Settings>({ values: settings, resetOptions: { keepDirtyValues: true } });
+  const { control, formState } = form;
+  const { dirtyFields, isDirty } = formState;
+  const save = useAction(
+    async (values: Settings) => {
+      // Only what was changed here, so that another operator's edit of a different field stays.
+      await edit({
+        body: Object.fromEntries(Object.entries(values).filter(([name]) => name in dirtyFields)),
+      }).unwrap();
+      form.reset(values, { keepDirtyValues: false });
+      showAlert({ tone: 'good', title: 'Help and terms are saved' });
+    },
+    failure => showFieldErrors(form, failure),
+  );
+  return (
+    <ConsoleScreen
+      {...FRAME}
+      footer={
+        <Button
+          label="Save"
+          busy={save.busy}
+          disabled={!isDirty}
+          onPress={form.handleSubmit(values => save.run(values))}
+        />
+      }
+    >
+      <FormField
+        control={control}
+        name="helpEmail"
+        label="Help e-mail"
+        inputMode="email"
+        autoCapitalize="none"
+        hint="Buyers and bakers find this under Help."
+      />
+      <FormField control={control} name="helpPhone" label="Help phone (optional)" inputMode="tel" />
+      <FormField control={control} name="terms" label="Terms" {...LEGAL} />
+      <FormField control={control} name="privacy" label="Privacy" {...LEGAL} />
+      <EditorExit isDirty={isDirty} />
+    </ConsoleScreen>
+  );
+}
+
+export default function SettingsScreen() {
+  const settings = operatorMarketApi.useSiteSettingsQuery();
+  return settings.data ? (
+    <SettingsEditor settings={settings.data} />
+  ) : (
+    <ConsoleScreen {...FRAME}>
+      <Loaded query={settings}>{() => null}</Loaded>
+    </ConsoleScreen>
+  );
+}
