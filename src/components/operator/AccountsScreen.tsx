@@ -103,17 +103,17 @@ export default function AccountsScreen({ route }: ScreenProps<'OperatorAccounts'
           {
             title: 'Account',
             share: 2.5,
-            cell: account => (
+            render: account => (
               <TwoLines main={account.email} detail={dotted(account.name, account.kitchenName)} />
             ),
           },
-          { title: 'Role', cell: account => <Role account={account} /> },
-          { title: 'Phone', share: 1.3, cell: account => account.phone ?? '' },
+          { title: 'Role', render: account => <Role account={account} /> },
+          { title: 'Phone', share: 1.3, render: account => account.phone ?? '' },
           {
             title: '',
             share: 1.5,
             numeric: true,
-            cell: account => (
+            render: account => (
               <Row wrap>
                 <Button
                   compact

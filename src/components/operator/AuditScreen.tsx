@@ -40,14 +40,14 @@ export default function AuditScreen() {
           {
             title: 'What',
             share: 1.4,
-            cell: entry => <TwoLines main={inWords(entry.action)} detail={entry.subject} />,
+            render: entry => <TwoLines main={inWords(entry.action)} detail={entry.subject} />,
           },
-          { title: 'Who', share: 1.3, cell: entry => entry.operator },
-          { title: 'When', cell: entry => stamp(entry.at) },
+          { title: 'Who', share: 1.3, render: entry => entry.operator },
+          { title: 'When', render: entry => stamp(entry.at) },
           {
             title: 'Change',
             share: 2,
-            cell: entry => (entry.before || entry.after) && <Changes entry={entry} />,
+            render: entry => (entry.before || entry.after) && <Changes entry={entry} />,
           },
         ]}
         empty={

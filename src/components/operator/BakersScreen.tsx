@@ -37,12 +37,12 @@ export default function BakersScreen() {
           {
             title: 'Kitchen',
             share: 2,
-            cell: baker => <TwoLines main={baker.kitchenName} detail={baker.email} />,
+            render: baker => <TwoLines main={baker.kitchenName} detail={baker.email} />,
           },
-          { title: 'Status', share: 1.3, cell: baker => <BakerStatusBadge status={baker.status} /> },
-          { title: 'Area', share: 1.4, cell: baker => `${baker.pickupArea}, ${baker.cityName}` },
-          { title: 'Rating', cell: baker => formatRating(baker.ratingAvg, baker.ratingCount) },
-          { title: 'Applied', share: 1.3, cell: baker => stamp(baker.createdAt) },
+          { title: 'Status', share: 1.3, render: baker => <BakerStatusBadge status={baker.status} /> },
+          { title: 'Area', share: 1.4, render: baker => `${baker.pickupArea}, ${baker.cityName}` },
+          { title: 'Rating', render: baker => formatRating(baker.ratingAvg, baker.ratingCount) },
+          { title: 'Applied', share: 1.3, render: baker => stamp(baker.createdAt) },
         ]}
         empty={
           <EmptyState

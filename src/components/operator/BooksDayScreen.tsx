@@ -35,16 +35,16 @@ function Differences({ differences }: { differences: BookDifference[] }) {
         {
           title: 'What',
           share: 3,
-          cell: ({ kind, reference }) => (
+          render: ({ kind, reference }) => (
             <TwoLines main={KINDS[kind]} detail={`Paystack reference ${reference}`} />
           ),
         },
-        { title: 'Our ledger', numeric: true, cell: ({ ledgerMinor }) => amount(ledgerMinor) },
-        { title: 'Paystack', numeric: true, cell: ({ paystackMinor }) => amount(paystackMinor) },
+        { title: 'Our ledger', numeric: true, render: ({ ledgerMinor }) => amount(ledgerMinor) },
+        { title: 'Paystack', numeric: true, render: ({ paystackMinor }) => amount(paystackMinor) },
         {
           title: '',
           numeric: true,
-          cell: ({ orderId }) =>
+          render: ({ orderId }) =>
             orderId && (
               <Button
                 compact

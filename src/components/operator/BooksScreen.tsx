@@ -103,10 +103,10 @@ export default function BooksScreen() {
         query={checks}
         onOpen={({ day }) => navigate('OperatorBooksDay', { day })}
         columns={[
-          { title: 'Day', cell: ({ day }) => formatMarketDay(day) },
-          { title: 'Result', cell: check => <ReconciliationBadge check={check} /> },
-          { title: 'Records at Paystack', cell: check => String(check.checkedCount) },
-          { title: 'Checked', cell: ({ checkedAt }) => (checkedAt ? stamp(checkedAt) : '') },
+          { title: 'Day', render: ({ day }) => formatMarketDay(day) },
+          { title: 'Result', render: check => <ReconciliationBadge check={check} /> },
+          { title: 'Records at Paystack', render: check => String(check.checkedCount) },
+          { title: 'Checked', render: ({ checkedAt }) => (checkedAt ? stamp(checkedAt) : '') },
         ]}
         empty={
           <EmptyState

@@ -51,7 +51,7 @@ export default function CatalogueScreen() {
           {
             title: 'Product',
             share: 3,
-            cell: product => (
+            render: product => (
               <Row gap="md">
                 <PictureTile picture={product.picture} width={48} />
                 <Stack grow>
@@ -60,11 +60,13 @@ export default function CatalogueScreen() {
               </Row>
             ),
           },
-          { title: 'Category', cell: product => product.categoryName },
-          { title: 'Bakers listing it', cell: product => String(product.listingCount) },
+          { title: 'Category', render: product => product.categoryName },
+          { title: 'Bakers listing it', render: product => String(product.listingCount) },
           {
             title: 'Status',
-            cell: ({ active }) => <Badge label={active ? 'On' : 'Off'} tone={active ? 'good' : 'neutral'} />,
+            render: ({ active }) => (
+              <Badge label={active ? 'On' : 'Off'} tone={active ? 'good' : 'neutral'} />
+            ),
           },
         ]}
         empty={

@@ -87,7 +87,7 @@ export default function CategoriesScreen() {
             columns={[
               {
                 title: 'Category',
-                cell: ({ name, soldBy, productCount, hidden }) => (
+                render: ({ name, soldBy, productCount, hidden }) => (
                   <TwoLines
                     main={name}
                     detail={dotted(
@@ -101,7 +101,7 @@ export default function CategoriesScreen() {
               {
                 title: '',
                 numeric: true,
-                cell: category => <CategoryButtons category={category} all={items} />,
+                render: category => <CategoryButtons category={category} all={items} />,
               },
             ]}
           />

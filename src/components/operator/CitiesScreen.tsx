@@ -76,13 +76,13 @@ export default function CitiesScreen() {
                 {
                   title: 'City',
                   share: 1.4,
-                  cell: city => (
+                  render: city => (
                     <TwoLines main={city.name} detail={`${city.radiusKm} km around its centre`} />
                   ),
                 },
                 {
                   title: 'Status',
-                  cell: city => (
+                  render: city => (
                     <Badge
                       label={city.isLive ? 'Live' : 'Not live'}
                       tone={city.isLive ? 'good' : 'neutral'}
@@ -92,11 +92,12 @@ export default function CitiesScreen() {
                 {
                   title: 'Delivery',
                   share: 1.5,
-                  cell: city => `${money.price(city.baseFeeMinor)} + ${money.price(city.perKmFeeMinor)} a km`,
+                  render: city =>
+                    `${money.price(city.baseFeeMinor)} + ${money.price(city.perKmFeeMinor)} a km`,
                 },
-                { title: 'Commission', cell: city => formatCommission(city.commissionBasisPoints) },
-                { title: 'Bakers', share: 0.6, cell: city => String(city.bakerCount) },
-                { title: '', share: 1.3, numeric: true, cell: city => <CityButtons city={city} /> },
+                { title: 'Commission', render: city => formatCommission(city.commissionBasisPoints) },
+                { title: 'Bakers', share: 0.6, render: city => String(city.bakerCount) },
+                { title: '', share: 1.3, numeric: true, render: city => <CityButtons city={city} /> },
               ]}
             />
           )

@@ -91,11 +91,11 @@ function Trade({ dashboard }: { dashboard: Dashboard }) {
           <Table
             items={busyDays.map(day => ({ ...day, id: day.day }))}
             columns={[
-              { title: 'Day', cell: ({ day }) => formatMarketDay(day) },
-              { title: 'Paid orders', numeric: true, cell: day => String(day.orders) },
-              { title: 'Takings', numeric: true, cell: day => money.exact(day.takingsMinor) },
-              { title: 'Refunded', numeric: true, cell: day => money.exact(day.refundsMinor) },
-              { title: 'Commission', numeric: true, cell: day => money.exact(day.commissionMinor) },
+              { title: 'Day', render: ({ day }) => formatMarketDay(day) },
+              { title: 'Paid orders', numeric: true, render: day => String(day.orders) },
+              { title: 'Takings', numeric: true, render: day => money.exact(day.takingsMinor) },
+              { title: 'Refunded', numeric: true, render: day => money.exact(day.refundsMinor) },
+              { title: 'Commission', numeric: true, render: day => money.exact(day.commissionMinor) },
             ]}
           />
         </Section>

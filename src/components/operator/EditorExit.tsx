@@ -17,9 +17,13 @@ export function EditorExit({ isDirty, isSaved, list }: Props) {
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(isDirty && !isSaved, ({ data }) => setLeaving(data.action));
   useEffect(() => {
-    if (isSaved && list) {
-      const cameFrom = navigation.getState().routes.at(-2)?.name;
-      cameFrom?.startsWith('Operator') ? navigation.goBack() : navigation.replace(list);
+    if (!isSaved || !list) {
+      return;
+    }
+    if (navigation.getState().routes.at(-2)?.name.startsWith('Operator')) {
+      navigation.goBack();
+    } else {
+      navigation.replace(list);
     }
   }, [isSaved, list, navigation]);
   return (

@@ -60,21 +60,21 @@ export default function OrdersScreen({ route }: ScreenProps<'OperatorOrders'>) {
           {
             title: 'Order',
             share: 1.3,
-            cell: order => <TwoLines main={order.number} detail={stamp(order.createdAt)} />,
+            render: order => <TwoLines main={order.number} detail={stamp(order.createdAt)} />,
           },
           {
             title: 'Status',
             share: 1.5,
-            cell: order => (
+            render: order => (
               <Row wrap gap="xs">
                 <OrderStatusBadge status={order.status} />
                 {order.isDisputed && <Badge label="Disputed" tone="danger" />}
               </Row>
             ),
           },
-          { title: 'Buyer', share: 1.8, cell: order => order.buyerEmail ?? 'Account deleted' },
-          { title: 'Kitchen', share: 1.4, cell: order => order.kitchenName },
-          { title: 'Total', numeric: true, cell: order => money.exact(order.totalMinor) },
+          { title: 'Buyer', share: 1.8, render: order => order.buyerEmail ?? 'Account deleted' },
+          { title: 'Kitchen', share: 1.4, render: order => order.kitchenName },
+          { title: 'Total', numeric: true, render: order => money.exact(order.totalMinor) },
         ]}
         empty={
           q || status || hasDays ? (

@@ -116,23 +116,23 @@ export default function QueueScreen() {
                   {
                     title: 'What',
                     share: 2.6,
-                    cell: item => <TwoLines main={item.title} detail={dotted(item.subject, item.detail)} />,
+                    render: item => <TwoLines main={item.title} detail={dotted(item.subject, item.detail)} />,
                   },
                   {
                     title: 'Amount',
-                    cell: ({ amountMinor }) => (amountMinor === null ? '' : money.exact(amountMinor)),
+                    render: ({ amountMinor }) => (amountMinor === null ? '' : money.exact(amountMinor)),
                   },
                   {
                     title: 'Waiting',
                     share: 1.2,
-                    cell: ({ dueAt, since }) =>
+                    render: ({ dueAt, since }) =>
                       dueAt ? (
                         <Deadline leftMs={Date.parse(dueAt) - now} />
                       ) : (
                         formatSpan(now - Date.parse(since))
                       ),
                   },
-                  { title: '', share: 1.4, numeric: true, cell: item => <Remedies item={item} /> },
+                  { title: '', share: 1.4, numeric: true, render: item => <Remedies item={item} /> },
                 ]}
               />
             </>

@@ -11,7 +11,7 @@ import { Touchable } from '../ui/Touchable';
 interface Column<Item> {
   /** Empty for a column of buttons. */
   title: string;
-  cell(item: Item): ReactNode;
+  render(item: Item): ReactNode;
   /** Its share of the width. */
   share?: number;
   numeric?: boolean;
@@ -36,8 +36,8 @@ function Cell({ children, isFirst }: { children: ReactNode; isFirst?: boolean })
 function Cells<Item>({ item, columns }: { item: Item; columns: Column<Item>[] }) {
   const styles = useStyles();
   const isAtDesk = useIsAtDesk();
-  return columns.map(({ title, cell, share = 1, numeric }, index) => {
-    const value = cell(item);
+  return columns.map(({ title, render, share = 1, numeric }, index) => {
+    const value = render(item);
     const content = <Cell isFirst={index === 0}>{value}</Cell>;
     if (isAtDesk) {
       return (
