@@ -2,7 +2,7 @@ import { MARKETS } from '@homebaker/domain';
 import { readPhone } from '@homebaker/domain/phone';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../platform/context';
-import type { Db, Tables } from '../platform/database';
+import type { Tables } from '../platform/database';
 
 /** Keeps the rows that sort after the cursor's row. Use `<` for a list in descending order. */
 export function pastCursor(
