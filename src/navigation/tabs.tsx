@@ -1,9 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ComponentType } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ComponentType, ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '../components/ui/theme';
+import { OUT_OF_SIGHT, useTheme } from '../components/ui/theme';
 import type { ScreenRoute } from './screens';
 
 export interface TabRoute<Name extends string> extends ScreenRoute<Name> {
@@ -11,6 +12,14 @@ export interface TabRoute<Name extends string> extends ScreenRoute<Name> {
 }
 
 const TAB_BAR_HEIGHT = 60;
+
+/** A browser would keep the buttons of a tab left behind in the keyboard's order. */
+function Scene({ children }: { children: ReactNode }) {
+  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  return <View style={[styles.scene, isHidden && OUT_OF_SIGHT]}>{children}</View>;
+}
+
+const sceneOf = ({ children }: { children: ReactNode }) => <Scene>{children}</Scene>;
 
 export function createTabs(routes: TabRoute<string>[]): ComponentType {
   const { Navigator, Screen } = createBottomTabNavigator();
@@ -27,6 +36,7 @@ export function createTabs(routes: TabRoute<string>[]): ComponentType {
     const insets = useSafeAreaInsets();
     return (
       <Navigator
+        screenLayout={sceneOf}
         screenOptions={{
           headerShown: false,
           tabBarInactiveTintColor: theme.quiet,
@@ -40,4 +50,7 @@ export function createTabs(routes: TabRoute<string>[]): ComponentType {
   };
 }
 
-const styles = StyleSheet.create({ label: { fontSize: 12, lineHeight: 16, fontWeight: '600' } });
+const styles = StyleSheet.create({
+  scene: { flex: 1 },
+  label: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+});

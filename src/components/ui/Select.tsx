@@ -1,14 +1,12 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useRef } from 'react';
-import { Platform, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import type { Option } from './Chips';
 import { Field, type FieldProps } from './Field';
 import { Text } from './Text';
-import { makeStyles, radius, space, TOUCH_TARGET, useTheme } from './theme';
+import { makeStyles, OUT_OF_SIGHT, radius, space, TOUCH_TARGET, useTheme } from './theme';
 import { Touchable } from './Touchable';
-
-const OUT_OF_TAB_ORDER = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
 
 interface Props<Value> extends FieldProps {
   options: Option<Value>[];
@@ -34,7 +32,7 @@ export function Select<Value extends string | number>({
     <Field {...field}>
       <View>
         {/* The library's own trigger has no role on the web, so it only anchors the list, under ours. */}
-        <View aria-hidden style={[styles.anchor, OUT_OF_TAB_ORDER]}>
+        <View aria-hidden style={[styles.anchor, OUT_OF_SIGHT]}>
           <Dropdown
             ref={dropdown}
             // Copied, because the library writes to each option.

@@ -1,4 +1,4 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Platform, StyleSheet, useColorScheme, type ViewStyle } from 'react-native';
 
 const light = {
   page: '#FFF9F2',
@@ -50,6 +50,9 @@ export type Space = keyof typeof space;
 export const radius = { control: 14, card: 18, picture: 20, pill: 999 } as const;
 export const TOUCH_TARGET = 44;
 export const HEADING_FONT = 'Fraunces-SemiBold';
+
+/** On the web, hides a view from eyes and the keyboard, and keeps its size and scroll position. */
+export const OUT_OF_SIGHT = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
 
 export type Tone = 'neutral' | 'accent' | 'good' | 'warning' | 'danger';
 
