@@ -74,6 +74,13 @@ async function liveThrough(bakery, order, photoIds) {
   await ok(buyer.post(`/disputes/${dispute.id}/withdraw`));
 }
 
+async function haggle(buyer, baker, { id }) {
+  const note = () => ({ text: SAID, idempotencyKey: randomUUID() });
+  await ok(baker.post(`/kitchen/requests/${id}/messages`, note()));
+  await ok(buyer.post(`/designs/${id}/messages`, { ...note(), bakerId: baker.kitchenId }));
+  await ok(putQuote(baker, id, { notes: SAID }));
+}
+
 async function declinedOrder(bakery, scene) {
   const order = await bakery.paidOrder(scene);
   await ok(order.baker.post(`/kitchen/orders/${order.id}/steps`, { action: 'decline', reason: SAID }));
@@ -99,7 +106,7 @@ test('a buyer can download what we hold, and no table holds any of it once she i
   );
   const address = await ok(buyer.post('/addresses', { label: 'Zainab’s', line: LINE, notes: SAID, ...PIN }));
   const design = await sentDesign(buyer, { destination: PIN, message: HER.name, notes: SAID });
-  await ok(putQuote(baker, design.id, { notes: SAID }));
+  await haggle(buyer, baker, design);
   const order = await bakery.paidOrder({
     ...{ buyer, baker, listing, fulfilment: 'delivery', addressId: address.id, line: { message: HER.name } },
     ...{ giftNote: SAID, allergyNote: SAID, recipientName: HER.name, recipientPhone: HER.phone },
@@ -120,8 +127,12 @@ test('a buyer can download what we hold, and no table holds any of it once she i
     expect.arrayContaining(['users.email', 'orders.address']),
   );
 
+  const stranger = await bakery.paidOrder({ baker, listing, slot: '2027-02-13 18:00' });
   const books = await booksOf(bakery);
   await ok(buyer.delete('/me'));
+  expect((await bakery.rows('notifications')).map(row => row.link)).toContain(
+    `/kitchen/orders/${stranger.id}`,
+  );
   expect(await placesHolding(bakery, TRACES)).toEqual([]);
   await bakery.advance({ days: 10 });
   expect(await placesHolding(bakery, TRACES)).toEqual([]);
@@ -142,7 +153,7 @@ test('a baker is deleted once she has been paid, and no table holds her details'
   await ok(baker.post('/kitchen/application'));
   await ok(operator.post(`/operator/bakers/${baker.kitchenId}/status`, { status: 'approved' }));
   const listing = await bakery.listing(baker);
-  await ok(putQuote(baker, (await sentDesign(buyer)).id, { notes: SAID }));
+  await haggle(buyer, baker, await sentDesign(buyer));
   const order = await bakery.paidOrder({ buyer, baker, listing });
   await liveThrough(bakery, order, []);
   await declinedOrder(bakery, { buyer, baker, listing });

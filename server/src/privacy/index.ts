@@ -6,6 +6,7 @@ import type { Db } from '../platform/database';
 import { conflict } from '../platform/errors';
 import type { Feature, PersonalData } from '../platform/feature';
 import { countAgainst, type RateLimit } from '../system';
+import { eraseOthersNotices } from './othersNotices';
 
 const DOWNLOADS: RateLimit = {
   name: 'data downloads',
@@ -45,6 +46,7 @@ const deleteAccount = (ctx: Context, userId: string): Promise<void> =>
     if (blockers.length > 0) {
       throw conflict('deletion_waits', blockers.join(' '));
     }
+    await eraseOthersNotices(trx, userId);
     for (const holder of holdersOf(ctx).reverse()) {
       await holder.erase?.(ctx, trx, userId);
     }

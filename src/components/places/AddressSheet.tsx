@@ -51,10 +51,10 @@ export default function AddressSheet({ address, isFirst, onSaved, onClose }: Pro
             label="Landmark (optional)"
             placeholder="Blue gate, opposite the bank"
           />
+          <PlaceField value={pin} onChange={setPin} />
           {guessedSpot && (
             <Notice>{`The pin starts in ${guessedSpot}. Move it to this address: the baker follows the pin.`}</Notice>
           )}
-          <PlaceField value={pin} onChange={setPin} />
           {!pin && <Notice>You can save it without a pin, and add one before a delivery.</Notice>}
           <FormField control={control} name="label" label="Save as" placeholder="Home, Work, Mum’s" />
           <Button label="Save address" busy={busy} onPress={submit} />

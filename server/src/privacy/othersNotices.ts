@@ -1,0 +1,30 @@
+import { sql } from 'kysely';
+import type { Db } from '../platform/database';
+
+/**
+ * What others were told about her orders, designs and kitchen may name or quote her. Each such notice links to
+ * one of those by its id, and went to the other party or to an operator.
+ */
+export async function eraseOthersNotices(trx: Db, userId: string): Promise<void> {
+  await sql`
+    with dealings (id, buyer_id, baker_id) as (
+      select id, buyer_id, baker_id from orders
+      union all
+      select id, buyer_id, baker_id from designs join design_invitations on design_id = id
+    ), hers (id, other_id) as (
+      select dealings.id, bakers.user_id from dealings join bakers on bakers.id = baker_id where buyer_id = ${userId}
+      union
+      select dealings.id, buyer_id from dealings join bakers on bakers.id = baker_id where bakers.user_id = ${userId}
+    ), told (id, user_id) as (
+      select id, other_id from hers
+      union
+      select subjects.id, users.id
+      from (select id from hers union select id from bakers where user_id = ${userId}) as subjects, users
+      where is_operator
+    ), unsent as (
+      delete from outgoing_mail using told
+      where outgoing_mail.user_id = told.user_id and strpos(text, told.id::text) > 0
+    )
+    delete from notifications using told
+    where notifications.user_id = told.user_id and strpos(link, told.id::text) > 0`.execute(trx);
+}
