@@ -1,4 +1,5 @@
 import { inZone } from '@homebaker/domain';
+import sharp from 'sharp';
 import { addPhoto } from './support/conversations';
 import { button, expect, newEmail, snap, test, words } from './support/fixtures';
 
@@ -58,6 +59,16 @@ test('buyer and baker talk, with photos, on a network that fails', async ({ open
   await snap(buyer, 'messages-thread');
   await button(baker, 'Back').click();
   await expect(button(baker, 'Message')).toBeVisible();
+
+  const noise = { type: 'gaussian', mean: 128, sigma: 30 };
+  const sideways = await sharp({ create: { width: 4000, height: 2000, channels: 3, noise } })
+    .withMetadata({ orientation: 6 })
+    .jpeg()
+    .toBuffer();
+  const [upload] = await Promise.all([buyer.waitForResponse('**/api/v1/media'), addPhoto(buyer, sideways)]);
+  expect(Number(await upload.request().headerValue('content-length'))).toBeLessThan(sideways.length / 2);
+  const stored = await buyer.request.get((await upload.json()).fullUrl);
+  expect(await sharp(await stored.body()).metadata()).toMatchObject({ width: 800, height: 1600 });
 });
 
 test('news drops a banner and fills the inbox, and a muted kind only fills the inbox', async ({
@@ -102,15 +113,14 @@ test('a saved birthday brings a nudge a week before', async ({ openAs, advanceCl
   await button(page, 'Save reminder').click();
   await expect(page.getByRole('alert')).toHaveText([
     'Enter a name.',
-    'Enter a day from 1 to 31.',
     'Choose the month.',
+    'Enter a day from 1 to 31.',
   ]);
 
   const date = inZone(Date.now(), 'Africa/Lagos').add(9, 'days');
   await page.getByLabel('Whose is it?').fill('Mum');
   await page.getByRole('textbox', { name: 'Day' }).fill(date.format('D'));
-  await button(page, 'Month: Choose').click();
-  await page.getByText(date.format('MMMM'), { exact: true }).click();
+  await page.getByRole('radio', { name: date.format('MMM'), exact: true }).click();
   await snap(page, 'reminder-form');
   await button(page, 'Save reminder').click();
   await expect(button(page, 'Find a cake for Mum')).toBeVisible();

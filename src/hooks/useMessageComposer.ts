@@ -32,7 +32,7 @@ export function useMessageComposer(orderId: string): Composer {
   function change(part: Partial<MessageDraft>): void {
     key.current = nanoid();
     setRefusal(undefined);
-    dispatch(draftChanged({ orderId, ...part }));
+    dispatch(draftChanged({ key: orderId, ...part }));
   }
   const setPhotos = (photos: Photo[]): void => change({ photos });
   const picker = usePhotoUploads({ value: draft.photos, onChange: setPhotos, max: MOST_PHOTOS });
@@ -42,7 +42,7 @@ export function useMessageComposer(orderId: string): Composer {
       const photoIds = sent.photos.map(photo => photo.id);
       await post({ params: { id: orderId }, body: { text: sent.text, photoIds, idempotencyKey } }).unwrap();
       key.current = nanoid();
-      dispatch(draftSent({ orderId, ...sent }));
+      dispatch(draftSent({ key: orderId, ...sent }));
     },
     failure => {
       setRefusal(isRetryable(failure) ? undefined : failure.message);

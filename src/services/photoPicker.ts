@@ -1,14 +1,14 @@
 import { launchCamera, launchImageLibrary, type ImageLibraryOptions } from 'react-native-image-picker';
-import type { PhotoChoice, PhotoSource } from './photoTypes';
+import { LONGEST_SIDE, QUALITY, type PhotoChoice, type PhotoSource } from './photoTypes';
 
 export const PHOTO_SOURCES: PhotoSource[] = ['library', 'camera'];
 
-// Resizing spares the buyer's data, and turns an iPhone's HEIC into JPEG.
+// Resizing also turns an iPhone's HEIC into JPEG.
 const OPTIONS: ImageLibraryOptions = {
   mediaType: 'photo',
-  maxWidth: 2048,
-  maxHeight: 2048,
-  quality: 0.8,
+  maxWidth: LONGEST_SIDE,
+  maxHeight: LONGEST_SIDE,
+  quality: QUALITY,
   assetRepresentationMode: 'compatible',
   restrictMimeTypes: ['image/jpeg', 'image/png', 'image/heic', 'image/heif'],
 };

@@ -1,3 +1,7 @@
+/** Photos are shrunk to these before they are sent, to spare the sender's data. */
+export const LONGEST_SIDE = 2048;
+export const QUALITY = 0.8;
+
 export type PhotoSource = 'library' | 'camera';
 
 export interface PickedPhoto {

@@ -4,37 +4,39 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 export interface MessageDraft {
   text: string;
   photos: Photo[];
+  /** Only a review has them. */
+  stars?: number;
 }
 
 const EMPTY: MessageDraft = { text: '', photos: [] };
 const initialState: Record<string, MessageDraft> = {};
 
-/** What has been typed but not sent, by order. */
+/** Messages and reviews that have been typed but not sent. */
 export const messageDraftsSlice = createSlice({
   name: 'messageDrafts',
   initialState,
   reducers: {
     draftChanged(
       state,
-      { payload: { orderId, ...part } }: PayloadAction<Partial<MessageDraft> & { orderId: string }>,
+      { payload: { key, ...part } }: PayloadAction<Partial<MessageDraft> & { key: string }>,
     ) {
-      state[orderId] = { ...EMPTY, ...state[orderId], ...part };
+      state[key] = { ...EMPTY, ...state[key], ...part };
     },
     /** Keeps whatever was added while a slow network was still sending. */
-    draftSent(state, { payload: sent }: PayloadAction<MessageDraft & { orderId: string }>) {
-      const draft = state[sent.orderId] ?? EMPTY;
+    draftSent(state, { payload: sent }: PayloadAction<MessageDraft & { key: string }>) {
+      const draft = state[sent.key] ?? EMPTY;
       const text = draft.text.startsWith(sent.text)
         ? draft.text.slice(sent.text.length).trimStart()
         : draft.text;
       const photos = draft.photos.filter(photo => !sent.photos.some(({ id }) => id === photo.id));
       if (text === '' && photos.length === 0) {
-        delete state[sent.orderId];
+        delete state[sent.key];
       } else {
-        state[sent.orderId] = { text, photos };
+        state[sent.key] = { text, photos };
       }
     },
   },
-  selectors: { selectMessageDraft: (state, orderId: string): MessageDraft => state[orderId] ?? EMPTY },
+  selectors: { selectMessageDraft: (state, key: string): MessageDraft => state[key] ?? EMPTY },
 });
 
 export const { draftChanged, draftSent } = messageDraftsSlice.actions;

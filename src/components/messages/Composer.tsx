@@ -1,5 +1,5 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { ActivityIndicator, Platform, TextInput } from 'react-native';
+import { ActivityIndicator, Platform, TextInput, useWindowDimensions } from 'react-native';
 import { useMessageComposer } from '../../hooks/useMessageComposer';
 import { PHOTO_SOURCES } from '../../services/photoPicker';
 import { SOURCE_BUTTONS } from '../photos/PhotoField';
@@ -10,15 +10,17 @@ import { Row, Stack } from '../ui/Layout';
 import { makeStyles, radius, space, TOUCH_TARGET, useTheme } from '../ui/theme';
 
 const LABEL = 'Write a message';
-const LETTERS_A_LINE = 30;
+const BUTTONS_WIDTH = 156;
+const LETTER_WIDTH = 9;
 
 export function Composer({ orderId }: { orderId: string }) {
   const styles = useStyles();
   const theme = useTheme();
   const { text, photos, picker, error, canSend, isSending, setText, setPhotos, send } =
     useMessageComposer(orderId);
+  const lettersALine = Math.min(60, (useWindowDimensions().width - BUTTONS_WIDTH) / LETTER_WIDTH);
   // A phone's field grows by itself, and a browser's does not.
-  const rows = Math.min(4, Math.max(text.split('\n').length, Math.ceil(text.length / LETTERS_A_LINE)));
+  const rows = Math.min(4, Math.max(text.split('\n').length, Math.ceil(text.length / lettersALine)));
   return (
     <Stack gap="sm" style={styles.composer}>
       {(photos.length > 0 || picker.uploads.length > 0 || picker.note) && (

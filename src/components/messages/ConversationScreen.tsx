@@ -29,7 +29,12 @@ export default function ConversationScreen({ route }: ScreenProps<'Conversation'
   );
   return (
     // The whole screen shrinks, since a footer riding on the keyboard would cover the newest messages.
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
+    <KeyboardAvoidingView
+      automaticOffset
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.fill}
+    >
       <Screen title={data?.otherName ?? 'Messages'} scroll={false} actions={orderLink}>
         {/* Once it has loaded, the thread reports a lost connection for both. */}
         <Loaded query={{ ...query, error: data ? undefined : query.error }}>

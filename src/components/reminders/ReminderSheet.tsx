@@ -9,9 +9,8 @@ import { useAction } from '../../hooks/useAction';
 import { useDeleteReminderMutation, useSaveReminderMutation } from '../../stores/remindersApi';
 import { Button } from '../ui/Button';
 import { Chips } from '../ui/Chips';
+import { Field } from '../ui/Field';
 import { FormField } from '../ui/FormField';
-import { Row, Stack } from '../ui/Layout';
-import { Select } from '../ui/Select';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
@@ -20,7 +19,7 @@ const OCCASIONS: { value: ReminderOccasion; label: string }[] = [
   { value: 'anniversary', label: 'Anniversary' },
   { value: 'other', label: 'Other' },
 ];
-const MONTHS = 'January February March April May June July August September October November December'
+const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'
   .split(' ')
   .map((label, index) => ({ value: index + 1, label }));
 
@@ -80,26 +79,16 @@ export function ReminderSheet({ reminder, onClose }: { reminder?: Reminder; onCl
         placeholder={occasion === 'other' ? 'Office party' : 'Mum'}
         autoCapitalize="words"
       />
-      <Row align="flex-start" gap="md">
-        <Stack grow>
-          <FormField control={control} name="day" label="Day" inputMode="numeric" />
-        </Stack>
-        <Stack grow>
-          <Controller
-            control={control}
-            name="month"
-            render={({ field, fieldState }) => (
-              <Select
-                label="Month"
-                options={MONTHS}
-                value={field.value}
-                onChange={field.onChange}
-                error={fieldState.error?.message}
-              />
-            )}
-          />
-        </Stack>
-      </Row>
+      <Controller
+        control={control}
+        name="month"
+        render={({ field, fieldState }) => (
+          <Field label="Month" error={fieldState.error?.message}>
+            <Chips label="Month" options={MONTHS} selected={field.value} onPress={field.onChange} />
+          </Field>
+        )}
+      />
+      <FormField control={control} name="day" label="Day" inputMode="numeric" />
       {month === 2 && Number(day) === 29 && (
         <Text variant="small" colour="quiet">
           In years without 29 February, we count it as the 28th.

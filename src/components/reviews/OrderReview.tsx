@@ -1,23 +1,20 @@
-import { TEXT_LIMITS } from '@homebaker/domain';
-import type { Photo } from '@homebaker/domain/contract';
-import { yupResolver } from '@hookform/resolvers/yup';
+import { readText, TEXT_LIMITS } from '@homebaker/domain';
 import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
-import { number, object } from 'yup';
-import { showFieldErrors, textField } from '../../helpers/forms';
 import { useAction } from '../../hooks/useAction';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { draftChanged, draftSent, selectMessageDraft, type MessageDraft } from '../../stores/messageDrafts';
 import { useOrderReviewQuery, useWriteReviewMutation } from '../../stores/reviewsApi';
 import { PhotoField } from '../photos/PhotoField';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { FormField } from '../ui/FormField';
+import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
 import { ReviewCard } from './ReviewCard';
 import { StarPicker } from './Stars';
 
 const MOST_PHOTOS = 5;
-const schema = object({ stars: number().required(), text: textField(TEXT_LIMITS.note) });
 
 /** The form once the order is completed, then the review itself. Before that, nothing. */
 export function OrderReview({ orderId }: { orderId: string }) {
@@ -35,46 +32,54 @@ export function OrderReview({ orderId }: { orderId: string }) {
 }
 
 function ReviewForm({ orderId, kitchenName }: { orderId: string; kitchenName: string }) {
-  const form = useForm({ resolver: yupResolver(schema), defaultValues: { stars: 0, text: '' } });
-  const { field: stars } = useController({ control: form.control, name: 'stars' });
-  const [photos, setPhotos] = useState<Photo[]>([]);
+  const dispatch = useAppDispatch();
+  const key = `review of ${orderId}`;
+  const { stars = 0, text, photos } = useAppSelector(state => selectMessageDraft(state, key));
+  const change = (part: Partial<MessageDraft>): void => void dispatch(draftChanged({ key, ...part }));
   const [isUploading, setIsUploading] = useState(false);
   const [post, { isSuccess }] = useWriteReviewMutation();
   const submit = useAction(
-    (values: { stars: number; text: string }) =>
-      post({
+    async () => {
+      await post({
         params: { id: orderId },
-        body: { ...values, photoIds: photos.map(photo => photo.id) },
-      }).unwrap(),
+        body: { stars, text, photoIds: photos.map(photo => photo.id) },
+      }).unwrap();
+      dispatch(draftSent({ key, text, photos }));
+    },
     // After a lost reply the review is already there, and the refetch shows it.
-    failure => failure.kind === 'already_reviewed' || showFieldErrors(form, failure),
+    failure => failure.kind === 'already_reviewed',
   );
+  if (isSuccess) {
+    return <Notice tone="good">Thank you. Your review is posted.</Notice>;
+  }
+  const reading = readText(text, TEXT_LIMITS.note);
   return (
     <Card>
       <Text variant="heading">{`How was ${kitchenName}?`}</Text>
-      <StarPicker value={stars.value} onChange={stars.onChange} />
-      {stars.value > 0 && (
+      <StarPicker value={stars} onChange={chosen => change({ stars: chosen })} />
+      {stars > 0 && (
         <>
-          <FormField
-            control={form.control}
-            name="text"
+          <TextField
             label="Tell others about it (optional)"
             hint="Your review and photos are public, under your first name."
+            error={reading.ok ? undefined : reading.message}
             multiline
             maxCharacters={TEXT_LIMITS.note}
+            value={text}
+            onChangeText={typed => change({ text: typed })}
           />
           <PhotoField
             label="Photos (optional)"
             value={photos}
-            onChange={setPhotos}
+            onChange={chosen => change({ photos: chosen })}
             max={MOST_PHOTOS}
             onBusyChange={setIsUploading}
           />
           <Button
             label="Post review"
-            busy={submit.busy || isSuccess}
-            disabled={isUploading}
-            onPress={form.handleSubmit(submit.run)}
+            busy={submit.busy}
+            disabled={isUploading || !reading.ok}
+            onPress={submit.run}
           />
         </>
       )}
