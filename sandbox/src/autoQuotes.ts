@@ -58,7 +58,6 @@ export async function addAutoQuotes(host: Host): Promise<StandIn> {
         .selectFrom('designInvitations as invitation')
         .innerJoin('designs', 'designs.id', 'invitation.designId')
         .innerJoin('bakers', 'bakers.id', 'invitation.bakerId')
-        .innerJoin('users', 'users.id', 'bakers.userId')
         .leftJoin('quotes', join =>
           join.onRef('quotes.designId', '=', 'designs.id').onRef('quotes.bakerId', '=', 'bakers.id'),
         )
@@ -66,7 +65,6 @@ export async function addAutoQuotes(host: Host): Promise<StandIn> {
         .where('designs.status', 'in', TAKING_QUOTES)
         .where('requiredAt', '>', after(ctx.clock.now(), DESIGN_EXPIRY_MS))
         .where(eb => eb.and({ declined: false, paused: false, 'bakers.status': 'approved' }))
-        .where('email', 'like', '%@example.com')
         .orderBy('invitation.position')
         .execute();
       for (const row of asked) {

@@ -17,6 +17,7 @@ function choicesFromProduct(product: Product, params: Params): DesignChoices {
     ...BLANK_DESIGN,
     ...look,
     baseProductId: product.id,
+    occasion: product.occasions[0] ?? BLANK_DESIGN.occasion,
     shape: SHAPES.find(shape => shape === params.shape) ?? look.shape,
     tiers: tiers >= 1 && tiers <= LIMITS.tiers ? tiers : look.tiers,
     weight: grams > 0 ? String(grams / 1000) : BLANK_DESIGN.weight,

@@ -135,15 +135,12 @@ export function drawCake(drawing: Drawing, message: string, id: string): string 
   const chosen = (Object.keys(DECORATORS) as Decoration[]).filter(name => drawing.decorations.includes(name));
   // A trim colour always shows, as a ribbon where nothing is piped in it.
   const hasRibbon = drawing.colours.length > 2 && !chosen.includes('beads') && !chosen.includes('swirls');
-  const painted = tiers.map((tier, level) => {
+  const placements = tiers.map((tier, level) => ({ tier, level, palette, isTop: level === tiers.length - 1, hasSwirls: chosen.includes('swirls') }));
+  // Flowers stand in front of the tier above their own, so they are painted last.
+  const flowers = chosen.includes('flowers') ? placements.map(DECORATORS.flowers) : [];
+  const painted = placements.map(placement => {
+    const { tier, level } = placement;
     const coat = COATS[drawing.frosting](tier, palette, level);
-    const placement = {
-      tier,
-      level,
-      palette,
-      isTop: level === tiers.length - 1,
-      hasSwirls: chosen.includes('swirls'),
-    };
     return (
       tag('g', { opacity: 0.12 }, polygon(shifted(tier.top, tier.height + 2.5), '#4A1C0C')) +
       band(tier, 0, tier.height, coat.side) +
@@ -153,7 +150,7 @@ export function drawCake(drawing: Drawing, message: string, id: string): string 
       polygon(tier.top, shade(coat.top, isDark(coat.top) ? 0.05 : 0.22)) +
       // Keeps a pale cake apart from a pale backdrop.
       stroke([...tier.top, ...tier.top.slice(0, 1)], shade(coat.top, -0.09), 0.9) +
-      chosen.map(name => DECORATORS[name](placement)).join('')
+      chosen.map(name => (name === 'flowers' ? '' : DECORATORS[name](placement))).join('')
     );
   });
   const [base] = tiers;
@@ -161,6 +158,6 @@ export function drawCake(drawing: Drawing, message: string, id: string): string 
   const highest = Math.min(...tiers.flatMap(tier => tier.top.map(point => point.y)));
   return (
     tag('defs', {}, volume(shape, `${id}-volume`)) +
-    fitted(highest - headroomFor(chosen), footY(shape) + 17, stand(shape) + painted.join('') + words)
+    fitted(highest - headroomFor(chosen), footY(shape) + 17, stand(shape) + [...painted, ...flowers].join('') + words)
   );
 }

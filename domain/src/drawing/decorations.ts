@@ -55,7 +55,7 @@ const bouquet = ({ x, y }: XY): string =>
 /** The point of the near edge that is `across` of the way from the middle to the right. */
 function edgeAt({ front, centre, radius }: Tier, across: number): XY {
   const { x, y } = spacedAlong(front, 3).find(point => point.x >= centre.x + radius * across) ?? centre;
-  return { x: Math.round(x), y: Math.round(y - 2) };
+  return { x: Math.round(x), y: Math.round(y - 6) };
 }
 
 const candle = ({ x, y }: XY, index: number): string =>

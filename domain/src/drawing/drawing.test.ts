@@ -26,5 +26,26 @@ test.each([
 });
 
 test('a message stays text', () => {
-  expect(drawSvg(plain, { message: 'Tolu & <b>Kemi</b>' })).toContain('Tolu &amp; &lt;b&gt;Kemi&lt;/b&gt;');
+  expect(drawSvg(plain, { message: 'Tolu & <b>Kemi</b>' })).toContain('<![CDATA[Tolu & <b>Kemi</b>]]>');
+  expect(drawSvg(plain, { message: ']]><g>' })).toContain('<![CDATA[]]]]><![CDATA[><g>]]>');
+});
+
+test('every cake shows each of its three colours, and a long message on two lines', () => {
+  for (const shape of SHAPES) {
+    for (const frosting of FROSTINGS) {
+      for (const tiers of [1, 2, 3, 4, 5]) {
+        const draw = colours =>
+          drawSvg({ ...plain, shape, frosting, tiers, colours }, { message: 'Congratulations on your graduation, Zara' });
+        const pictures = [
+          ['blush', 'ivory', 'gold'],
+          ['navy', 'ivory', 'gold'],
+          ['blush', 'navy', 'gold'],
+          ['blush', 'ivory', 'navy'],
+        ].map(draw);
+        expect(new Set(pictures).size).toBe(4);
+        expect(pictures[0].match(/<textPath/g)).toHaveLength(2);
+        expect(pictures[0]).not.toMatch(/NaN|Infinity/);
+      }
+    }
+  }
 });

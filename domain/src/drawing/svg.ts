@@ -17,8 +17,8 @@ export function tag(name: string, attributes: Record<string, string | number>, c
   return `<${name}${written.join('')}>${children}</${name}>`;
 }
 
-export const escapeText = (text: string): string =>
-  text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;');
+/** As CDATA, because react-native-svg shows an entity such as `&amp;` as it is written. */
+export const escapeText = (text: string): string => `<![CDATA[${text.replace(/]]>/g, ']]]]><![CDATA[>')}]]>`;
 
 export const pathThrough = (points: XY[]): string =>
   `M${points.map(p => `${round(p.x)} ${round(p.y)}`).join('L')}`;

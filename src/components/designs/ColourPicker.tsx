@@ -1,6 +1,6 @@
 import { COLOUR_HEX, COLOURS, type Colour } from '@homebaker/domain/drawing';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { withColour } from '../../helpers/designChoices';
 import { capitalise } from '../../helpers/format';
 import { Field } from '../ui/Field';
@@ -98,5 +98,5 @@ const useStyles = makeStyles(theme => ({
     borderColor: 'transparent',
   },
   chosen: { borderColor: theme.accent },
-  swatch: { flex: 1, borderRadius: radius.pill, borderWidth: 1, borderColor: theme.line },
+  swatch: { flex: 1, borderRadius: radius.pill, borderWidth: StyleSheet.hairlineWidth, borderColor: theme.fieldLine },
 }));

@@ -133,6 +133,6 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: space.xxl },
   half: { flex: 1 },
   bleed: { marginHorizontal: -space.lg },
-  content: { gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xl },
+  content: { gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xl },
   hidden: { display: 'none' },
 });

@@ -15,7 +15,7 @@ export function StepTabs({
 }) {
   const styles = useStyles();
   return (
-    <Row gap="xs" role="tablist" aria-label="Steps" align="flex-start">
+    <Row gap="xs" role="tablist" aria-label="Steps" align="flex-start" style={styles.row}>
       {steps.map((name, index) => (
         <Touchable
           key={name}
@@ -39,6 +39,7 @@ export function StepTabs({
 }
 
 const useStyles = makeStyles(theme => ({
+  row: { borderBottomWidth: 1, borderColor: theme.line },
   tab: { flex: 1, gap: space.xs, minHeight: TOUCH_TARGET, paddingTop: space.md, paddingBottom: space.xs },
   bar: { height: 4, borderRadius: radius.pill, backgroundColor: theme.line },
   reached: { backgroundColor: theme.accent },
