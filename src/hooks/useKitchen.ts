@@ -11,14 +11,14 @@ interface Fetched<Data> {
   refetch(): unknown;
 }
 
-/** Falls back on the copy saved on the phone when the server cannot be reached. */
+/** Shows the copy saved on the phone until the server answers, which on a poor network may be never. */
 const orSaved = <Data>(
   { currentData, error, refetch }: Fetched<Data> & { currentData?: Data },
   saved: Data | undefined,
 ): Fetched<Data> => ({
   error,
   refetch,
-  data: currentData ?? (error && isRetryable(asFailure(error)) ? saved : undefined),
+  data: currentData ?? (!error || isRetryable(asFailure(error)) ? saved : undefined),
 });
 
 export function useKitchen(): Fetched<OwnKitchen> {
@@ -41,5 +41,5 @@ export function useKitchenDay(date: string): Fetched<{ items: KitchenOrder[] }> 
   const items = agenda?.items
     .filter(order => localDate(order.slotStart, order.timeZone) === date)
     .sort((a, b) => a.slotStart.localeCompare(b.slotStart));
-  return orSaved(useKitchenDayQuery({ params: { date } }), items && { items });
+  return orSaved(useKitchenDayQuery({ params: { date } }), items?.length ? { items } : undefined);
 }

@@ -1,8 +1,9 @@
 import type { RequestOf } from '@homebaker/domain/contract';
 import { useRef, useState } from 'react';
 import type { Failure } from '../helpers/failure';
-import { useChangeKitchenMutation } from '../stores/kitchenApi';
+import { kitchenApi, useChangeKitchenMutation } from '../stores/kitchenApi';
 import { useAction } from './useAction';
+import { useAppDispatch } from './useStore';
 
 type Changes = RequestOf<'PATCH /kitchen'>['body'];
 
@@ -17,13 +18,16 @@ export function useKitchenChange(
   onSaved?: () => void,
   onFailure?: (failure: Failure) => boolean,
 ): KitchenChange {
+  const dispatch = useAppDispatch();
   const [changeKitchen] = useChangeKitchenMutation();
   const [message, setMessage] = useState<string>();
   const wanted = useRef<Changes>({});
   const { run, busy } = useAction(
     async (body: Changes) => {
       wanted.current = body;
-      await changeKitchen({ body }).unwrap();
+      const kitchen = await changeKitchen({ body }).unwrap();
+      // At once, so that her next tap builds on this change and not on the state before it.
+      dispatch(kitchenApi.util.updateQueryData('ownKitchen', undefined, () => kitchen));
       setMessage(undefined);
       onSaved?.();
     },

@@ -51,6 +51,7 @@ function Calendar({ kitchen }: { kitchen: OwnKitchen }) {
           <Toggle
             label="Day off"
             value={kitchen.daysOff.includes(date)}
+            disabled={change.busy}
             onChange={off => change.save({ daysOff: off ? [...otherDaysOff, date] : otherDaysOff })}
           />
         )}

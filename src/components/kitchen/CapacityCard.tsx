@@ -16,12 +16,14 @@ export function CapacityCard({ kitchen, change }: { kitchen: OwnKitchen; change:
         label="Pause new orders"
         hint="Buyers do not see you. Orders already taken stay."
         value={paused}
+        disabled={change.busy}
         onChange={on => change.save({ paused: on })}
       />
       <Toggle
         label="Limit orders a day"
-        hint={`An hour never holds more than ${ORDERS_PER_SLOT}.`}
+        hint={`With or without it, at most ${ORDERS_PER_SLOT} an hour.`}
         value={dailyCap !== null}
+        disabled={change.busy}
         onChange={on => change.save({ dailyCap: on ? FIRST_CAP : null })}
       />
       {dailyCap !== null && (

@@ -22,7 +22,7 @@ export function HandoverCard({ order }: { order: KitchenOrder }) {
         <Text variant="small" colour="quiet">
           {isDelivery
             ? dotted(order.area, order.distanceKm !== null && `about ${order.distanceKm} km`)
-            : 'Ask for her six-digit code at the door.'}
+            : 'Ask for the six-digit code at the door.'}
         </Text>
       </Stack>
       {order.buyerName ? <Fact label="Buyer" value={order.buyerName} /> : null}

@@ -32,7 +32,7 @@ export default function SettingsScreen() {
                 icon={Star}
                 label="Reviews"
                 detail={formatRating(kitchen.ratingAvg, kitchen.ratingCount)}
-                onPress={() => navigation.navigate('KitchenReviews')}
+                onPress={() => navigation.navigate('Reviews', { bakerId: kitchen.id })}
               />
               <LinkRow
                 icon={CalendarDays}

@@ -2,7 +2,6 @@ import { formatWeight } from '@homebaker/domain';
 import Cake from 'lucide-react-native/icons/cake';
 import Percent from 'lucide-react-native/icons/percent';
 import Plus from 'lucide-react-native/icons/plus';
-import { dotted } from '../../helpers/format';
 import { isListed, keptMinor, unitOf, type Listed } from '../../helpers/listingWords';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -39,10 +38,7 @@ function ListingCard({ item, commission }: { item: Listed; commission: number | 
             <Text variant="strong">{item.name}</Text>
             <Text variant="small">{`${money.price(priceMinor)} / ${unitOf(item)}`}</Text>
             <Text variant="small" colour="quiet">
-              {dotted(
-                commission !== undefined && `You keep ${money.price(keptMinor(priceMinor, commission))}`,
-                item.soldBy === 'weight' && `${minGrams / 1000}–${formatWeight(maxGrams)}`,
-              )}
+              {commission !== undefined && `You keep ${money.price(keptMinor(priceMinor, commission))}`}
             </Text>
           </Stack>
         </Row>
@@ -50,6 +46,11 @@ function ListingCard({ item, commission }: { item: Listed; commission: number | 
       {item.isOnSale ? (
         <Toggle
           label={active ? 'On sale' : 'Switched off'}
+          hint={
+            item.soldBy === 'weight'
+              ? `From ${formatWeight(minGrams)} to ${formatWeight(maxGrams)}`
+              : undefined
+          }
           value={active}
           disabled={turn.busy}
           onChange={turn.run}

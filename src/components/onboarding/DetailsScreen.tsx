@@ -5,9 +5,10 @@ import { detailsOf, PART_TITLES, valuesOf, type KitchenPart } from '../../helper
 import type { ScreenProps } from '../../helpers/routes';
 import { useKitchenChange } from '../../hooks/useKitchenChange';
 import { useKitchenForm } from '../../hooks/useKitchenForm';
+import { useOwnKitchenQuery } from '../../stores/kitchenApi';
 import { OrdersWarning } from '../kitchen/OrdersWarning';
 import { UnsavedChanges } from '../kitchen/UnsavedChanges';
-import { WithKitchen } from '../kitchen/WithKitchen';
+import { Awaiting } from '../kitchen/WithKitchen';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { PartFields } from './PartFields';
@@ -35,9 +36,11 @@ function Details({ kitchen, part }: { kitchen: OwnKitchen; part: KitchenPart }) 
 
 export default function DetailsScreen({ route }: ScreenProps<'KitchenDetails'>) {
   const part = Object.keys(PART_TITLES).includes(route.params.part) ? route.params.part : 'profile';
-  return (
-    <WithKitchen title={PART_TITLES[part]}>
-      {kitchen => <Details key={part} kitchen={kitchen} part={part} />}
-    </WithKitchen>
+  // Not the copy saved on the phone: a form that started from it could undo a newer change.
+  const query = useOwnKitchenQuery();
+  return query.data ? (
+    <Details key={part} kitchen={query.data} part={part} />
+  ) : (
+    <Awaiting title={PART_TITLES[part]} query={query} />
   );
 }

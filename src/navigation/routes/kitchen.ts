@@ -19,7 +19,6 @@ declare module '../../helpers/routes' {
     KitchenDetails: { part: KitchenPart };
     KitchenBank: undefined;
     KitchenCalendar: undefined;
-    KitchenReviews: undefined;
     KitchenShop: undefined;
     KitchenCatalogue: undefined;
     KitchenPrices: undefined;
@@ -92,12 +91,6 @@ export const kitchenRoutes: ScreenRoute[] = [
     path: 'kitchen/settings',
     title: 'My kitchen',
     component: lazyScreen(() => import('../../components/kitchen/SettingsScreen'), 'baker'),
-  },
-  {
-    name: 'KitchenReviews',
-    path: 'kitchen/reviews',
-    title: 'Reviews',
-    component: lazyScreen(() => import('../../components/kitchen/ReviewsScreen'), 'baker'),
   },
   {
     name: 'KitchenShop',
