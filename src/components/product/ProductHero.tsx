@@ -13,7 +13,8 @@ import { space, useTheme } from '../ui/theme';
 import type { MessageControl } from './MessageField';
 
 const PhotoCarousel = lazy(() => import('./PhotoCarousel'));
-const HEIGHT = 232;
+const HEIGHT = 216;
+const DRAWING_HEIGHT = HEIGHT - 2 * space.sm;
 
 interface Props {
   product: Product;
@@ -28,14 +29,29 @@ export function ProductHero({ product, drawing, bakerPhotoIds, control }: Props)
   const backgroundColor = useTheme().backdrops[drawing.backdrop];
   const message = useWatch({ control, name: 'message' });
   const photoIds = [...bakerPhotoIds, ...product.photoIds];
-  const live = <LiveDrawing drawing={drawing} message={message} label={`Drawing of ${product.name}`} height={HEIGHT} />;
+  const live = (
+    <View style={[styles.stage, { backgroundColor }]}>
+      <LiveDrawing
+        drawing={drawing}
+        message={message}
+        label={`Drawing of ${product.name}`}
+        height={DRAWING_HEIGHT}
+      />
+    </View>
+  );
   return (
     <View style={[styles.hero, { backgroundColor }]}>
       {photoIds.length === 0 ? (
         live
       ) : (
         <Suspense fallback={live}>
-          <PhotoCarousel key={photoIds.join()} name={product.name} photoIds={photoIds} drawing={live} drawingVersion={drawingCode(drawing) + message} />
+          <PhotoCarousel
+            key={photoIds.join()}
+            name={product.name}
+            photoIds={photoIds}
+            drawing={live}
+            drawingVersion={drawingCode(drawing) + message}
+          />
         </Suspense>
       )}
       <Row spread style={styles.buttons}>
@@ -48,5 +64,12 @@ export function ProductHero({ product, drawing, bakerPhotoIds, control }: Props)
 
 const styles = StyleSheet.create({
   hero: { height: HEIGHT, marginTop: -space.xs, marginHorizontal: -space.lg },
-  buttons: { position: 'absolute', top: space.lg, left: space.lg, right: space.lg, pointerEvents: 'box-none' },
+  stage: { paddingVertical: space.sm },
+  buttons: {
+    position: 'absolute',
+    top: space.lg,
+    left: space.lg,
+    right: space.lg,
+    pointerEvents: 'box-none',
+  },
 });

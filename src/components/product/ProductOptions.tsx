@@ -9,7 +9,10 @@ import { Toggle } from '../ui/Toggle';
 import { AmountField } from './AmountField';
 import { MessageField, type MessageControl } from './MessageField';
 
-const TIERS = Array.from({ length: LIMITS.tiers }, (_, index) => ({ value: index + 1, label: plural(index + 1, 'tier') }));
+const TIERS = Array.from({ length: LIMITS.tiers }, (_, index) => ({
+  value: index + 1,
+  label: plural(index + 1, 'tier'),
+}));
 
 interface Props {
   product: Product;
@@ -23,7 +26,7 @@ export function ProductOptions({ product, choices, change, onValidChange, contro
   const { weightGrams, tiers } = choices;
   const isCake = weightGrams !== null;
   return (
-    <Stack>
+    <Stack gap="sm">
       <AmountField
         value={weightGrams ?? choices.quantity}
         unit={isCake ? null : (product.unit ?? 'piece')}
@@ -31,21 +34,43 @@ export function ProductOptions({ product, choices, change, onValidChange, contro
         onValidChange={onValidChange}
       />
       {(isCake || product.flavours.length > 0) && (
-        <Row wrap>
+        <Row wrap gap="xs">
           {product.flavours.length > 0 && (
-            <Select hideLabel label="Flavour" options={labelled(product.flavours)} value={choices.flavour} onChange={flavour => change({ flavour })} />
+            <Select
+              hideLabel
+              label="Flavour"
+              options={labelled(product.flavours)}
+              value={choices.flavour}
+              onChange={flavour => change({ flavour })}
+            />
           )}
           {product.shapes.length > 0 && (
-            <Select hideLabel label="Shape" options={labelled(product.shapes)} value={choices.shape} onChange={shape => change({ shape })} />
+            <Select
+              hideLabel
+              label="Shape"
+              options={labelled(product.shapes)}
+              value={choices.shape}
+              onChange={shape => change({ shape })}
+            />
           )}
-          {isCake && <Select hideLabel label="Tiers" options={TIERS} value={tiers} onChange={count => change({ tiers: count })} />}
+          {isCake && (
+            <Select
+              hideLabel
+              label="Tiers"
+              options={TIERS}
+              value={tiers}
+              onChange={count => change({ tiers: count })}
+            />
+          )}
         </Row>
       )}
       {isCake && weightGrams < suggestedGramsFor(tiers) && (
         <Notice>{`${tiers} tiers look best from ${formatWeight(suggestedGramsFor(tiers))}. Each extra tier adds 10 %.`}</Notice>
       )}
       {isCake && <MessageField control={control} />}
-      {product.egglessPossible && <Toggle label="Eggless" value={choices.eggless} onChange={eggless => change({ eggless })} />}
+      {product.egglessPossible && (
+        <Toggle label="Eggless" value={choices.eggless} onChange={eggless => change({ eggless })} />
+      )}
     </Stack>
   );
 }

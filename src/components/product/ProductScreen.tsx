@@ -8,9 +8,10 @@ import { useProduct } from '../../hooks/useCatalogue';
 import { useMoney } from '../../hooks/useMoney';
 import { useProductChoices, type ProductOpening } from '../../hooks/useProductChoices';
 import { Button } from '../ui/Button';
-import { Row, Stack } from '../ui/Layout';
+import { Stack } from '../ui/Layout';
 import { Loaded } from '../ui/Loaded';
 import { Screen } from '../ui/Screen';
+import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { BakerList } from './BakerList';
 import { ProductHero } from './ProductHero';
@@ -21,7 +22,10 @@ function ProductDetail({ product, opening }: { product: Product; opening: Produc
   const picker = useProductChoices(product, opening);
   const { chosen, choices, edited } = picker;
   const [isAmountValid, setAmountValid] = useState(true);
-  const { control, handleSubmit } = useForm({ mode: 'onChange', defaultValues: { message: edited?.message ?? '' } });
+  const { control, handleSubmit } = useForm({
+    mode: 'onChange',
+    defaultValues: { message: edited?.message ?? '' },
+  });
   const design = handleSubmit(({ message }) => picker.openStudio(message.trim()));
   const isCake = choices.weightGrams !== null;
 
@@ -40,10 +44,14 @@ function ProductDetail({ product, opening }: { product: Product; opening: Produc
   }
   return (
     <Screen footer={mainAction()}>
-      <ProductHero product={product} drawing={picker.drawing} bakerPhotoIds={chosen?.photoIds ?? []} control={control} />
-      <Stack gap="xs">
+      <ProductHero
+        product={product}
+        drawing={picker.drawing}
+        bakerPhotoIds={chosen?.photoIds ?? []}
+        control={control}
+      />
+      <Stack gap="none">
         <Text variant="title">{product.name}</Text>
-        <Text variant="small">{product.description}</Text>
         <Text variant="small" colour="quiet">
           {dotted(
             containsWords((chosen ?? product).allergens, choices.eggless),
@@ -51,13 +59,18 @@ function ProductDetail({ product, opening }: { product: Product; opening: Produc
           )}
         </Text>
       </Stack>
-      <ProductOptions product={product} choices={choices} change={picker.change} onValidChange={setAmountValid} control={control} />
+      <ProductOptions
+        product={product}
+        choices={choices}
+        change={picker.change}
+        onValidChange={setAmountValid}
+        control={control}
+      />
       <BakerList picker={picker} onDesign={design} />
-      {isCake && (
-        <Row>
-          <Button grow variant="secondary" label="Customise further" onPress={design} />
-        </Row>
-      )}
+      <Section title={isCake ? 'About this cake' : 'About it'}>
+        <Text>{product.description}</Text>
+        {isCake && <Button variant="secondary" label="Customise further" onPress={design} />}
+      </Section>
     </Screen>
   );
 }

@@ -1,9 +1,8 @@
 import type { SearchSort } from '@homebaker/domain';
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { FlatList, useWindowDimensions } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDestination } from '../../hooks/useDestination';
 import { countFilters, useProductSearch, type SearchFilters } from '../../hooks/useProductSearch';
@@ -54,7 +53,11 @@ export function Finder({ filters, onFilter, autoFocus = false }: Props) {
     <EmptyState
       icon={SearchX}
       title={text ? `No results for “${text}”` : 'No results'}
-      body={filterCount > 0 ? 'Nothing nearby meets every filter.' : 'Try another word, or describe it and let bakers quote.'}
+      body={
+        filterCount > 0
+          ? 'Nothing nearby meets every filter.'
+          : 'Try another word, or describe it and let bakers quote.'
+      }
       action={
         filterCount > 0
           ? { label: 'Clear filters', run: () => onFilter({}) }
@@ -76,11 +79,17 @@ export function Finder({ filters, onFilter, autoFocus = false }: Props) {
           />
           <Select hideLabel label="Sort by" options={SORTS} value={sort} onChange={setSort} />
         </Row>
-        <Toggle label="Quick order" hint="Soonest baker, straight to checkout" value={search.isQuick} onChange={search.switchQuick} />
+        <Toggle
+          label="Quick order"
+          hint="Soonest baker, straight to checkout"
+          value={search.isQuick}
+          onChange={search.switchQuick}
+        />
       </Stack>
       <Loaded query={search.results}>
         {items => (
-          <FlashList
+          // Not FlashList, whose recycled rows reach a keyboard or screen reader out of order.
+          <FlatList
             // A new search starts from the top.
             key={JSON.stringify([text, filters, sort, columns])}
             data={items}
@@ -89,13 +98,13 @@ export function Finder({ filters, onFilter, autoFocus = false }: Props) {
             renderItem={({ item }) => (
               <ResultRow
                 found={item}
+                columns={columns}
                 when={soonest(item.earliestSlot)}
                 fulfilment={item.quick && search.fulfilmentOf(item.quick)}
                 onPress={() => search.open(item)}
               />
             )}
             ListEmptyComponent={search.isSearching ? null : search.timeZone ? nothing : <OutsideCities />}
-            maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
             onEndReached={search.loadMore}
           />

@@ -12,13 +12,14 @@ import { Touchable } from '../ui/Touchable';
 
 interface Props {
   found: Found;
+  columns: number;
   when: string;
   /** How a Quick order would reach her. */
   fulfilment?: Fulfilment;
   onPress(): void;
 }
 
-export function ResultRow({ found, when, fulfilment, onPress }: Props) {
+export function ResultRow({ found, columns, when, fulfilment, onPress }: Props) {
   const money = useMoney();
   const { name, picture, unit, fromMinor, bakerCount, bestRating, quick } = found;
   const [price, bakers] = quick
@@ -32,10 +33,13 @@ export function ResultRow({ found, when, fulfilment, onPress }: Props) {
       ]
     : [
         `from ${perUnit(money.price(fromMinor), unit)}`,
-        dotted(bakerCount ? plural(bakerCount, 'baker') : null, bestRating ? `best ★ ${bestRating.toFixed(1)}` : null),
+        dotted(
+          bakerCount ? plural(bakerCount, 'baker') : null,
+          bestRating ? `best ★ ${bestRating.toFixed(1)}` : null,
+        ),
       ];
   return (
-    <Touchable testID="result" onPress={onPress} style={styles.result}>
+    <Touchable testID="result" onPress={onPress} style={[styles.result, { width: `${100 / columns}%` }]}>
       <Row gap="md">
         <PictureTile picture={picture} width={104} aspectRatio={1.1} />
         <Stack grow gap="none">
