@@ -80,6 +80,10 @@ export function usePush(openLink: (path: string) => void, isShowing: (path: stri
       return;
     }
     handled.current.add(latest.id);
+    // Live updates can outlast the foreground, and marking news as read there would cancel its push.
+    if (AppState.currentState === 'background') {
+      return;
+    }
     // Asked with the first news, when its worth is plain, and not at launch.
     quietly(askForPush());
     const isNews =
