@@ -9,7 +9,6 @@ export const city = point.extend({
   radiusKm: z.number(),
   timeZone: z.string(),
 });
-export type City = z.output<typeof city>;
 
 const place = point.extend({
   /** "Yaba, Lagos" */
