@@ -52,5 +52,13 @@ export function createTabs(routes: TabRoute<string>[]): ComponentType {
 
 const styles = StyleSheet.create({
   scene: { flex: 1 },
-  label: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+  // Takes back the item's side padding, which would cut "Requests" short at 320 points.
+  label: {
+    fontSize: 12,
+    lineHeight: 16,
+    fontWeight: '600',
+    fontFamily: Platform.select({ web: 'System' }),
+    marginHorizontal: -5,
+    maxWidth: 80,
+  },
 });
