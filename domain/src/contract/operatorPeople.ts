@@ -88,6 +88,11 @@ export const operatorPeopleRoutes = {
     params: byId,
     body: z.object({ expectedMinor: z.int(), note: requiredText(TEXT_LIMITS.note) }),
   },
+  'POST /operator/payouts/run': {
+    summary: 'Pays every baker who can be paid, without waiting for the daily run',
+    access: 'operator',
+    response: z.object({ count: z.number(), totalMinor: z.number() }),
+  },
   'GET /operator/accounts': {
     summary: 'Accounts by e-mail address, phone or name, newest first',
     access: 'operator',

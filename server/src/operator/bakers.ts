@@ -1,7 +1,7 @@
 import { loadKitchen } from '../kitchens';
 import { owedMinor } from '../ledger';
 import { photosOf } from '../media';
-import { settleBalance } from '../payouts';
+import { runPayouts, settleBalance } from '../payouts';
 import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
@@ -75,4 +75,10 @@ export function bakerRoutes(api: Api, ctx: Context): void {
       });
     },
   );
+
+  api.route('POST /operator/payouts/run', async ({ viewer }) => {
+    // Each payout commits by itself, so the entry is written first.
+    await audited(ctx, viewer, async () => ({ action: 'payouts_run', subject: 'Every payable balance' }));
+    return runPayouts(ctx);
+  });
 }

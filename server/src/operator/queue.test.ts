@@ -118,8 +118,10 @@ test('a refused payout is retried, and then released with Paystack’s code', as
     baker: await bakery.baker({ payoutRef: transfers.addRecipient('0123456789') }),
   });
   transfers.behaviour.mode = 'no_funds';
-  await bakery.advance({ days: 3 });
-  await bakery.advance({ days: 1 });
+  await bakery.advance({ hours: 56 });
+  await bakery.advance({ hours: 2 });
+  expect((await operator.post('/operator/payouts/run')).body).toEqual({ count: 1, totalMinor: 2_160_000 });
+  await bakery.settle();
   const [item] = await queue();
   expect(item).toMatchObject({ kind: 'payout_needs_attention', amountMinor: 2_160_000 });
 

@@ -1,15 +1,17 @@
-import { BAKER_STATUSES, type BakerStatus } from '@homebaker/domain';
+import { BAKER_STATUSES, plural, type BakerStatus } from '@homebaker/domain';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import { useState } from 'react';
 import { formatRating } from '../../helpers/format';
 import { BAKER_STATUS_LABELS } from '../../helpers/operatorWords';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMarketTime } from '../../hooks/useConsole';
+import { useMoney } from '../../hooks/useMoney';
 import { operatorPeopleApi } from '../../stores/operatorPeopleApi';
 import { Chips, type Option } from '../ui/Chips';
 import { EmptyState } from '../ui/EmptyState';
 import { BakerStatusBadge } from './BakerDecisions';
 import { ConsoleScreen } from './ConsoleScreen';
+import { Decision } from './Decision';
 import { SearchBox } from './SearchBox';
 import { PagedTable, TwoLines } from './Table';
 
@@ -17,6 +19,27 @@ const FILTERS: Option<BakerStatus | ''>[] = [
   { value: '', label: 'All' },
   ...BAKER_STATUSES.map(value => ({ value, label: BAKER_STATUS_LABELS[value] })),
 ];
+
+function PayNow() {
+  const money = useMoney();
+  const [runPayouts] = operatorPeopleApi.useRunPayoutsMutation();
+  return (
+    <Decision
+      compact
+      label="Pay now"
+      spokenLabel="Pay now: every baker"
+      question="Pay bakers now?"
+      effect="Every payable balance goes out by Paystack, as it does once a day. Balances on hold stay where they are."
+      confirm="Send payouts"
+      act={() => runPayouts().unwrap()}
+      done={({ count, totalMinor }) =>
+        count === 0
+          ? 'Nobody is due a payout'
+          : `${money.exact(totalMinor)} is on its way to ${plural(count, 'baker')}`
+      }
+    />
+  );
+}
 
 export default function BakersScreen() {
   const { navigate } = useAppNavigation();
@@ -27,7 +50,7 @@ export default function BakersScreen() {
     query: { q, status: status || undefined },
   });
   return (
-    <ConsoleScreen section="OperatorBakers" title="Bakers" isRoot>
+    <ConsoleScreen section="OperatorBakers" title="Bakers" isRoot actions={<PayNow />}>
       <SearchBox label="Kitchen, e-mail or phone" onSearch={setQ} />
       <Chips scroll label="Status" options={FILTERS} selected={status} onPress={setStatus} />
       <PagedTable

@@ -7,16 +7,16 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { TextField, type TextFieldProps } from '../ui/TextField';
 
-interface Props extends Omit<ComponentProps<typeof Button>, 'onPress'> {
+interface Props<Result> extends Omit<ComponentProps<typeof Button>, 'onPress'> {
   question: string;
   /** What will happen. */
   effect: string;
   /** The words on the button that does it. */
   confirm: string;
   /** Announced when it has worked. */
-  done: string;
+  done: string | ((result: Result) => string);
   field?: TextFieldProps;
-  act(typed: string): Promise<unknown>;
+  act(typed: string): Promise<Result>;
 }
 
 export const reasonField = (label: string): TextFieldProps => ({
@@ -26,16 +26,16 @@ export const reasonField = (label: string): TextFieldProps => ({
 });
 
 /** A button that asks before it acts. What was typed is still there if the question is closed and opened again. */
-export function Decision({ question, effect, confirm, done, field, act, ...button }: Props) {
+export function Decision<Result>({ question, effect, confirm, done, field, act, ...button }: Props<Result>) {
   const [isOpen, setIsOpen] = useState(false);
   const [typed, setTyped] = useState(field?.defaultValue ?? '');
   const [error, setError] = useState<string>();
   const action = useAction(
     async (text: string) => {
-      await act(text);
+      const result = await act(text);
       setIsOpen(false);
       setTyped(field?.defaultValue === undefined ? '' : text);
-      showAlert({ tone: 'good', title: done });
+      showAlert({ tone: 'good', title: typeof done === 'string' ? done : done(result) });
     },
     failure => {
       const belongsToField = field !== undefined && failure.fields !== undefined;

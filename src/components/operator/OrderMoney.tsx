@@ -1,8 +1,6 @@
 import { isFinal, PAYMENT_METHOD_LABELS, type RefundStatus } from '@homebaker/domain';
 import type { ManagedOrder } from '@homebaker/domain/contract';
-import { useAction } from '../../hooks/useAction';
 import { useMoney } from '../../hooks/useMoney';
-import { operatorOrdersApi } from '../../stores/operatorOrdersApi';
 import { Card } from '../ui/Card';
 import { Fact } from '../ui/Fact';
 import { Stack } from '../ui/Layout';
@@ -10,6 +8,7 @@ import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { RefundButton } from './RefundButton';
+import { RetryRefund } from './RetryRefund';
 
 const METHODS: Partial<Record<string, string>> = PAYMENT_METHOD_LABELS;
 
@@ -26,15 +25,14 @@ function Refund({
   refund: ManagedOrder['refunds'][number];
 }) {
   const money = useMoney();
-  const [retryRefund] = operatorOrdersApi.useRetryRefundMutation();
-  const retry = useAction(() => retryRefund({ params: { id } }).unwrap());
   return (
     <>
       <Fact label={REFUND_LABELS[status]} value={money.exact(-amountMinor)} />
       {status === 'failed' && (
-        <Notice tone="warning" action={{ label: 'Send again', run: retry.run }}>
-          {failureReason || 'Paystack could not send it.'}
-        </Notice>
+        <>
+          {failureReason ? <Notice tone="warning">{failureReason}</Notice> : null}
+          <RetryRefund id={id} failureReason={failureReason} />
+        </>
       )}
       {status === 'needs_attention' && (
         <Notice tone="warning">

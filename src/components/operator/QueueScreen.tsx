@@ -15,6 +15,7 @@ import { Loaded } from '../ui/Loaded';
 import { Text } from '../ui/Text';
 import { ConsoleScreen } from './ConsoleScreen';
 import { Decision, reasonField } from './Decision';
+import { RetryRefund } from './RetryRefund';
 import { Table, TwoLines } from './Table';
 
 function Open({ item: { kind, target, subject } }: { item: QueueItem }) {
@@ -33,13 +34,11 @@ function Open({ item: { kind, target, subject } }: { item: QueueItem }) {
 
 function Remedies({ item }: { item: QueueItem }) {
   const { id, kind, subject } = item;
-  const [retryRefund] = operatorOrdersApi.useRetryRefundMutation();
   const [retryPayout] = operatorOrdersApi.useRetryPayoutMutation();
   const [retryJobs] = operatorOrdersApi.useRetryDeadJobsMutation();
   const [discardJobs] = operatorOrdersApi.useDiscardDeadJobsMutation();
   const [confirmPayout] = operatorOrdersApi.useConfirmPayoutMutation();
   const retries: Partial<Record<QueueItem['kind'], () => Promise<void>>> = {
-    refund_failed: () => retryRefund({ params: { id } }).unwrap(),
     payout_needs_attention: () => retryPayout({ params: { id } }).unwrap(),
     dead_jobs: () => retryJobs({ body: { name: id } }).unwrap(),
   };
@@ -56,6 +55,7 @@ function Remedies({ item }: { item: QueueItem }) {
           onPress={retry.run}
         />
       )}
+      {kind === 'refund_failed' && <RetryRefund id={id} failureReason={item.detail} />}
       {kind === 'payout_needs_otp' && (
         <Decision
           compact
