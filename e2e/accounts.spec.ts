@@ -230,7 +230,8 @@ test('a session renews itself, and her data is downloaded and then deleted', asy
   const firstToken = await token();
   await advanceClock(2 * 24 * 60);
   await page.goto('/terms');
-  await expect(words(page, /demo/i).nth(1)).toBeVisible();
+  const { terms } = await (await apiAs(email))('GET /help');
+  await expect(words(page, terms || 'This has not been published yet')).toBeVisible();
   await expect.poll(token).not.toBe(firstToken);
 
   const order = await paidOrder(email);

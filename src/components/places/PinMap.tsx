@@ -22,7 +22,7 @@ export function PinMap(props: MapProps) {
       </View>
       {props.onChange && (
         <Text variant="small" colour="quiet">
-          Tap the map to put the pin on the gate.
+          Tap the map to move the pin.
         </Text>
       )}
     </Stack>

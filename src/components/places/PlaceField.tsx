@@ -50,7 +50,7 @@ export function PlaceField({ value, onChange, label = 'Find it on the map', erro
           {here.fault.message}
         </Notice>
       )}
-      {found?.isServed === false && <Notice tone="warning">We have no bakers there yet.</Notice>}
+      {found?.isServed === false && <Notice tone="warning">Homebaker has not opened there yet.</Notice>}
       {value && (
         <PinMap value={value} radiusKm={radiusKm} onChange={point => onChange(point, found?.label ?? '')} />
       )}
