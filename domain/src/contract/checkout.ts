@@ -66,7 +66,7 @@ export const checkoutPreview = z.object({
   slots: z.array(z.object({ start: instant, full: z.boolean() })),
   /** The earliest open slot for a cart, and the latest for a quote. */
   suggestedSlot: instant.nullable(),
-  /** One open slot of every day that has any. */
+  /** For every day with an open slot, the one nearest noon. */
   openDays: z.array(instant),
 });
 export type CheckoutPreview = z.output<typeof checkoutPreview>;

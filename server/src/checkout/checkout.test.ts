@@ -94,6 +94,7 @@ describe('slots', () => {
     const { preview, order } = await openShop();
     const near = await preview();
     expect([near.slots.at(-1).start, near.openDays.length]).toEqual([iso('2027-02-18 23:00'), 91]);
+    expect(near.openDays[1]).toBe(iso('2027-02-13 12:00'));
     const far = await preview({ showDayOf: iso('2027-04-10 12:00') });
     expect(far.slots.length - near.slots.length).toBe(24);
     expect((await order({ slot: '2027-05-13 09:00' })).status).toBe(200);

@@ -18,23 +18,25 @@ function slotsToShow(
   showDayOf?: Date,
 ): Pick<Preview, 'slots' | 'openDays' | 'suggestedSlot'> {
   const dayOf = (ms: number): number => Math.floor(schedule.toWallClock(ms) / DAY_MS);
-  const firstOpen = new Map<number, number>();
+  const fromNoon = (ms: number): number => Math.abs((schedule.toWallClock(ms) % DAY_MS) - DAY_MS / 2);
+  const openByDay = new Map<number, number>();
   const chosenDay = showDayOf && dayOf(showDayOf.getTime());
   const best = all.find(slot => !slot.full) ?? all[0];
   const bestDay = best ? dayOf(best.startMs) : 0;
   const slots: { start: number; full: boolean }[] = [];
   for (const { startMs, full } of all) {
     const day = dayOf(startMs);
-    if (!full && !firstOpen.has(day)) {
-      firstOpen.set(day, startMs);
+    const other = openByDay.get(day);
+    if (!full && (other === undefined || fromNoon(startMs) < fromNoon(other))) {
+      openByDay.set(day, startMs);
     }
-    if (firstOpen.size === 0 || Math.abs(day - bestDay) < DAYS_SHOWN || day === chosenDay) {
+    if (openByDay.size === 0 || Math.abs(day - bestDay) < DAYS_SHOWN || day === chosenDay) {
       slots.push({ start: startMs, full });
     }
   }
   return {
     slots: slots.sort((a, b) => a.start - b.start),
-    openDays: [...firstOpen.values()].sort((a, b) => a - b),
+    openDays: [...openByDay.values()].sort((a, b) => a - b),
     suggestedSlot: best && !best.full ? best.startMs : null,
   };
 }

@@ -159,6 +159,21 @@ test('when Paystack needs her bank account she is asked, and it is not kept', as
   expect(JSON.stringify([await bakery.rows('refunds'), bakery.logs])).not.toContain('0123456789');
 });
 
+test('a refund that waits for her account is dropped once her bank has returned the money', async () => {
+  const { bakery, order, id, refunds } = await halfRefund();
+  refunds.next.status = 'needs-attention';
+  await bakery.settle();
+  const chargeback = await bakery.paystack.chargebacks.open(order.reference);
+  const refused = await order.buyer.post(`/refunds/${id}/account`, {
+    bankCode: '058',
+    accountNumber: '0123456789',
+  });
+  expect(refused.body.code).toBe('refund_frozen');
+  await bakery.paystack.chargebacks.resolve(chargeback, 'merchant-accepted');
+  expect(await bakery.rows('refunds')).toEqual([]);
+  expect(await bakery.balances()).not.toHaveProperty('refunds_due');
+});
+
 test('an open refund holds up deleting the account; her payments are hers to download and erase', async () => {
   const { bakery, order } = await halfRefund();
   const { blockers, download, erase } = payments.personalData;

@@ -109,15 +109,21 @@ export async function retryRefund(ctx: Context, trx: Db, refundId: string): Prom
 export async function withdrawRefunds(trx: Db, paymentId: string, upToMinor: number): Promise<number> {
   const waiting = await trx
     .selectFrom('refunds')
-    .select(['id', 'amountMinor'])
+    .select(['id', 'amountMinor', 'status'])
     .where('paymentId', '=', paymentId)
-    .where(eb => eb.or([eb('status', '=', 'failed'), eb.and({ status: 'pending', sentAt: null })]))
+    .where(eb =>
+      eb.or([eb('status', 'in', ['failed', 'needs_attention']), eb.and({ status: 'pending', sentAt: null })]),
+    )
     .orderBy('createdAt', 'desc')
     .forUpdate()
     .execute();
   let leftMinor = upToMinor;
-  for (const { id, amountMinor } of waiting) {
+  for (const { id, amountMinor, status } of waiting) {
     const keptMinor = Math.max(0, amountMinor - leftMinor);
+    // Paystack holds this one at its full amount, so it cannot shrink.
+    if (status === 'needs_attention' && keptMinor > 0) {
+      continue;
+    }
     leftMinor -= amountMinor - keptMinor;
     await (keptMinor === 0
       ? trx.deleteFrom('refunds').where('id', '=', id).execute()
