@@ -4,6 +4,21 @@ import { button, expect, newEmail, snap, test, words } from './support/fixtures'
 
 const naira = minor => formatMoney(minor, 'NGN');
 
+const cakePhoto = async () => ({
+  name: 'cake.jpg',
+  mimeType: 'image/jpeg',
+  buffer: await sharp({ create: { width: 64, height: 48, channels: 3, background: 'peru' } })
+    .jpeg()
+    .toBuffer(),
+});
+
+async function uploadAsAda(request) {
+  const opening = await (await request.get('/sandbox/open?email=ada@example.com')).text();
+  const headers = { authorization: `Bearer ${/data-token="([^"]+)"/.exec(opening)[1]}` };
+  const uploaded = await request.post('/api/v1/media', { headers, multipart: { photo: await cakePhoto() } });
+  return (await uploaded.json()).photoId;
+}
+
 async function bakerOf(apiAs, order) {
   const ada = await apiAs('ada@example.com');
   const step = (action, rest) => ada(`POST /kitchen/orders/${order.id}/steps`, { action, ...rest });
@@ -54,7 +69,10 @@ test('a buyer follows her cake, moves its time, reads the receipt and orders aga
   expect((await ada(`GET /kitchen/orders/${order.id}`)).slotStart).toBe(start);
 
   await step('start_baking');
-  await step('mark_ready');
+  await ada(`POST /kitchen/orders/${order.id}/late`, { minutes: 30 });
+  await expect(words(page, /is running late. Expect it by \d\d:30/)).toBeVisible();
+  await step('mark_ready', { photoId: await uploadAsAda(request) });
+  await expect(words(page, 'Fresh from the kitchen')).toBeVisible();
   await page.reload();
   await expect(words(page, 'Your cake is ready to collect')).toBeVisible();
   await expect(page.getByRole('listitem', { name: /^Now · Ready/ })).toBeVisible();
@@ -88,7 +106,7 @@ test('a buyer reports a problem with a photo, and reads the baker’s answer', a
 }) => {
   const email = newEmail();
   const order = await paidOrder(email);
-  const { ada, step } = await bakerOf(apiAs, order);
+  const { step } = await bakerOf(apiAs, order);
   for (const action of ['accept', 'start_baking', 'mark_ready', 'hand_over']) {
     await step(action, { code: order.pickupCode });
   }
@@ -103,18 +121,19 @@ test('a buyer reports a problem with a photo, and reads the baker’s answer', a
   await button(page, 'Report a problem').click();
   await expect(sheet.getByLabel('What happened?')).toHaveValue('The top tier had slid off');
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(sheet, 'Add photo').click()]);
-  const buffer = await sharp({ create: { width: 64, height: 48, channels: 3, background: 'peru' } })
-    .jpeg()
-    .toBuffer();
-  await chooser.setFiles({ name: 'cake.jpg', mimeType: 'image/jpeg', buffer });
+  await chooser.setFiles(await cakePhoto());
   await expect(words(sheet, '1 / 5')).toBeVisible();
   await snap(page, 'order-report');
   await button(sheet, 'Send report').click();
   await expect(words(page, 'Under review')).toBeVisible();
   await expect(button(page, 'Open photo')).toBeVisible();
 
-  const [dispute] = (await ada(`GET /orders/${order.id}/disputes`)).items;
-  await ada(`POST /disputes/${dispute.id}/answer`, { text: 'I will bring another today' });
+  const kitchen = await openAs('ada@example.com', `/kitchen/orders/${order.id}`);
+  await expect(words(kitchen, 'The top tier had slid off')).toBeVisible();
+  await snap(kitchen, 'order-dispute-baker');
+  await button(kitchen, 'Give your side').click();
+  await kitchen.getByLabel('What happened?').fill('I will bring another today');
+  await button(kitchen, 'Send answer').click();
   await expect(words(page, 'I will bring another today')).toBeVisible();
   await page.reload();
   await words(page, 'Under review').waitFor();

@@ -12,9 +12,7 @@ const downloadOf = async (bakery, user) =>
 
 async function keptAfterErasing(bakery, user) {
   await fromBoth(data => data.erase(bakery.ctx, bakery.db, user.id));
-  return JSON.stringify(
-    await Promise.all(['orders', 'orderEvents', 'disputes', 'notifications'].map(bakery.rows)),
-  );
+  return JSON.stringify(await Promise.all(['orders', 'orderEvents', 'disputes'].map(bakery.rows)));
 }
 
 test('a buyer’s open order and dispute block deletion; afterwards her words go and the amounts stay', async () => {

@@ -1,18 +1,40 @@
-import { FINAL_STATUSES } from '@homebaker/domain';
-import type { ParsedRequestOf, ResultOf } from '@homebaker/domain/contract';
-import { sql } from 'kysely';
+import type { OrderSummary, ParsedRequestOf, ResultOf } from '@homebaker/domain/contract';
+import { CompiledQuery } from 'kysely';
 import type { Context } from '../platform/context';
 import { pageOf } from '../platform/pages';
 import { actionsFor } from './views';
 
-// prettier-ignore
-const SUMMARY_COLUMNS = [
-  'id', 'number', 'status', 'fulfilment', 'bakerId', 'kitchenName', 'area', 'items', 'slotStart', 'slotEnd',
-  'timeZone', 'leadTimeHours', 'totalMinor', 'currency', 'acceptBy', 'lateMinutes', 'proposedBy', 'createdAt',
-] as const;
+type Listed = Omit<OrderSummary, 'actions'> & { leadTimeHours: number };
 
 /** Written as the index `buyer_orders_active_first` has it. */
-const IS_ACTIVE = sql<boolean>`(status not in (${sql.join(FINAL_STATUSES.map(status => sql.lit(status)))}))`;
+const IS_ACTIVE = `(status not in ('completed', 'cancelled', 'refunded'))`;
+
+// Fixed text that gives one JSON value: building the query and parsing its columns cost more than running it.
+const PAGE = `
+  select coalesce(json_agg(page), '[]') as orders from (
+    select id, number, status, fulfilment, area, items, currency, baker_id as "bakerId",
+      kitchen_name as "kitchenName", slot_start as "slotStart", slot_end as "slotEnd", time_zone as "timeZone",
+      lead_time_hours as "leadTimeHours", total_minor as "totalMinor", accept_by as "acceptBy",
+      late_minutes as "lateMinutes", proposed_by as "proposedBy", created_at as "createdAt"
+    from orders
+    where buyer_id = $1
+      and ($2::boolean is null or ${IS_ACTIVE} = $2)
+      and ($3::uuid is null or (${IS_ACTIVE}, position) < (select ${IS_ACTIVE}, position from orders where id = $3))
+    order by ${IS_ACTIVE} desc, position desc
+    limit $4
+  ) as page`;
+
+function withActions(order: Listed, now: Date): OrderSummary {
+  const facts = {
+    status: order.status,
+    fulfilment: order.fulfilment,
+    leadTimeHours: order.leadTimeHours,
+    slotStart: new Date(order.slotStart),
+    slotEnd: new Date(order.slotEnd),
+    acceptBy: order.acceptBy === null ? null : new Date(order.acceptBy),
+  };
+  return Object.assign(order, { actions: actionsFor(facts, 'buyer', now) });
+}
 
 /** Active orders first, so that one booked months ago is never buried under later ones. */
 export async function listOrders(
@@ -21,24 +43,10 @@ export async function listOrders(
   { when, cursor, limit }: ParsedRequestOf<'GET /orders'>['query'],
 ): Promise<ResultOf<'GET /orders'>> {
   const now = ctx.clock.now();
-  const orders = await ctx.db
-    .selectFrom('orders')
-    .select(SUMMARY_COLUMNS)
-    .where('buyerId', '=', buyerId)
-    .$if(when !== undefined, query => query.where(IS_ACTIVE, '=', when === 'active'))
-    .$if(cursor !== undefined, query =>
-      query.where(
-        sql`(${IS_ACTIVE}, position)`,
-        '<',
-        sql`(select ${IS_ACTIVE}, position from orders where id = ${cursor})`,
-      ),
-    )
-    .orderBy(IS_ACTIVE, 'desc')
-    .orderBy('position', 'desc')
-    .limit(limit + 1)
-    .execute();
+  const values = [buyerId, when ? when === 'active' : null, cursor ?? null, limit + 1];
+  const { rows } = await ctx.db.executeQuery<{ orders: Listed[] }>(CompiledQuery.raw(PAGE, values));
   return pageOf(
-    orders.map(order => ({ ...order, actions: actionsFor(order, 'buyer', now) })),
+    (rows[0]?.orders ?? []).map(order => withActions(order, now)),
     limit,
   );
 }

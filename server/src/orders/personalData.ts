@@ -68,19 +68,6 @@ export const personalData: PersonalData = {
       .where('orderId', 'in', ordersOfParty(trx, userId))
       .where('reason', '!=', '')
       .execute();
-    // What the other side was told can name her, or quote a note about her.
-    await trx
-      .deleteFrom('notifications')
-      .where(
-        sql`(user_id, link)`,
-        'in',
-        sql`(
-        select unnest(array[buyer_id, user_id]), unnest(array['/orders/', '/kitchen/orders/']) || orders.id
-        from orders join bakers on bakers.id = baker_id
-        where orders.id in ${ordersOfParty(trx, userId)}
-      )`,
-      )
-      .execute();
     const bought = trx.updateTable('orders').where('buyerId', '=', userId);
     await bought
       .set({
