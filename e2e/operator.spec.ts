@@ -234,9 +234,12 @@ test('the demo’s queue is worked on a small phone, and others are kept out', a
   await field(page, 'Note to both sides').fill('It left the kitchen whole.');
   await button(page, 'Confirm').click();
   await expect(words(page, 'Our note')).toBeVisible();
+  await snap(page, 'operator-phone-order');
   await button(page, /^Menu/).click();
   await go(page, 'Queue');
   await button(page, 'Open Zainab’s Whisk').click();
+  await expect(words(page, /^A demo application/)).toBeVisible();
+  await look(page, 'phone-baker');
   await button(page, 'Refuse').click();
   await button(page, 'Refuse kitchen').click();
   await expect(words(page, /Give a reason/)).toBeVisible();
@@ -245,6 +248,23 @@ test('the demo’s queue is worked on a small phone, and others are kept out', a
   await expect(button(page, 'Refuse')).toHaveCount(0);
   await button(page, 'Back').click();
   await expect(words(page, 'Nothing is waiting')).toBeVisible();
+  for (const [section, sign] of [
+    ['Dashboard', 'Paid orders'],
+    ['Orders', 'Buyer'],
+    ['Bakers', 'Applied'],
+    ['Cities', 'Commission'],
+    ['Accounts', 'Role'],
+  ]) {
+    await button(page, /^Menu/).click();
+    await go(page, section);
+    await expect(words(page, sign).first()).toBeVisible();
+    await snap(page, `operator-phone-${section.toLowerCase()}`);
+  }
+  await page.getByLabel('Name, e-mail or phone').fill('applicant');
+  await button(page, 'Block applicant@example.com').click();
+  await field(page, 'Reason, which is e-mailed to its owner').fill('Abusive messages.');
+  await button(page, 'Block account').click();
+  await expect(button(page, 'Unblock applicant@example.com')).toBeVisible();
 
   for (const email of ['buyer@example.com', 'ada@example.com']) {
     const outsider = await openAs(email, '/operator');

@@ -82,9 +82,7 @@ export default function AccountsScreen({ route }: ScreenProps<'OperatorAccounts'
   const [addOperator] = operatorPeopleApi.useAddOperatorMutation();
   return (
     <ConsoleScreen section="OperatorAccounts" title="Accounts" isRoot={!route.params?.q}>
-      <SearchBox label="Name, e-mail or phone" initial={q} onSearch={setQ} />
-      <Row wrap spread>
-        <Chips label="Show" options={FILTERS} selected={only} onPress={setOnly} />
+      <Row>
         <Decision
           compact
           variant="primary"
@@ -97,6 +95,8 @@ export default function AccountsScreen({ route }: ScreenProps<'OperatorAccounts'
           act={email => addOperator({ body: { email } }).unwrap()}
         />
       </Row>
+      <SearchBox label="Name, e-mail or phone" initial={q} onSearch={setQ} />
+      <Chips label="Show" options={FILTERS} selected={only} onPress={setOnly} />
       <PagedTable
         query={accounts}
         columns={[

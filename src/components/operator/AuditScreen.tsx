@@ -33,7 +33,7 @@ export default function AuditScreen() {
   const entries = operatorBooksApi.useAuditLogInfiniteQuery({ query: { q } });
   return (
     <ConsoleScreen section="OperatorAudit" title="Audit log" isRoot>
-      <SearchBox label="Operator, order number, kitchen or product" onSearch={setQ} />
+      <SearchBox label="Operator, order or name" onSearch={setQ} />
       <PagedTable
         query={entries}
         columns={[

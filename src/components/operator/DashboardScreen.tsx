@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatMarketDay } from '../../helpers/operatorWords';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useMarketTime } from '../../hooks/useConsole';
+import { useIsAtDesk, useMarketTime } from '../../hooks/useConsole';
 import { useMoney } from '../../hooks/useMoney';
 import { operatorBooksApi } from '../../stores/operatorBooksApi';
 import { operatorMarketApi } from '../../stores/operatorMarketApi';
@@ -28,6 +28,7 @@ const formatRate = (rate: number | null): string => (rate === null ? '–' : `${
 
 function Figures({ dashboard: { days, acceptanceRate, onTimeRate } }: { dashboard: Dashboard }) {
   const money = useMoney();
+  const isAtDesk = useIsAtDesk();
   const total = (figure: Exclude<keyof Dashboard['days'][number], 'day'>): number =>
     days.reduce((sum, day) => sum + day[figure], 0);
   const figures = {
@@ -38,6 +39,15 @@ function Figures({ dashboard: { days, acceptanceRate, onTimeRate } }: { dashboar
     'Accepted by bakers': formatRate(acceptanceRate),
     'On time': formatRate(onTimeRate),
   };
+  if (!isAtDesk) {
+    return (
+      <Card>
+        {Object.entries(figures).map(([label, figure]) => (
+          <Fact key={label} strong={label === 'Takings'} label={label} value={figure} />
+        ))}
+      </Card>
+    );
+  }
   return (
     <Row wrap gap="md" align="stretch">
       {Object.entries(figures).map(([label, figure]) => (
@@ -146,5 +156,5 @@ export default function DashboardScreen() {
 }
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, flexBasis: '30%', minWidth: 'auto', maxWidth: '100%' },
+  figure: { flexGrow: 1, flexBasis: '30%' },
 });

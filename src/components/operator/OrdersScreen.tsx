@@ -46,7 +46,7 @@ export default function OrdersScreen({ route }: ScreenProps<'OperatorOrders'>) {
       isRoot={!route.params?.q}
       onRefresh={orders.refetch}
     >
-      <SearchBox label="Order number, e-mail, phone or kitchen" initial={q} onSearch={setQ} />
+      <SearchBox label="Number, e-mail, phone, kitchen" initial={q} onSearch={setQ} />
       <Row wrap gap="md" align="flex-end">
         <Select label="Status" options={STATUSES} value={status} onChange={setStatus} />
         <DayField label="Ordered from" day={days.from} onChange={from => setDays({ ...days, from })} />
