@@ -1,6 +1,16 @@
 import AxeBuilder from '@axe-core/playwright';
 import { addPhoto } from './support/conversations';
-import { acceptQuote, answerOf, field, inDays, loadedPhotos, openStep, radio, sendDesign, writeQuote } from './support/designs';
+import {
+  acceptQuote,
+  answerOf,
+  field,
+  inHours,
+  loadedPhotos,
+  openStep,
+  radio,
+  sendDesign,
+  writeQuote,
+} from './support/designs';
 import { button, expect, newEmail, snap, test, words } from './support/fixtures';
 
 async function expectAccessible(page, name) {
@@ -48,9 +58,11 @@ test('a three-tier wedding cake goes from the studio to a completed order', asyn
   await addPhoto(page);
   await expect(words(page, '1 / 5')).toBeVisible();
   await expectAccessible(page, 'studio-flavour');
-  const id = await sendDesign(page, { days: 2, budget: '160,000' });
+  const id = await sendDesign(page, { budget: '160,000' });
 
-  await (await apiAs('midnight@example.com'))(`POST /kitchen/requests/${id}/messages`, { text: 'Any colour of rose?', idempotencyKey: 'one' });
+  await (
+    await apiAs('midnight@example.com')
+  )(`POST /kitchen/requests/${id}/messages`, { text: 'Any colour of rose?', idempotencyKey: 'one' });
   await expect(answerOf(page, 'Midnight Whisk')).toContainText('Any colour of rose?');
   const decliner = await openAs('sweet@example.com', `/kitchen/requests/${id}`);
   await button(decliner, 'Decline').click();
@@ -67,6 +79,7 @@ test('a three-tier wedding cake goes from the studio to a completed order', asyn
   await button(page, 'Send message').click();
   await expect(words(ada, 'Sugar, please')).toBeVisible();
   await button(page.getByRole('dialog'), 'Close').click();
+  await expectAccessible(ada, 'design-for-baker');
   await writeQuote(ada, '172000');
   await expect(page.getByTestId('quote')).toContainText('₦12,000 over budget');
   await button(ada, 'Revise quote').click();
@@ -89,16 +102,21 @@ test('a three-tier wedding cake goes from the studio to a completed order', asyn
   await snap(baker, 'design-order');
 });
 
-test('a 60 kg catalogue cake is quoted by demo bakers, chosen twice and completed', async ({ openAs, request }) => {
+test('a 60 kg catalogue cake is quoted by demo bakers, chosen twice and completed', async ({
+  openAs,
+  request,
+}) => {
   const setAnswering = bakersAnswer => request.put('/sandbox/switches', { data: { bakersAnswer } });
   const page = await openAs(newEmail());
-  await button(page, /Chocolate fudge/).first().click();
+  await button(page, /Chocolate fudge/)
+    .first()
+    .click();
   await field(page, 'Weight').fill('60');
   await button(page, 'Request quote').click();
   await radio(page, 'Tiers', '5').click();
   await snap(page, 'studio-catalogue');
   await setAnswering(true);
-  await sendDesign(page, { days: 2, budget: '1,800,000' });
+  await sendDesign(page, { budget: '1,800,000' });
   await expect(page.getByTestId('quote')).toHaveCount(3);
   await expectAccessible(page, 'design-quotes');
 
@@ -110,16 +128,27 @@ test('a 60 kg catalogue cake is quoted by demo bakers, chosen twice and complete
   await button(page, 'Reopen the request').click();
   await expect(page.getByTestId('quote')).toHaveCount(3);
   await setAnswering(false);
-  const [price] = /₦[\d,]+0/.exec(await page.getByTestId('quote').filter({ hasText: 'Ada’s Oven' }).innerText());
+  const [price] = /₦[\d,]+0/.exec(
+    await page.getByTestId('quote').filter({ hasText: 'Ada’s Oven' }).innerText(),
+  );
   await acceptQuote(page, 'Ada’s Oven');
   const baker = await payAndCollect(page, openAs, `${price}.00`);
   await expect(words(baker, /cake, 60 kg/).first()).toBeVisible();
   await expect(words(baker, 'Chocolate fudge').first()).toBeVisible();
 });
 
-test('a guest’s draft survives a restart, slips, sign-in and a lost reply, and is sent once', async ({ page, context, apiAs }) => {
+test('a guest’s draft survives a restart, slips, sign-in and a lost reply, and is sent once', async ({
+  page,
+  context,
+  apiAs,
+}) => {
   const email = newEmail();
   await page.goto('/design');
+  await button(page, 'Look around first').click();
+  await button(page, 'Lagos').click();
+  await page.getByRole('tab', { name: 'Design' }).click();
+  await field(page, 'Weight in kg').waitFor();
+  await snap(page, 'studio-blank');
   await field(page, 'Weight in kg').fill('1.3');
   await button(page, /^Next/).click();
   await expect(words(page, 'Cakes come in 0.5 kg steps')).toBeVisible();
@@ -131,12 +160,10 @@ test('a guest’s draft survives a restart, slips, sign-in and a lost reply, and
   await expect(field(page, 'Message on the cake')).toHaveValue('Ẹ kú ọjọ́ ìbí');
 
   await openStep(page, 'Send');
-  await button(page, 'Set your location').click();
-  await button(page, /Lagos/).first().click();
-  await field(page, 'Needed by').fill(inDays(0));
+  await field(page, 'Needed by').fill(inHours(25));
   await button(page, 'Sign in to send').click();
   await expect(words(page, 'That is too soon')).toBeVisible();
-  await field(page, 'Needed by').fill(inDays(5));
+  await field(page, 'Needed by').fill(inHours(120));
   await button(page, 'Sign in to send').click();
   await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
   await button(page, 'Send me a code').click();
@@ -149,7 +176,7 @@ test('a guest’s draft survives a restart, slips, sign-in and a lost reply, and
   await openStep(page, 'Send');
   await button(page, 'Send to 5 bakers').waitFor();
   await button(page, 'See photos').click();
-  await button(page, /^Remove/).click();
+  await button(page, 'Remove').click();
   await openStep(page, 'Send');
 
   await context.setOffline(true);
@@ -157,7 +184,10 @@ test('a guest’s draft survives a restart, slips, sign-in and a lost reply, and
   await expect(words(page, 'No connection').first()).toBeVisible();
   await context.setOffline(false);
   await page.route('**/api/v1/designs', route => route.fetch().then(() => route.abort()), { times: 1 });
-  await Promise.all([page.waitForEvent('requestfailed', sent => sent.url().endsWith('/designs')), button(page, 'Retry').click()]);
+  await Promise.all([
+    page.waitForEvent('requestfailed', sent => sent.url().endsWith('/designs')),
+    button(page, 'Retry').click(),
+  ]);
   await button(page, 'Send to 5 bakers').click();
   await expect(words(page, 'Custom birthday cake, 1.5 kg')).toBeVisible();
   await expect(words(page, '“Ẹ kú ọjọ́ ìbí”')).toBeVisible();

@@ -1,4 +1,4 @@
-import { DAY_MS, localDate } from '@homebaker/domain';
+import { HOUR_MS, inZone } from '@homebaker/domain';
 import { button, expect, words } from './fixtures';
 
 export const radio = (page, group, name) =>
@@ -6,13 +6,13 @@ export const radio = (page, group, name) =>
 export const openStep = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 export const field = (page, name) => page.getByLabel(name, { exact: true }).filter({ visible: true });
 
-/** At 15:00 in Lagos. Two days ahead is late enough to send, and soon enough for baking to be open. */
-export const inDays = days => `${localDate(Date.now() + days * DAY_MS, 'Africa/Lagos')}T15:00`;
+export const inHours = hours =>
+  inZone(Date.now() + hours * HOUR_MS, 'Africa/Lagos').format('YYYY-MM-DDTHH:00');
 
-/** From any step of the studio. Gives the design's id. */
-export async function sendDesign(page, { days = 3, budget = '' } = {}) {
+/** From any step of the studio. Its date is near enough for baking to be open. Gives the design's id. */
+export async function sendDesign(page, { budget = '' } = {}) {
   await openStep(page, 'Send');
-  await field(page, 'Needed by').fill(inDays(days));
+  await field(page, 'Needed by').fill(inHours(44));
   await field(page, 'Your budget').fill(budget);
   await button(page, 'Send to 5 bakers').click();
   await expect(words(page, 'Bakers asked')).toBeVisible();
@@ -32,7 +32,8 @@ export async function acceptQuote(page, kitchenName) {
   await page.waitForURL(/checkout/);
 }
 
-export const answerOf = (page, kitchenName) => page.getByTestId('asked-baker').filter({ hasText: kitchenName });
+export const answerOf = (page, kitchenName) =>
+  page.getByTestId('asked-baker').filter({ hasText: kitchenName });
 
 /** How many of the reference photos on screen have really loaded. */
 export const loadedPhotos = page =>

@@ -41,7 +41,7 @@ export function gramsOf(weight: string): number | null {
 }
 
 export const BLANK_DESIGN: DesignChoices = {
-  ...lookOf(drawingFromCode('cake_round_1_smooth_blush-ivory-gold_beads_1')),
+  ...lookOf(drawingFromCode('cake_round_1_smooth_blush-ivory-gold_beads-flowers_1')),
   baseProductId: null,
   occasion: 'birthday',
   weight: '2',

@@ -70,6 +70,9 @@ const candle = ({ x, y }: XY, index: number): string =>
   oval({ x, y: y - 37 }, 4, 7, '#F7A928') +
   oval({ x, y: y - 35 }, 2, 3.6, '#FFF0B8');
 
+/** Where swirls and berries stand: closer together on a small top. */
+const crownOf = (tier: Tier): XY[] => ringOn(tier, 0.78, Math.min(34, 10 + tier.radius * 0.25));
+
 const HEADROOM: Partial<Record<Decoration, number>> = { candles: 38, swirls: 14, berries: 24, flowers: 10 };
 
 /** How far these decorations can rise above the cake. */
@@ -111,13 +114,13 @@ export const DECORATORS: Record<Decoration, (placement: Placement) => string> = 
       : '',
   swirls: ({ tier, isTop, palette }) =>
     isTop
-      ? ringOn(tier, 0.78, 34)
+      ? crownOf(tier)
           .map(point => swirl(point, 12, palette.trim))
           .join('')
       : '',
   berries: ({ tier, isTop, hasSwirls }) =>
     isTop
-      ? shifted(ringOn(tier, 0.78, 34), hasSwirls ? -19 : -5)
+      ? shifted(crownOf(tier), hasSwirls ? -19 : -5)
           .map(point => berry(point, 7.5))
           .join('')
       : '',

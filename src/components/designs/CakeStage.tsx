@@ -20,7 +20,7 @@ export function CakeStage({ drawing, message, weightGrams, height }: Props) {
     <View>
       <LiveDrawing drawing={drawing} message={message} label={label} height={height} />
       {weightGrams !== null && (
-        <View style={styles.size}>
+        <View style={[styles.size, drawing.tiers < 3 && styles.aboveWideCake]}>
           <Text variant="label" style={styles.words}>
             {formatWeight(weightGrams)}
           </Text>
@@ -43,5 +43,6 @@ const useStyles = makeStyles(theme => ({
     borderRadius: radius.control,
     backgroundColor: theme.card,
   },
+  aboveWideCake: { flexDirection: 'row', gap: space.sm },
   words: { fontSize: 12, lineHeight: 16 },
 }));
