@@ -67,7 +67,7 @@ test('a new baker goes from application to first payout', async ({
   await expect(words(page, 'Buyers will find you')).toBeVisible();
 
   await button(page, 'Add what you bake').click();
-  await page.getByLabel('Search the catalogue').fill('chocolate fudge');
+  await page.getByPlaceholder('Search the catalogue').fill('chocolate fudge');
   await button(page, /^Chocolate fudge Cakes/).click();
   const productId = page.url().split('/').at(-1);
   await field(page, 'Price per kg').fill('0');

@@ -1,3 +1,4 @@
+import { findDifferences } from '@homebaker/server/operator/differences';
 import { expect, test } from 'vitest';
 import { openBakery } from '../testing/bakery.test-kit';
 import { seedDemo } from '.';
@@ -24,6 +25,12 @@ test('the demo’s history agrees with Paystack and sets nothing off', async () 
     ),
   );
   expect(Math.max(balances.baker_held, balances.baker_payable)).toBeLessThan(0);
+
+  const always = { start: new Date('2026-01-01'), end: bakery.ctx.clock.now() };
+  expect(await findDifferences(bakery.ctx, always)).toEqual({
+    checkedCount: charges.length + transfers.length,
+    differences: [],
+  });
 
   const bakers = await bakery.rows('bakers');
   expect(total(bakers, 'ratingSum')).toBe(total(await bakery.rows('reviews'), 'stars'));

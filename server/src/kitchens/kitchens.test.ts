@@ -67,6 +67,12 @@ test('an application is checked at each field, and can follow a refusal', async 
   expect((await ope.post('/kitchen/application')).status).toBe(409);
 });
 
+test('a baker can apply in a city that is not live yet', async () => {
+  const bakery = await openBakery();
+  await bakery.db.updateTable('cities').set({ isLive: false }).execute();
+  expect((await (await bakery.buyer()).post('/kitchen', APPLICATION)).body.status).toBe('pending');
+});
+
 test('closing a time that holds an order warns first, and keeps the order', async () => {
   const bakery = await openBakery();
   const order = await bakery.paidOrder();

@@ -1,7 +1,6 @@
 import { blurPin, cityAt, FULFILMENT_MESSAGE, localDate, MARKETS, type Point } from '@homebaker/domain';
 import type { ParsedRequestOf } from '@homebaker/domain/contract';
 import { readPhone } from '@homebaker/domain/phone';
-import { liveCities } from '../places';
 import type { Api, Viewer } from '../platform/api';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
@@ -25,7 +24,13 @@ function phoneOf(ctx: Context, typed: string): string {
 }
 
 async function placeOf(db: Db, pin: Point): Promise<Point & { cityId: string }> {
-  const city = cityAt(await liveCities(db), pin);
+  const cities = await db.selectFrom('cities').selectAll().execute();
+  // A city gathers its bakers before it goes live.
+  const city =
+    cityAt(
+      cities.filter(({ isLive }) => isLive),
+      pin,
+    ) ?? cityAt(cities, pin);
   if (!city) {
     throw invalid('pin', 'We do not serve that place yet. Check the pin.');
   }

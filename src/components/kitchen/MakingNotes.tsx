@@ -13,7 +13,6 @@ export function MakingNotes({ order }: { order: KitchenOrder }) {
       {order.items.map((item, index) => (
         <Stack key={index} gap="xs">
           <OrderItemRow item={item} />
-          {item.notes ? <Text variant="small">{item.notes}</Text> : null}
           <Text variant="small" colour="quiet">
             {allergenLine(item)}
           </Text>
