@@ -255,10 +255,13 @@ test('a shared link opens without an account, with photos, and leads to the bake
   await button(page, 'Use Yaba, Lagos').click();
   await offerOf(page, 'Ada’s Oven').click();
   await expect(words(page, '1 / 2')).toBeVisible();
+  const photo = page.getByRole('img', { name: 'Photo of Red velvet' }).first();
   await button(page, 'Next picture').click();
+  await expect(photo).not.toBeInViewport({ ratio: 0.1 });
   await expect(words(page, '2 / 2')).toBeVisible();
   await button(page, 'Previous picture').click();
   await expect(words(page, '1 / 2')).toBeVisible();
+  await expect(photo).toBeInViewport({ ratio: 0.5 });
   await look(page, 'product-photo');
 
   await button(page, 'More about Ada’s Oven').click();

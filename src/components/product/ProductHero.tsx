@@ -1,7 +1,6 @@
 import type { Product } from '@homebaker/domain/contract';
 import { drawingCode, type Drawing } from '@homebaker/domain/drawing';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { lazy, Suspense } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useGoBack } from '../../hooks/useAppNavigation';
@@ -11,8 +10,8 @@ import { Row } from '../ui/Layout';
 import { LiveDrawing } from '../ui/LiveDrawing';
 import { space, useTheme } from '../ui/theme';
 import type { MessageControl } from './MessageField';
+import { PhotoCarousel } from './PhotoCarousel';
 
-const PhotoCarousel = lazy(() => import('./PhotoCarousel'));
 const HEIGHT = 216;
 const DRAWING_HEIGHT = HEIGHT - 2 * space.sm;
 
@@ -44,7 +43,7 @@ export function ProductHero({ product, drawing, bakerPhotoIds, control }: Props)
       {photoIds.length === 0 ? (
         live
       ) : (
-        <Suspense fallback={live}>
+        
           <PhotoCarousel
             key={photoIds.join()}
             name={product.name}
@@ -52,7 +51,7 @@ export function ProductHero({ product, drawing, bakerPhotoIds, control }: Props)
             drawing={live}
             drawingVersion={drawingCode(drawing) + message}
           />
-        </Suspense>
+        
       )}
       <Row spread style={styles.buttons}>
         <IconButton variant="raised" icon={ArrowLeft} label="Back" onPress={goBack} />
