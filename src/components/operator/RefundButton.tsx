@@ -25,10 +25,12 @@ function limitOf(order: ManagedOrder): string | undefined {
 }
 
 /** With a dispute it resolves that, and "No refund" is one of the choices. */
-export function RefundButton({ order, disputeId }: { order: ManagedOrder; disputeId?: string }) {
+export function RefundButton({ order: latest, disputeId }: { order: ManagedOrder; disputeId?: string }) {
   const money = useMoney();
-  const [isOpen, setIsOpen] = useState(false);
-  const { form, busy, submit } = useRefundForm(order, disputeId, () => setIsOpen(false));
+  // The order as it was on opening, so that pressing Send again after a lost reply cannot refund twice.
+  const [seen, setSeen] = useState<ManagedOrder>();
+  const order = seen ?? latest;
+  const { form, busy, submit } = useRefundForm(order, disputeId, () => setSeen(undefined));
   const { control } = form;
   const choice = useController({ control, name: 'choice' });
   const bearer = useController({ control, name: 'borneBy' }).field;
@@ -45,12 +47,12 @@ export function RefundButton({ order, disputeId }: { order: ManagedOrder; disput
       <Button
         variant={disputeId ? 'primary' : 'secondary'}
         label={disputeId ? 'Resolve' : 'Refund'}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setSeen(latest)}
       />
-      {isOpen && (
+      {seen && (
         <Sheet
           title={`${disputeId ? 'Resolve' : 'Refund'} order ${order.number}`}
-          onClose={() => setIsOpen(false)}
+          onClose={() => setSeen(undefined)}
         >
           <Field label="The buyer gets back" hint={limitOf(order)} error={choice.fieldState.error?.message}>
             <Chips
