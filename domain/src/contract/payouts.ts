@@ -67,22 +67,4 @@ export const payoutRoutes = {
     access: 'baker',
     produces: 'text/csv',
   },
-  'POST /downloads': {
-    summary: 'A link with which a phone’s browser can save one of the caller’s files, for a minute',
-    access: 'user',
-    body: z.object({
-      path: z
-        .string()
-        .max(500)
-        .regex(/^(\/[\w-][\w.-]*)+(\?[\w=&%.+-]*)?$/),
-      fileName: z.string().regex(/^[\w.-]{1,100}$/),
-    }),
-    response: z.object({ url: z.string() }),
-  },
-  'GET /downloads': {
-    summary: 'The file behind a download link',
-    access: 'public',
-    query: z.object({ ticket: z.string().max(4000) }),
-    produces: 'application/octet-stream',
-  },
 } as const satisfies Routes;

@@ -1,4 +1,3 @@
-import { serveDownloads } from '../platform/downloads';
 import type { Feature } from '../platform/feature';
 import { checkPayouts, onTransferEvent, sendPayout } from './delivery';
 import { earningsRoutes } from './earnings';
@@ -15,7 +14,6 @@ export const payouts: Feature = {
   routes(api, ctx) {
     earningsRoutes(api, ctx);
     statementRoutes(api, ctx);
-    serveDownloads(api, ctx);
   },
   jobs: [payEveryone, sendPayout],
   sweeps: [startDailyRun, checkPayouts],

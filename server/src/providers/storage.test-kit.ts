@@ -67,8 +67,9 @@ export async function startBucket() {
       { timeout: 60_000, interval: 250 },
     );
   await put('');
-  // It makes buckets some seconds before it can store anything.
-  await put('/probe', 'ready');
+  // The first write sets it growing its volumes, and later ones stall until that is done.
+  await put('/probe', 'first');
+  await Promise.all([1, 2, 3, 4].map(number => put(`/probe-${number}`, 'ready')));
 
   return {
     url,

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { serveDownloads } from '../platform/downloads';
 import type { Feature } from '../platform/feature';
 import { serveLiveUpdates } from '../platform/live';
 import { publicAppleSettings } from '../providers/apple';
@@ -34,6 +35,7 @@ export const system: Feature = {
     };
     api.route('GET /settings', () => settings);
     api.route('GET /help', () => ctx.db.selectFrom('siteSettings').selectAll().executeTakeFirstOrThrow());
+    serveDownloads(api, ctx);
     await serveLiveUpdates(api, ctx);
   },
 };
