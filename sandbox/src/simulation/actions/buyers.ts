@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import type { RequestOf } from '@homebaker/domain/contract';
+import type { Buyer } from '../town';
+import { bakerOf, buyerOf, orderOf, type World } from '../world';
+import { action, having, iso, ordersIn, popularSlot, UNDERWAY, type Action } from './action';
+
+type Basket = Pick<RequestOf<'POST /orders'>['body'], 'lines' | 'quoteId'>;
+
+const METHODS = ['card', 'bank_transfer', 'ussd'] as const;
+
+export async function checkOut(world: World, buyer: Buyer, basket: Basket): Promise<{ outcome: string }> {
+  const { dice, lastOrderKeys } = world;
+  const wish = {
+    ...basket,
+    idempotencyKey: randomUUID(),
+    fulfilment: dice.pick(['pickup', 'delivery']),
+    addressId: buyer.addressId,
+  };
+  const { outcome, body: preview } = await buyer.call('POST /checkout/preview', { body: wish });
+  if (!preview?.totalMinor) {
+    return { outcome: preview?.obstacle?.code ?? outcome };
+  }
+  const replacesKey = dice.chance(0.05) ? lastOrderKeys.get(buyer.id) : undefined;
+  lastOrderKeys.set(buyer.id, wish.idempotencyKey);
+  return buyer.send('POST /orders', {
+    body: {
+      ...wish,
+      replacesKey,
+      slotStart: (basket.quoteId && preview.suggestedSlot) || popularSlot(world),
+      expectedTotalMinor: preview.totalMinor - (dice.chance(0.02) ? 1 : 0),
+      paymentMethod: dice.pick(METHODS),
+    },
+  });
+}
+
+export const giveRefundAccount = action(
+  'buyer gives an account for a refund',
+  2,
+  ({ books }) => having(books.refunds, 'needs_attention'),
+  (world, refund) =>
+    buyerOf(world, orderOf(world, refund)).send('POST /refunds/:id/account', {
+      params: refund,
+      body: { bankCode: '044', accountNumber: '0123456789' },
+    }),
+);
+
+export const BUYER_ACTIONS: Action[] = [
+  action(
+    'buyer orders',
+    11,
+    ({ buyers }) => buyers,
+    (world, buyer) => {
+      const { dice, bakers } = world;
+      const { listingId } = dice.pick([...bakers, ...bakers.slice(0, 1)]);
+      return checkOut(world, buyer, {
+        lines: [{ listingId, weightGrams: 500 * dice.int(2, 9), tiers: dice.int(1, 2) }],
+      });
+    },
+  ),
+  action('buyer opens another payment page', 3, ordersIn('pending_payment'), (world, order) =>
+    buyerOf(world, order).send('POST /orders/:id/payments', {
+      params: order,
+      body: { paymentMethod: world.dice.pick(METHODS) },
+    }),
+  ),
+  action('buyer returns from paying', 5, ordersIn('pending_payment'), (world, order) =>
+    buyerOf(world, order).send('POST /orders/:id/verify', { params: order }),
+  ),
+  action('buyer cancels', 3, ordersIn('pending_payment', 'placed', 'accepted'), async (world, order) => {
+    const buyer = buyerOf(world, order);
+    const { body: seen } = await buyer.call('GET /orders/:id', { params: order });
+    const expectedRefundMinor = world.dice.chance(0.1) ? order.totalMinor : (seen?.cancelRefundMinor ?? 0);
+    return buyer.send('POST /orders/:id/cancel', { params: order, body: { expectedRefundMinor } });
+  }),
+  action('either side proposes a slot', 3, ordersIn('placed', 'accepted'), (world, order) =>
+    world.dice
+      .pick([buyerOf, bakerOf])(world, order)
+      .send('POST /orders/:id/slot-change', {
+        params: order,
+        body: { slotStart: popularSlot(world) },
+      }),
+  ),
+  action(
+    'the other side answers a proposal',
+    8,
+    ({ books }) => books.orders.filter(order => order.proposedBy),
+    (world, order) =>
+      (order.proposedBy === 'buyer' ? bakerOf : buyerOf)(world, order).send(
+        'POST /orders/:id/slot-change/answer',
+        { params: order, body: { slotStart: iso(order.proposedMs ?? 0), agree: world.dice.chance(0.8) } },
+      ),
+  ),
+  action('buyer reports a problem', 1, ordersIn(...UNDERWAY, 'completed'), (world, order) =>
+    buyerOf(world, order).send('POST /orders/:id/disputes', { params: order, body: { text: 'It was dry.' } }),
+  ),
+  action(
+    'buyer withdraws a report',
+    1,
+    ({ books }) => having(books.disputes, 'open').filter(({ kind }) => kind === 'report'),
+    (world, dispute) =>
+      buyerOf(world, orderOf(world, dispute)).send('POST /disputes/:id/withdraw', { params: dispute }),
+  ),
+  giveRefundAccount,
+];

@@ -1,0 +1,119 @@
+import type { Db } from '@homebaker/server';
+import { sql } from 'kysely';
+import type { Sandbox } from '../sandbox';
+
+export interface Order {
+  id: string;
+  /** Its place in the order of creation, which is the same in every run of a seed. */
+  name: string;
+  buyerId: string;
+  bakerId: string;
+  designId: string | null;
+  paymentId: string | null;
+  status: string;
+  fulfilment: string;
+  slotMs: number;
+  /** In the city. */
+  day: string;
+  proposedMs: number | null;
+  proposedBy: string | null;
+  subtotalMinor: number;
+  totalMinor: number;
+  commissionBasisPoints: number;
+  pickupCode: string;
+  isClosed: boolean;
+  /** Such as "placed>accepted baker", oldest first. */
+  moves: string[];
+}
+
+interface Owned {
+  id: string;
+  orderId: string;
+  status: string;
+  amountMinor: number;
+}
+
+interface Tables {
+  bakers: { id: string; name: string; status: string; dailyCap: number | null }[];
+  orders: Order[];
+  payments: (Owned & { createdMs: number; chargedBackMinor: number })[];
+  refunds: (Owned & { paymentId: string; cause: string })[];
+  disputes: (Owned & { kind: string; providerRef: string | null })[];
+  payouts: (Omit<Owned, 'orderId'> & { bakerId: string })[];
+  designs: { id: string; buyerId: string; status: string; requiredMs: number }[];
+  quotes: { id: string; designId: string; status: string; revision: number }[];
+  /** Debits less credits. */
+  ledger: { kind: string; account: string; orderId: string | null; bakerId: string | null; minor: number }[];
+  unbalanced: string[];
+  jobs: { queue: string; name: string }[];
+}
+
+/** What the server has stored and what Paystack holds, at one moment. */
+export type Books = Tables & ReturnType<typeof readPaystack>;
+
+const ms = (column: string): string => `extract(epoch from ${column}) * 1000`;
+
+// Ids are random and some rows are made side by side, so lists are sorted by what a seed decides.
+const QUERIES: Record<Exclude<keyof Tables, 'unbalanced'>, string> = {
+  bakers: `select id, kitchen_name as name, status, daily_cap as "dailyCap" from bakers order by kitchen_name`,
+  orders: `
+    select id, 'order ' || row_number() over (order by position) as name, buyer_id as "buyerId",
+      baker_id as "bakerId", design_id as "designId", payment_id as "paymentId", status, fulfilment,
+      ${ms('slot_start')} as "slotMs", (slot_start at time zone time_zone)::date as day,
+      ${ms('proposed_slot_start')} as "proposedMs", proposed_by as "proposedBy",
+      subtotal_minor as "subtotalMinor", total_minor as "totalMinor", pickup_code as "pickupCode",
+      commission_basis_points as "commissionBasisPoints", closed_at is not null as "isClosed",
+      array(
+        select lag(e.status, 1, '') over (order by e.id) || '>' || e.status || ' ' || e.actor
+        from order_events e where e.order_id = o.id order by e.id
+      ) as moves
+    from orders o order by position`,
+  payments: `
+    select p.id, o.id as "orderId", p.status, amount_minor as "amountMinor",
+      charged_back_minor as "chargedBackMinor", ${ms('p.created_at')} as "createdMs"
+    from payments p join orders o on o.id = p.order_id
+    order by o.position, p.id is distinct from o.payment_id, paid_minor, p.created_at, method`,
+  refunds: `
+    select r.id, o.id as "orderId", r.payment_id as "paymentId", r.status, amount_minor as "amountMinor", cause
+    from refunds r join orders o on o.id = r.order_id
+    order by o.position, r.created_at, cause, amount_minor, r.status`,
+  disputes: `
+    select d.id, o.id as "orderId", d.status, kind, provider_ref as "providerRef",
+      coalesce(amount_minor, 0) as "amountMinor"
+    from disputes d join orders o on o.id = d.order_id order by o.position, kind, provider_ref, d.created_at`,
+  payouts: `
+    select p.id, b.id as "bakerId", p.status, amount_minor as "amountMinor"
+    from payouts p join bakers b on b.id = p.baker_id order by kitchen_name, p.position`,
+  designs: `
+    select id, buyer_id as "buyerId", status, ${ms('required_at')} as "requiredMs" from designs order by position`,
+  quotes: `
+    select q.id, d.id as "designId", q.status, revision
+    from quotes q join designs d on d.id = q.design_id join bakers b on b.id = q.baker_id
+    order by d.position, kitchen_name`,
+  ledger: `
+    select kind, account, order_id as "orderId", baker_id as "bakerId", sum(amount_minor) as minor
+    from ledger_entries group by 1, 2, 3, 4`,
+  jobs: `
+    select distinct name as queue, data->>'job' as name from pgboss.job
+    where state in ('created', 'retry', 'active') order by 1, 2`,
+};
+
+const EVERYTHING = sql.raw<{ tables: string }>(`
+  select json_build_object(
+    ${Object.entries(QUERIES).map(([name, query]) => `'${name}', (select coalesce(json_agg(t), '[]') from (${query}) t)`)},
+    'unbalanced', array(select kind from ledger_entries group by kind, reference having sum(amount_minor) <> 0)
+  )::text as tables`);
+
+const copies = <Row extends object>(rows: Row[]): Row[] => rows.map(row => ({ ...row }));
+
+const readPaystack = ({ paystack, transfers }: Sandbox) => ({
+  charges: copies(Object.values(paystack.charges.byReference)).filter(({ status }) => status === 'success'),
+  sentRefunds: copies(paystack.refunds.all),
+  chargebacks: copies(paystack.chargebacks.all),
+  transfers: copies(Object.values(transfers.byReference)),
+});
+
+export async function readBooks(db: Db, sandbox: Sandbox): Promise<Books> {
+  const { rows } = await EVERYTHING.execute(db);
+  return { ...(JSON.parse(rows[0]?.tables ?? '') as Tables), ...readPaystack(sandbox) };
+}

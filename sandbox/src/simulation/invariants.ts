@@ -1,0 +1,107 @@
+import type { Books, Order } from './books';
+import { earnedMinor, holdsPlace, MOVES, orderNamed, sentToBakerMinor, sum } from './reckoning';
+
+/** Gives a sentence for each breach. `before` is the books one step earlier. */
+export type Invariant = (books: Books, before: Books) => string[];
+
+const ORDERS_A_SLOT = 3;
+
+const sharing = ({ orders }: Books, order: Order, key: 'slotMs' | 'day'): number =>
+  orders.filter(other => other.bakerId === order.bakerId && other[key] === order[key] && holdsPlace(other))
+    .length;
+
+/** These hold after every step. */
+export const ALWAYS: Record<string, Invariant> = {
+  'no slot over its cap': books =>
+    books.orders
+      .filter(order => sharing(books, order, 'slotMs') > ORDERS_A_SLOT)
+      .map(order => `the slot of ${order.name} is overbooked`),
+
+  // Lowering a cap changes no order, so a day may be over it but may never grow past it.
+  'no day over its cap': (books, before) =>
+    books.orders
+      .filter(order => {
+        const cap = books.bakers.find(({ id }) => id === order.bakerId)?.dailyCap ?? Infinity;
+        return sharing(books, order, 'day') > Math.max(cap, sharing(before, order, 'day'));
+      })
+      .map(order => `the day of ${order.name} is overbooked`),
+
+  'one live order a design': ({ orders }) =>
+    orders
+      .filter(order => order.designId && holdsPlace(order))
+      .filter((order, index, live) => live.findIndex(other => other.designId === order.designId) < index)
+      .map(order => `${order.name} is its design’s second`),
+
+  'orders follow the lifecycle': ({ orders }) =>
+    orders
+      .filter(
+        ({ moves, status }) =>
+          moves.some(move => !MOVES.includes(move)) || !moves.at(-1)?.includes(`>${status} `),
+      )
+      .map(order => `${order.name} is ${order.status} after ${order.moves.join(', ')}`),
+
+  'no order without verified money': ({ orders, payments, charges }) =>
+    orders
+      .filter(({ moves }) => moves.some(move => move.includes('>placed')))
+      .filter(order => {
+        const charge = charges.find(({ reference }) => reference === order.paymentId);
+        return !(
+          charge?.currency === 'NGN' &&
+          charge.requested_amount === order.totalMinor &&
+          charge.amount >= order.totalMinor &&
+          payments.some(({ id, orderId }) => id === order.paymentId && orderId === order.id)
+        );
+      })
+      .map(order => `${order.name} was placed without its total`),
+
+  // A bank can take back what was already refunded, so chargebacks limit only the refunds that come after them.
+  'refunds within payments': (books, before) =>
+    books.payments.flatMap(({ id, orderId, chargedBackMinor }) => {
+      const paidMinor = books.charges.find(({ reference }) => reference === id)?.amount ?? 0;
+      const refunds = books.refunds.filter(({ paymentId }) => paymentId === id);
+      const hasNew = refunds.some(refund => before.refunds.every(old => old.id !== refund.id));
+      const knownMinor = before.payments.find(old => old.id === id)?.chargedBackMinor ?? 0;
+      const backMinor =
+        sum(refunds, refund => refund.amountMinor) + (hasNew ? Math.min(knownMinor, chargedBackMinor) : 0);
+      return backMinor > paidMinor
+        ? `${orderNamed(books, orderId)} returns ${backMinor} of ${paidMinor}`
+        : [];
+    }),
+
+  'no refund sent twice': ({ sentRefunds, refunds }) =>
+    sentRefunds
+      .filter(({ status }) => status === 'pending' || status === 'processed')
+      .filter(
+        (sent, index, moving) =>
+          moving.findIndex(other => other.merchant_note === sent.merchant_note) < index ||
+          !refunds.some(({ id, amountMinor }) => id === sent.merchant_note && amountMinor === sent.amount),
+      )
+      .map(sent => `Paystack has a refund of ${sent.amount} that is not owed`),
+
+  'nothing paid out twice': books => [
+    ...books.transfers
+      .filter(
+        sent => !books.payouts.some(own => own.id === sent.reference && own.amountMinor === sent.amount),
+      )
+      .map(sent => `a transfer of ${sent.amount} matches no payout`),
+    ...books.bakers.flatMap(({ id, name }) => {
+      const closed = books.orders.filter(order => order.bakerId === id && order.isClosed);
+      const [sent, earned] = [sentToBakerMinor(books, id), sum(closed, earnedMinor)];
+      return sent > earned ? `${name} was sent ${sent}, and closed orders earned ${earned}` : [];
+    }),
+  ],
+
+  'no payout to a suspended baker': ({ bakers, payouts, transfers }, before) =>
+    transfers
+      .filter(sent => before.transfers.every(old => old.reference !== sent.reference))
+      .map(sent => payouts.find(({ id }) => id === sent.reference)?.bakerId)
+      .flatMap(bakerId => bakers.filter(({ id, status }) => id === bakerId && status === 'suspended'))
+      .map(({ name }) => `${name} was sent money`),
+
+  'the ledger balances': ({ unbalanced }) => unbalanced.map(kind => `a ${kind} posting is not zero`),
+};
+
+export const breachesOf = (invariants: Record<string, Invariant>, books: Books, before: Books): string[] =>
+  Object.entries(invariants).flatMap(([name, check]) =>
+    check(books, before).map(breach => `${name}: ${breach}`),
+  );

@@ -1,0 +1,86 @@
+import type { Books } from './books';
+import type { Invariant } from './invariants';
+import { booked, dueBackMinor, earnedMinor, orderNamed, sentToBakerMinor, sum } from './reckoning';
+
+const LEAST_PAYOUT_MINOR = 10_000;
+const PASSING_ACCOUNTS = ['escrow', 'refunds_due', 'baker_held', 'payouts_in_transit', 'chargebacks'];
+
+const refundedMinor = ({ sentRefunds }: Books, reference: string): number =>
+  sum(sentRefunds, sent =>
+    sent.transaction_reference === reference && sent.status === 'processed' ? sent.amount : 0,
+  );
+
+const takenBackMinor = ({ chargebacks }: Books, reference: string): number =>
+  sum(chargebacks, claim =>
+    claim.transaction.reference === reference && claim.resolution !== 'declined' ? claim.refund_amount : 0,
+  );
+
+/** These hold once providers behave, people have done what waits for them, and every deadline has passed. */
+export const ONCE_SETTLED: Record<string, Invariant> = {
+  'the ledger equals Paystack': books => {
+    const takings = sum(
+      books.charges,
+      ({ reference, amount, fees }) =>
+        amount - (fees ?? 0) - refundedMinor(books, reference) - takenBackMinor(books, reference),
+    );
+    const theirs =
+      takings -
+      sum(books.transfers, sent => (sent.status === 'success' ? sent.amount + sent.fee_charged : 0));
+    const ours = booked(books, { account: 'paystack' });
+    return ours === theirs ? [] : [`the ledger has ${ours}, and Paystack ${theirs}`];
+  },
+
+  'buyers get back what they are owed': books =>
+    books.charges.flatMap(({ reference, amount }) => {
+      const order = books.orders.find(({ paymentId }) => paymentId === reference);
+      const granted = books.refunds.filter(own => own.paymentId === reference && own.cause === 'operator');
+      const owed = order ? dueBackMinor(order) + sum(granted, own => own.amountMinor) : amount;
+      const refunded = refundedMinor(books, reference);
+      return refunded > owed || refunded + takenBackMinor(books, reference) < owed
+        ? `${order?.name ?? 'a payment that placed nothing'} is owed ${owed}, and got ${refunded}`
+        : [];
+    }),
+
+  'bakers get what they earned': books =>
+    books.bakers.flatMap(({ id: bakerId, name }) => {
+      const earned = sum(
+        books.orders.filter(order => order.bakerId === bakerId),
+        order => {
+          const borne = (account: string): number =>
+            booked(books, { kind: 'refund', orderId: order.id, account });
+          return Math.max(0, earnedMinor(order) - borne('baker_held') - borne('baker_payable'));
+        },
+      );
+      const sent = sentToBakerMinor(books, bakerId);
+      const waiting = -booked(books, { account: 'baker_payable', bakerId });
+      return sent + waiting !== earned || waiting >= LEAST_PAYOUT_MINOR
+        ? `${name} earned ${earned}, was sent ${sent} and waits for ${waiting}`
+        : [];
+    }),
+
+  'no money left on the way': books =>
+    PASSING_ACCOUNTS.flatMap(account =>
+      [...books.orders.map(({ id }) => id), null].flatMap(orderId => {
+        const minor = booked(books, { account, orderId });
+        return minor === 0
+          ? []
+          : `${account} holds ${minor}${orderId ? ` of ${orderNamed(books, orderId)}` : ''}`;
+      }),
+    ),
+
+  'nothing is stuck': books => [
+    ...books.orders
+      .filter(({ status, isClosed }) => !isClosed || !['completed', 'cancelled', 'refunded'].includes(status))
+      .map(order => `${order.name} is ${order.status} and not closed`),
+    ...books.refunds
+      .filter(({ status }) => status !== 'processed')
+      .map(({ orderId, status }) => `a refund of ${orderNamed(books, orderId)} is ${status}`),
+    ...books.disputes
+      .filter(({ status }) => status === 'open')
+      .map(({ orderId, kind }) => `a dispute (${kind}) of ${orderNamed(books, orderId)} is open`),
+    ...books.payouts
+      .filter(({ status }) => !['paid', 'failed', 'reversed'].includes(status))
+      .map(({ status }) => `a payout is ${status}`),
+    ...books.jobs.map(({ name }) => `the job “${name}” has not finished`),
+  ],
+};

@@ -1,0 +1,120 @@
+import { sql } from 'kysely';
+import { expect, onTestFinished, test } from 'vitest';
+import { freshDatabase } from '../testing/database.test-kit';
+import { readBooks } from './books';
+import { ALWAYS, breachesOf } from './invariants';
+import { settle, wander } from './run';
+import { ONCE_SETTLED } from './settledInvariants';
+import { openWorld } from './world';
+
+const INVARIANTS = { ...ALWAYS, ...ONCE_SETTLED };
+
+async function freshWorld(seed) {
+  const world = await openWorld(await freshDatabase(), seed);
+  onTestFinished(() => world.site.close());
+  return world;
+}
+
+async function run(seed, steps) {
+  const world = await freshWorld(seed);
+  const trace = [];
+  await wander(world, steps, trace);
+  await settle(world, trace);
+  return { world, trace };
+}
+
+test('a seed replays its run, and another seed makes another', async () => {
+  const [first, again, other] = [await run(1, 100), await run(1, 100), await run(2, 10)];
+  expect(again.trace).toEqual(first.trace);
+  expect(other.trace.slice(0, 10)).not.toEqual(first.trace.slice(0, 10));
+});
+
+const COMPLETED = `(select id from orders where status = 'completed' order by position limit 1)`;
+const processed = books => books.sentRefunds.find(refund => refund.status === 'processed');
+const paid = books => books.transfers.find(transfer => transfer.status === 'success');
+const entry = (kind, lines) =>
+  `insert into ledger_entries (kind, reference, account, amount_minor, at)
+   values ${Object.entries(lines).map(([account, minor]) => `('${kind}', 'planted', '${account}', ${minor}, now())`)}`;
+
+/** For each invariant, what a faulty server could have left in its tables (`sql`) or at Paystack (`alter`). */
+const PLANTED = {
+  'no slot over its cap': {
+    sql: `update orders set seat = null, status = 'accepted', slot_start = '2027-06-01',
+      baker_id = (select id from bakers limit 1) where id in (select id from orders limit 4)`,
+  },
+  'no day over its cap': {
+    sql: `update bakers set daily_cap = 1;
+      update orders set seat = null, status = 'accepted', baker_id = (select id from bakers limit 1),
+      slot_start = '2027-06-01 08:00Z'::timestamptz + position % 2 * interval '1 hour'
+      where id in (select id from orders order by position limit 2)`,
+  },
+  'one live order a design': {
+    sql: `update orders set seat = null, status = 'accepted', design_id = (select id from designs limit 1)
+      where id in (select id from orders limit 2)`,
+  },
+  'orders follow the lifecycle': {
+    sql: `delete from order_events where order_id = ${COMPLETED} and status = 'baking'`,
+  },
+  'no order without verified money': {
+    alter(books) {
+      const { paymentId } = books.orders.find(order => order.paymentId);
+      books.charges.find(charge => charge.reference === paymentId).requested_amount -= 1;
+    },
+  },
+  'refunds within payments': {
+    sql: `insert into refunds (payment_id, order_id, amount_minor, cause, status, created_at, updated_at)
+      select id, order_id, paid_minor + 1, 'operator', 'pending', now(), now() from payments
+      where order_id = ${COMPLETED}`,
+  },
+  'no refund sent twice': { alter: books => books.sentRefunds.push({ ...processed(books) }) },
+  'nothing paid out twice': {
+    alter(books) {
+      const again = books.transfers.map(sent => ({ ...sent, reference: `${sent.reference}-again` }));
+      books.payouts.push(...books.payouts.map(payout => ({ ...payout, id: `${payout.id}-again` })));
+      books.transfers.push(...again);
+    },
+  },
+  'no payout to a suspended baker': {
+    sql: `update bakers set status = 'suspended'`,
+    alter: (_books, before) => before.transfers.pop(),
+  },
+  'the ledger balances': { sql: entry('charge', { commission: 1 }) },
+  'the ledger equals Paystack': { alter: books => (paid(books).fee_charged += 1) },
+  'buyers get back what they are owed': { alter: books => (processed(books).amount += 1) },
+  'bakers get what they earned': {
+    sql: `update orders set commission_basis_points = commission_basis_points + 1`,
+  },
+  'no money left on the way': { sql: entry('refund', { escrow: -1, commission: 1 }) },
+  'nothing is stuck': { sql: `update orders set status = 'ready', closed_at = null where id = ${COMPLETED}` },
+};
+
+test('a run keeps every promise, and the checker sees a planted breach of each', async () => {
+  const { world } = await run(3, 250);
+  const { ctx, sandbox } = world.site;
+  expect(Object.keys(PLANTED)).toEqual(Object.keys(INVARIANTS));
+
+  for (const [name, fault] of Object.entries(PLANTED)) {
+    const before = structuredClone(world.books);
+    const trx = await ctx().db.startTransaction().execute();
+    const books = await sql
+      .raw(fault.sql ?? 'select')
+      .execute(trx)
+      .then(() => readBooks(trx, sandbox))
+      .finally(() => trx.rollback().execute());
+    fault.alter?.(books, before);
+    expect.soft(breachesOf({ [name]: INVARIANTS[name] }, books, before), name).not.toEqual([]);
+  }
+});
+
+test('a run stops at the step in which a server starts to lose ledger entries', async () => {
+  const world = await freshWorld(4);
+  const { db } = world.site.ctx();
+  await sql`create trigger planted before insert on ledger_entries
+    for each row when (new.account = 'escrow') execute function drop_row()`.execute(db);
+  onTestFinished(() => sql`drop trigger planted on ledger_entries`.execute(db));
+  const trace = [];
+  await expect(wander(world, 100, trace)).rejects.toThrow(
+    'the ledger balances: a charge posting is not zero',
+  );
+  expect(world.books.ledger.filter(({ account }) => account === 'paystack')).toHaveLength(1);
+});

@@ -1,0 +1,96 @@
+import { ALL_DAY, everyDay } from '@homebaker/domain';
+import type { ResponseOf, RouteName } from '@homebaker/domain/contract';
+import { userIdFor } from '@homebaker/server/accounts/index';
+import { loadStarterCatalogue } from '@homebaker/server/catalogue/index';
+import { CITIES, DISTRICTS } from '../demo/places';
+import { personOn, type Person, type Reply } from './client';
+import type { Dice } from './dice';
+import type { Site } from './site';
+
+export interface Buyer extends Person {
+  addressId: string;
+}
+
+export interface Baker extends Person {
+  kitchenId: string;
+  listingId: string;
+}
+
+/** Few people, so that they get in each other's way. */
+export interface Town {
+  buyers: Buyer[];
+  bakers: Baker[];
+  operator: Person;
+  productId: string;
+}
+
+export const LEAD_TIME_HOURS = 2;
+const BUYERS = 6;
+const DAILY_CAPS = [null, 4, 2];
+
+function bodyOf<Name extends RouteName>({ outcome, body }: Reply<Name>): ResponseOf<Name> {
+  if (outcome !== 'ok') {
+    throw new Error(`The town could not be set up: ${outcome}`);
+  }
+  return body as ResponseOf<Name>;
+}
+
+export async function foundTown(site: Site, dice: Dice): Promise<Town> {
+  const { db, clock } = site.ctx();
+  await db
+    .insertInto('cities')
+    .values({ ...CITIES.Lagos, commissionBasisPoints: dice.pick([1000, 1250, 733]) })
+    .execute();
+  await loadStarterCatalogue(db);
+  const { id: productId } = await db
+    .selectFrom('products')
+    .select('id')
+    .where('unit', 'is', null)
+    .orderBy('name')
+    .executeTakeFirstOrThrow();
+
+  async function signUp(name: string, isOperator = false): Promise<Person> {
+    const email = `${name}@example.com`;
+    const id = await userIdFor(db, email, clock.now());
+    await db.updateTable('users').set({ name, isOperator }).where('id', '=', id).execute();
+    return personOn(site, dice, id, email);
+  }
+  const town: Town = { buyers: [], bakers: [], operator: await signUp('operator', true), productId };
+
+  for (let number = 1; number <= BUYERS; number++) {
+    const buyer = await signUp(`buyer${number}`);
+    const body = { label: 'Home', line: '1 Demo Street', lat: 6.5 + number / 300, lng: 3.38 };
+    town.buyers.push({ ...buyer, addressId: bodyOf(await buyer.call('POST /addresses', { body })).id });
+  }
+
+  for (const [index, dailyCap] of DAILY_CAPS.entries()) {
+    const baker = await signUp(`baker${index + 1}`);
+    const { id } = bodyOf(
+      await baker.call('POST /kitchen', {
+        body: {
+          ...{ kitchenName: `kitchen ${index + 1}`, phone: '0803 111 2222', holderName: 'Demo Baker' },
+          ...{ addressLine: '2 Demo Street', pickupArea: 'Yaba', radiusKm: 15, bankCode: '044' },
+          ...{ offersDelivery: true, offersPickup: true, hours: everyDay(ALL_DAY) },
+          pin: { lat: DISTRICTS.Yaba.lat + index / 100, lng: DISTRICTS.Yaba.lng },
+          leadTimeHours: LEAD_TIME_HOURS,
+          accountNumber: `123456789${index}`,
+        },
+      }),
+    );
+    const approval = { params: { id }, body: { status: 'approved' as const, reason: '' } };
+    bodyOf(await town.operator.call('POST /operator/bakers/:id/status', approval));
+    bodyOf(await baker.call('PATCH /kitchen', { body: { dailyCap } }));
+    const listing = {
+      params: { id: productId },
+      body: { priceMinor: dice.int(500_000, 2_000_000), allergens: [] },
+    };
+    bodyOf(await baker.call('PUT /kitchen/listings/:id', listing));
+    const { id: listingId } = await db
+      .selectFrom('listings')
+      .select('id')
+      .where('bakerId', '=', id)
+      .executeTakeFirstOrThrow();
+    town.bakers.push({ ...baker, kitchenId: id, listingId });
+  }
+  return town;
+}
