@@ -1,12 +1,13 @@
 import { after, HOUR_MS } from '@homebaker/domain';
 import type { Host } from '../host';
-import type { PaystackAccount } from './account';
+import { createdWithin, listReply, type PageQuery, type PaystackAccount } from './account';
 import type { Charges } from './charges';
+import { listedChargeback } from './replies';
 
 /** `merchant-accepted` returns the money to the buyer; `declined` leaves it with us. */
 export type Resolution = 'merchant-accepted' | 'declined';
 
-interface Chargeback {
+export interface Chargeback {
   id: number;
   status: 'awaiting-merchant-feedback' | 'resolved';
   resolution: Resolution | null;
@@ -14,6 +15,7 @@ interface Chargeback {
   currency: string;
   domain: string;
   dueAt: string;
+  createdAt: string;
   transaction: { id: number; reference: string; amount: number };
 }
 
@@ -32,6 +34,16 @@ export function addChargebacks(host: Host, account: PaystackAccount, charges: Ch
     state: { all },
     save,
   } = host.saved('paystack-chargebacks', { all: [] as Chargeback[] });
+
+  account.api(api => {
+    api.get<{ Querystring: PageQuery }>('/dispute', ({ query }) => {
+      const rows = all.filter(createdWithin(query)).flatMap(chargeback => {
+        const charge = charges.byReference[chargeback.transaction.reference];
+        return charge ? listedChargeback(chargeback, charge) : [];
+      });
+      return listReply('Disputes retrieved', rows, query);
+    });
+  });
 
   async function announce(id: number, event: string, changes: Partial<Chargeback> = {}): Promise<void> {
     const chargeback = all.find(each => each.id === id && each.status !== 'resolved');
@@ -58,6 +70,7 @@ export function addChargebacks(host: Host, account: PaystackAccount, charges: Ch
         currency: charge.currency,
         domain: charge.domain,
         dueAt: after(host.clock.now(), ANSWER_WITHIN_MS).toISOString(),
+        createdAt: host.clock.now().toISOString(),
         transaction: { id: charge.id, reference, amount: charge.amount },
       });
       await announce(id, 'create');

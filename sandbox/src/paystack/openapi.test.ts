@@ -100,11 +100,14 @@ test.runIf(PAYSTACK_OPENAPI)(
     const [refund] = await bakery.rows('refunds');
     await order.buyer.post(`/refunds/${refund.id}/account`, { bankCode: '058', accountNumber: '0123456789' });
     await listPaystack(bakery.ctx, '/transaction', z.unknown(), { status: 'success' }).next();
+    await bakery.paystack.chargebacks.open(order.reference);
+    await bakery.advance({ hours: 1 });
 
     const results = calls.map(check);
     expect([...new Set(results.flatMap(result => result.faults))]).toEqual([]);
     expect([...new Set(results.map(result => result.name))].sort()).toEqual([
       'GET /bank',
+      'GET /dispute',
       'GET /refund',
       'GET /transaction',
       'GET /transaction/verify/{reference}',

@@ -1,4 +1,5 @@
 // The fields that Paystack's API description requires of each reply, around the few that the stand-in keeps.
+import type { Chargeback } from './chargebacks';
 import type { Charge } from './charges';
 import type { Refund } from './refunds';
 
@@ -66,4 +67,13 @@ export const listedRefund = (refund: Refund, charge: Charge): object => ({
   transaction_amount: charge.amount,
   refund_channel: charge.channel,
   collect_account_number: refund.status === 'needs-attention',
+});
+
+export const listedChargeback = (chargeback: Chargeback, charge: Charge): object => ({
+  ...chargeback,
+  ...nulls('transaction_reference resolvedAt evidence attachments note'),
+  ...{ category: 'chargeback', bin: '408408', last4: '4081', history: [], messages: [] },
+  transaction: { ...listedCharge(charge), metadata: { ...charge.metadata, custom_fields: [] } },
+  customer: { ...customer(charge.email), metadata: '' },
+  updatedAt: chargeback.createdAt,
 });

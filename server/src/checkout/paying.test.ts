@@ -206,3 +206,16 @@ describe('the hold', () => {
     expect(await bakery.rows('payments')).toMatchObject([{ nextPollAt: null }]);
   });
 });
+
+test('the poll does not end on a look that Paystack failed to answer', async () => {
+  const bakery = await openBakery();
+  const order = await bakery.unpaidOrder();
+  bakery.paystack.webhooks.mode = 'never';
+  await bakery.advance({ hours: 1 });
+  await bakery.paystack.charges.pay(order.reference);
+  bakery.sandbox.faults.add({ match: 'GET /paystack', kind: 'down' });
+  await bakery.advance({ days: 2 });
+  bakery.sandbox.faults.clear();
+  await bakery.advance({ minutes: 15 });
+  expect(bakery.paystack.refunds.refundedMinor(order.reference)).toBe(2_400_000);
+});

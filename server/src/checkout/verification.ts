@@ -60,7 +60,7 @@ export const pollPayments: Sweep = {
       .set({
         nextPollAt: sql`case
           when created_at > ${after(now, -LONGEST_HOLD_MS)} then ${after(now, POLL_EVERY_MS)}::timestamptz
-          when created_at > ${after(now, -LONGEST_HOLD_MS - DAY_MS)} then ${after(now, LATE_POLL_EVERY_MS)}::timestamptz
+          else ${after(now, LATE_POLL_EVERY_MS)}::timestamptz
         end`,
       })
       .where('id', 'in', eb =>
@@ -73,8 +73,14 @@ export const pollPayments: Sweep = {
           .forNoKeyUpdate()
           .skipLocked(),
       )
-      .returning('id')
+      .returning(['id', 'createdAt'])
       .execute();
-    await askTogether(ctx, due, payment => verifyPayment(ctx, payment.id));
+    await askTogether(ctx, due, async ({ id, createdAt }) => {
+      await verifyPayment(ctx, id);
+      // Only now, so that the last look is one that Paystack answered.
+      if (createdAt <= after(now, -LONGEST_HOLD_MS - DAY_MS)) {
+        await ctx.db.updateTable('payments').set({ nextPollAt: null }).where('id', '=', id).execute();
+      }
+    });
   },
 };

@@ -2,7 +2,7 @@ import { after, canChangeSlot, formatMoney, HOUR_MS } from '@homebaker/domain';
 import { z } from 'zod';
 import { owedMinor, post } from '../ledger';
 import { lockOrder, refundFromEscrow, transition, updateOrder, type OrderRow } from '../orders';
-import { withdrawRefunds, type PaymentRow } from '../payments';
+import { coverRefunds, type PaymentRow } from '../payments';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import { conflict } from '../platform/errors';
@@ -14,7 +14,7 @@ import type { DisputeRow } from './tables';
 /** How long Paystack waits in Nigeria before accepting a chargeback, for an event that names no deadline. */
 const ANSWER_WITHIN_MS = 16 * HOUR_MS;
 
-const chargebackEvent = z.object({
+export const chargebackEvent = z.object({
   id: z.union([z.string(), z.number()]).transform(String),
   refund_amount: z.coerce.number().int().nonnegative().nullish(),
   dueAt: z.iso.datetime({ offset: true }).nullish().catch(null),
@@ -102,8 +102,7 @@ export async function settleChargeback(
     other => other.id === dispute.id || other.status !== 'open' || other.paymentId !== paymentId,
   );
   const payment = await changeChargedBack(trx, paymentId, lostMinor - claimedMinor, !isLast);
-  // Refunds that had not gone out, and that the bank has now made for us.
-  const droppedMinor = await withdrawRefunds(trx, paymentId, lostMinor);
+  await coverRefunds(ctx, trx, paymentId, lostMinor);
   await post(trx, {
     kind: 'chargeback_settled',
     reference: dispute.id,
@@ -112,8 +111,7 @@ export async function settleChargeback(
     lines: {
       chargebacks: -claimedMinor,
       paystack: claimedMinor - lostMinor,
-      refunds_due: droppedMinor,
-      platform_losses: lostMinor - droppedMinor,
+      platform_losses: lostMinor,
     },
   });
   if (isLast && paymentId === order.paymentId) {

@@ -1,4 +1,5 @@
 import type { Feature } from '../platform/feature';
+import { pollChargebacks } from './chargebackPoll';
 import { onChargeback } from './chargebacks';
 import { personalData } from './personalData';
 import { routes } from './routes';
@@ -11,7 +12,7 @@ export type { DisputeRow } from './tables';
 export const disputes: Feature = {
   routes,
   jobs: [reviewEndedOrder, followKitchenStatus],
-  sweeps: [flagOverdue],
+  sweeps: [flagOverdue, pollChargebacks],
   paystackEvents: {
     'charge.dispute.create': onChargeback({ settles: false }),
     'charge.dispute.remind': onChargeback({ settles: false }),

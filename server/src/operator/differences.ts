@@ -59,9 +59,12 @@ const OURS = {
     where ${within('p.createdAt', span)} and p.paid_minor > 0 or p.id = any(${uuidsIn(theirs)})`,
   refund: (span: Span, theirs: Statement) => sql<Booked>`
     select r.provider_ref as reference, r.order_id,
-      case when r.status = 'failed' then 0 else coalesce(-e.amount_minor, 0) end as amount_minor
+      case when r.status = 'failed' then 0 else (
+        select coalesce(-sum(amount_minor), 0) from ledger_entries
+        where order_id = r.order_id and account = 'refunds_due' and kind <> 'refund_paid'
+          and starts_with(reference, r.id::text)
+      ) end as amount_minor
     from refunds r
-    left join ledger_entries e on (e.kind, e.reference, e.account) = ('refund', r.id::text, 'refunds_due')
     where ${within('r.sentAt', span)} and r.provider_ref is not null or r.provider_ref = any(${[...theirs.keys()]})`,
   transfer: (span: Span, theirs: Statement) => sql<Booked>`
     select p.id as reference, null as order_id, (

@@ -4,8 +4,10 @@ import { personalData } from './personalData';
 import { followRefunds, onRefundEvent, sendRefund } from './refundDelivery';
 import { routes } from './routes';
 
+export { coverRefunds } from './coveredRefunds';
 export { refundableMinor } from './refundable';
-export { retryRefund, startRefund, withdrawRefunds } from './refunds';
+export { matchRefund } from './refundDelivery';
+export { retryRefund, startRefund } from './refunds';
 export { askTogether, AT_ONCE } from './sweeping';
 export type { PaymentRow, RefundRow } from './tables';
 

@@ -1,11 +1,12 @@
 import { after, MINUTE_MS } from '@homebaker/domain';
 import { z } from 'zod';
 import type { Context } from '../platform/context';
+import { conflict } from '../platform/errors';
 import type { Sweep } from '../platform/feature';
 import type { Job } from '../platform/jobs';
 import { PaystackRefusal } from '../providers/paystack/client';
 import { createRefund, listRefunds, type ProviderRefund } from '../providers/paystack/refunds';
-import { refundableMinor } from './refundable';
+import { giveWayToBank } from './coveredRefunds';
 import { failRefund, recordRefundNews } from './refundNews';
 import { askTogether, AT_ONCE } from './sweeping';
 import type { RefundRow } from './tables';
@@ -24,8 +25,9 @@ async function syncRefunds(ctx: Context, paymentId: string): Promise<ProviderRef
     .execute();
   const theirs = ours[0]?.chargeId ? await listRefunds(ctx, ours[0].chargeId) : [];
   const isOf = (refund: RefundRow, news: ProviderRefund): boolean =>
-    news.id === refund.providerRef ||
-    (news.merchant_note === refund.id && !refund.ignoredRefs.includes(news.id));
+    refund.providerRef
+      ? news.id === refund.providerRef
+      : news.merchant_note === refund.id && !refund.ignoredRefs.includes(news.id);
   for (const refund of ours.filter(({ status }) => status !== 'processed')) {
     const news = theirs.find(each => isOf(refund, each));
     if (news) {
@@ -33,6 +35,16 @@ async function syncRefunds(ctx: Context, paymentId: string): Promise<ProviderRef
     }
   }
   return theirs.filter(news => news.status !== 'failed' && !ours.some(refund => isOf(refund, news)));
+}
+
+/** For a failed refund that someone has since made on Paystack's dashboard. Paystack is asked, so the books still agree. */
+export async function matchRefund(ctx: Context, refund: RefundRow): Promise<void> {
+  const strangers = await syncRefunds(ctx, refund.paymentId);
+  const twin = strangers.find(news => news.amount === refund.amountMinor);
+  if (!twin) {
+    throw conflict('no_such_refund', 'Paystack shows no other refund of this amount on this payment.');
+  }
+  await recordRefundNews(ctx, refund, twin);
 }
 
 /** Takes the right to send, which one process gets. The payment's lock keeps a chargeback from slipping between. */
@@ -56,8 +68,17 @@ const claimSending = (ctx: Context, seen: RefundRow): Promise<RefundRow | undefi
           .executeTakeFirst();
   });
 
+const leftToSendMinor = async (ctx: Context, refund: RefundRow): Promise<number> =>
+  refund.coveredMinor === 0
+    ? refund.amountMinor
+    : ctx.db.transaction().execute(trx => giveWayToBank(ctx, trx, refund));
+
 async function sendOrAskAfter(ctx: Context, seen: RefundRow): Promise<void> {
   const strangers = seen.sentAt ? await syncRefunds(ctx, seen.paymentId) : [];
+  if (seen.status === 'needs_attention') {
+    await leftToSendMinor(ctx, seen);
+    return;
+  }
   const refund = await claimSending(ctx, seen);
   if (!refund) {
     return;
@@ -70,10 +91,11 @@ async function sendOrAskAfter(ctx: Context, seen: RefundRow): Promise<void> {
       'Paystack holds a refund of the same amount that may be this one. Check before sending it again.';
     return failRefund(ctx, refund, reason, [...refund.ignoredRefs, double.id]);
   }
-  if ((await refundableMinor(ctx.db, refund.paymentId)) < 0) {
-    return failRefund(ctx, refund, 'A chargeback has already returned this money.');
+  const amountMinor = await leftToSendMinor(ctx, refund);
+  if (amountMinor === 0) {
+    return;
   }
-  await createRefund(ctx, refund.paymentId, refund.amountMinor, refund.id).then(
+  await createRefund(ctx, refund.paymentId, amountMinor, refund.id).then(
     news => recordRefundNews(ctx, refund, news),
     (error: unknown) =>
       error instanceof PaystackRefusal ? failRefund(ctx, refund, error.reason) : Promise.reject(error),

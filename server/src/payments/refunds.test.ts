@@ -1,5 +1,6 @@
 import { openBakery } from '@homebaker/sandbox/testing';
 import { expect, test } from 'vitest';
+import { findDifferences } from '../operator/differences';
 import { catchUp } from '../platform/workers';
 import { payments, retryRefund } from '.';
 
@@ -170,8 +171,65 @@ test('a refund that waits for her account is dropped once her bank has returned 
   });
   expect(refused.body.code).toBe('refund_frozen');
   await bakery.paystack.chargebacks.resolve(chargeback, 'merchant-accepted');
+  await bakery.settle();
   expect(await bakery.rows('refunds')).toEqual([]);
   expect(await bakery.balances()).not.toHaveProperty('refunds_due');
+});
+
+const loseChargeback = async ({ paystack: { chargebacks } }, order, amountMinor) =>
+  chargebacks.resolve(await chargebacks.open(order.reference, amountMinor), 'merchant-accepted');
+const ACCOUNT = { bankCode: '058', accountNumber: '0123456789' };
+
+test.each([
+  [2_400_000, [undefined, 0]],
+  [1_200_000, [undefined, 0]],
+  [500_000, ['processed', 700_000]],
+])('one that never arrived gives way to a lost chargeback of %i', async (lostMinor, outcome) => {
+  const { bakery, order, fault, state } = await halfRefund();
+  fault('POST', 'down', 1);
+  await bakery.settle();
+  await loseChargeback(bakery, order, lostMinor);
+  await bakery.advance({ minutes: 5 });
+  expect(await state()).toEqual(outcome);
+  expect(await bakery.balances()).not.toHaveProperty('refunds_due');
+  const day = { start: new Date('2027-02-12'), end: new Date('2027-02-13') };
+  expect((await findDifferences(bakery.ctx, day)).differences).toEqual([]);
+});
+
+test('one that Paystack fails after a lost chargeback is not sent again', async () => {
+  const { bakery, order, refunds, state, retry } = await halfRefund();
+  refunds.next.status = 'pending';
+  await bakery.settle();
+  await loseChargeback(bakery, order);
+  refunds.next.status = 'failed';
+  await bakery.settle();
+  await retry();
+  await bakery.settle();
+  expect(await state()).toEqual([undefined, 0]);
+  expect(await bakery.balances()).not.toHaveProperty('refunds_due');
+});
+
+test('a chargeback for part of a refund that waits for her account does not keep the rest from her', async () => {
+  const { bakery, order, id, refunds, state } = await halfRefund();
+  refunds.next.status = 'needs-attention';
+  await bakery.settle();
+  await loseChargeback(bakery, order, 1_000_000);
+  await bakery.settle();
+  expect((await order.buyer.post(`/refunds/${id}/account`, ACCOUNT)).status).toBe(204);
+  await bakery.settle();
+  expect(await state()).toEqual(['processed', 1_200_000]);
+});
+
+test('a refund whose account reached Paystack without a reply stays in the books through a chargeback', async () => {
+  const { bakery, order, id, refunds, fault, state } = await halfRefund();
+  refunds.next.status = 'needs-attention';
+  await bakery.settle();
+  fault('POST', 'lost_reply', 1);
+  expect((await order.buyer.post(`/refunds/${id}/account`, ACCOUNT)).status).toBe(503);
+  await loseChargeback(bakery, order);
+  await bakery.settle();
+  expect(await state()).toEqual(['processed', 1_200_000]);
+  expect(await bakery.balances()).toMatchObject({ paystack: -1_200_000 - 36_000 });
 });
 
 test('an open refund holds up deleting the account; her payments are hers to download and erase', async () => {

@@ -101,33 +101,3 @@ export async function retryRefund(ctx: Context, trx: Db, refundId: string): Prom
     .execute();
   await ctx.jobs.enqueue(trx, sendRefund, { refundId });
 }
-
-/**
- * Takes back up to this much of the refunds that are not on their way, because her bank has returned the money
- * instead. Gives the sum, which the caller takes out of `refunds_due`.
- */
-export async function withdrawRefunds(trx: Db, paymentId: string, upToMinor: number): Promise<number> {
-  const waiting = await trx
-    .selectFrom('refunds')
-    .select(['id', 'amountMinor', 'status'])
-    .where('paymentId', '=', paymentId)
-    .where(eb =>
-      eb.or([eb('status', 'in', ['failed', 'needs_attention']), eb.and({ status: 'pending', sentAt: null })]),
-    )
-    .orderBy('createdAt', 'desc')
-    .forUpdate()
-    .execute();
-  let leftMinor = upToMinor;
-  for (const { id, amountMinor, status } of waiting) {
-    const keptMinor = Math.max(0, amountMinor - leftMinor);
-    // Paystack holds this one at its full amount, so it cannot shrink.
-    if (status === 'needs_attention' && keptMinor > 0) {
-      continue;
-    }
-    leftMinor -= amountMinor - keptMinor;
-    await (keptMinor === 0
-      ? trx.deleteFrom('refunds').where('id', '=', id).execute()
-      : trx.updateTable('refunds').set({ amountMinor: keptMinor }).where('id', '=', id).execute());
-  }
-  return upToMinor - leftMinor;
-}

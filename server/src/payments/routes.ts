@@ -3,7 +3,6 @@ import type { Context } from '../platform/context';
 import { conflict, invalid, notFound } from '../platform/errors';
 import { listBanks } from '../providers/paystack/banks';
 import { redirectRefund } from '../providers/paystack/refunds';
-import { refundableMinor } from './refundable';
 import { recordRefundNews } from './refundNews';
 import { webhookRoutes } from './webhook';
 
@@ -23,7 +22,7 @@ export async function routes(api: Api, ctx: Context): Promise<void> {
     if (refund.status !== 'needs_attention' || !refund.providerRef) {
       throw conflict('refund_changed', 'This refund no longer needs your bank account.');
     }
-    if (refund.isFrozen || (await refundableMinor(ctx.db, refund.paymentId)) < 0) {
+    if (refund.isFrozen || refund.coveredMinor >= refund.amountMinor) {
       throw conflict('refund_frozen', 'Your bank is handling this payment, so we cannot refund it as well.');
     }
     const bank = (await listBanks(ctx)).find(({ code }) => code === body.bankCode);

@@ -41,6 +41,8 @@ interface RefundTable {
   nextCheckAt: Date | null;
   /** Paystack's refunds on this payment that are known not to be this one, such as a try that failed. */
   ignoredRefs: Generated<string[]>;
+  /** How much of it her bank has returned by a chargeback while it was with Paystack, or may have been. */
+  coveredMinor: Generated<number>;
   /** For the operator, when it has failed. */
   failureReason: Generated<string>;
   createdAt: Date;

@@ -1,4 +1,4 @@
-import { formatMoney, OPEN_PAYOUT_STATUSES, type PayoutStatus } from '@homebaker/domain';
+import { after, DAY_MS, formatMoney, OPEN_PAYOUT_STATUSES, type PayoutStatus } from '@homebaker/domain';
 import { loadKitchen } from '../kitchens';
 import { post } from '../ledger';
 import { notify } from '../notifications';
@@ -13,6 +13,12 @@ export interface Outcome {
   feeMinor?: number;
   problem?: string;
 }
+
+const WATCHED_FOR_MS = 7 * DAY_MS;
+
+/** A bank can send a paid transfer back, and that webhook can be lost, so it is looked at daily for a while. */
+const nextLookAt = (paidAt: Date, now: Date): Date | null =>
+  now < after(paidAt, WATCHED_FOR_MS) ? after(now, DAY_MS) : null;
 
 const isOpen = (status: PayoutStatus): boolean => OPEN_PAYOUT_STATUSES.some(open => open === status);
 
@@ -70,6 +76,11 @@ export async function recordOutcome(
     .where('id', '=', payoutId)
     .forUpdate()
     .executeTakeFirstOrThrow();
+  const now = ctx.clock.now();
+  if (payout.status === 'paid' && outcome.status === 'paid') {
+    const nextCheckAt = nextLookAt(payout.updatedAt, now);
+    await trx.updateTable('payouts').set({ nextCheckAt }).where('id', '=', payoutId).execute();
+  }
   if (!follows(payout, outcome)) {
     return;
   }
@@ -80,8 +91,8 @@ export async function recordOutcome(
       status,
       transferCode,
       problem,
-      updatedAt: ctx.clock.now(),
-      ...(!isOpen(status) && { nextCheckAt: null }),
+      updatedAt: now,
+      ...(!isOpen(status) && { nextCheckAt: status === 'paid' ? nextLookAt(now, now) : null }),
     })
     .where('id', '=', payoutId)
     .execute();

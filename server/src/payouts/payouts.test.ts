@@ -201,3 +201,16 @@ test('a download link gives a phone’s browser her file, for a minute', async (
   await bakery.advance({ minutes: 2 });
   expect((await bakery.guest.get(statement)).status).toBe(410);
 });
+
+test('a paid transfer is watched for a week, in case it comes back without a webhook', async () => {
+  const { bakery, transfers, sent, payout, earnings } = await owing();
+  await bakery.advance({ hours: 14 });
+  bakery.paystack.webhooks.mode = 'never';
+  await transfers.finish((await payout()).id, 'reversed');
+  for (const days of [1, 1, 1, 7]) {
+    await bakery.advance({ days });
+  }
+  expect(sent()).toEqual([EARNED, EARNED]);
+  expect(await earnings()).toMatchObject({ payableMinor: 0, inTransitMinor: 0, paidMinor: EARNED });
+  expect((await bakery.rows('payouts')).map(row => row.nextCheckAt)).toEqual([null, null]);
+});
