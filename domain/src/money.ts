@@ -22,6 +22,7 @@ export const formatPrice = (amountMinor: number, currency: Currency): string =>
   formatMoney(amountMinor, currency).replace(/\.00$/, '');
 
 const CURRENCY_MARK = /^(₦|ngn|n|gh₵|ghs|₵|kshs?|kes|zar|r)\.?\s*|\s*(₦|ngn|naira|ghs|cedis?|kes|zar|\/=)$/gi;
+const IN_THOUSANDS = /^(\d+(?:[.,]\d{1,2})?) ?(k)$/i;
 const AMOUNT_FORMS = [
   /^(\d+)(?:[.,](\d{1,2}))?$/,
   /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d{1,2}))?$/,
@@ -40,11 +41,12 @@ export function readMoney(typed: string): Reading<number> {
       `“${text}” could be read two ways. If you mean thousands, type ${text.replace(/\./g, ',')}.`,
     );
   }
-  const [, whole, fraction = ''] = AMOUNT_FORMS.map(form => form.exec(text)).find(Boolean) ?? [];
+  const [, figure = text, thousands] = IN_THOUSANDS.exec(text) ?? [];
+  const [, whole, fraction = ''] = AMOUNT_FORMS.map(form => form.exec(figure)).find(Boolean) ?? [];
   if (whole === undefined) {
     return refused('Enter an amount like 35,000 or 350.50.');
   }
-  const amountMinor = Number(whole.replace(/\D/g, '') + fraction.padEnd(2, '0'));
+  const amountMinor = Number(whole.replace(/\D/g, '') + fraction.padEnd(2, '0')) * (thousands ? 1000 : 1);
   return amountMinor <= LIMITS.amountMinor
     ? understood(amountMinor)
     : refused('The most you can enter is 1,000,000,000.');

@@ -1,4 +1,5 @@
 import type { PaymentMethod } from '@homebaker/domain';
+import type { BuyerOrder } from '@homebaker/domain/contract';
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 import { FLUSH } from 'redux-persist';
 
@@ -49,6 +50,19 @@ export const checkoutSlice = createSlice({
     notesTyped(state, { payload }: PayloadAction<CheckoutNotes>) {
       state.notes = payload;
     },
+    /** From an order that fell through, for the one that takes its place. */
+    notesRestored({ notes }, { payload }: PayloadAction<BuyerOrder>) {
+      const { allergyNote, recipientName, recipientPhone, giftNote, isSurprise } = payload;
+      const isGift = Boolean(recipientName || recipientPhone || giftNote || isSurprise);
+      Object.assign(notes, {
+        allergyNote,
+        recipientName,
+        recipientPhone: recipientPhone ?? '',
+        giftNote,
+        isSurprise,
+        isGift,
+      });
+    },
     paymentMethodChosen(state, { payload }: PayloadAction<PaymentMethod>) {
       state.paymentMethod = payload;
     },
@@ -61,7 +75,8 @@ export const checkoutSlice = createSlice({
   },
 });
 
-export const { keyRenewed, notesTyped, paymentMethodChosen, orderMade } = checkoutSlice.actions;
+export const { keyRenewed, notesTyped, notesRestored, paymentMethodChosen, orderMade } =
+  checkoutSlice.actions;
 
 /** Resolves once the store's state is on the device. */
 export const savedToDevice = (

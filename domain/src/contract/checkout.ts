@@ -64,7 +64,7 @@ export const checkoutPreview = z.object({
   totalMinor: z.number().nullable(),
   /** For a week beside the suggested one, and on the day of `showDayOf`. */
   slots: z.array(z.object({ start: instant, full: z.boolean() })),
-  /** The earliest open slot for a cart, and the latest for a quote. */
+  /** The earliest open slot for a cart, and for a quote the latest that ends in time. */
   suggestedSlot: instant.nullable(),
   /** For every day with an open slot, the one nearest noon. */
   openDays: z.array(instant),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { SOLD_BY } from '../catalogue';
 import { SEARCH_SORTS } from '../eligibility';
 import { WEEKDAYS } from '../hours';
+import { FULFILMENTS } from '../lifecycle';
 import { LIMITS, TEXT_LIMITS } from '../limits';
 import { MAX_DESIGN_GRAMS } from '../weights';
 import { favouriteRoutes } from './favourites';
@@ -11,6 +12,7 @@ import {
   drawing,
   id,
   instant,
+  instantInput,
   listOf,
   minor,
   occasion,
@@ -207,6 +209,10 @@ export const discoveryRoutes = {
     access: 'user',
     body: point.extend({
       otherBakerThan: id.optional(),
+      wanted: z
+        .object({ fulfilment: z.enum(FULFILMENTS), slotStart: instantInput })
+        .optional()
+        .describe('How and when it is still needed'),
       items: z
         .array(z.object({ productId: id, listingId: id.nullable(), weightGrams: z.int().nullable() }))
         .min(1)
@@ -216,6 +222,8 @@ export const discoveryRoutes = {
       kitchen: named,
       /** One for each item; null where this kitchen does not bake it. */
       listings: z.array(cartListing.nullable()),
+      /** Her first open slot, from the wanted one onwards. */
+      slotStart: instant,
     }),
   },
   'GET /previews/:code': {

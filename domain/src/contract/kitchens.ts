@@ -83,6 +83,7 @@ const ownKitchen = z.object({
   commissionBasisPoints: z.number(),
   ratingAvg: z.number().nullable(),
   ratingCount: z.number(),
+  cityIsLive: z.boolean(),
   activeListings: z.number(),
   bankAccount: bankAccount.nullable(),
   payoutsHeldUntil: instant.nullable(),

@@ -95,6 +95,10 @@ export const orderDetail = orderSummary.extend({
 });
 
 export const buyerOrder = orderDetail.extend({
+  designId: z.string().nullable(),
+  /** The saved address that it was sent to, unless she has deleted it. */
+  addressId: z.string().nullable(),
+  recipientPhone: z.string().nullable(),
   pickupCode: z.string().nullable(),
   holdUntil: instant.nullable(),
   cancelRefundMinor: z.number().nullable(),

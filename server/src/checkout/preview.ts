@@ -1,4 +1,4 @@
-import { DAY_MS, isOpenAt, listSlots, type Schedule, type Slot } from '@homebaker/domain';
+import { DAY_MS, HOUR_MS, isOpenAt, listSlots, type Schedule, type Slot } from '@homebaker/domain';
 import type { ParsedRequestOf, ResultOf } from '@homebaker/domain/contract';
 import { loadDiary } from '../kitchens';
 import type { Context } from '../platform/context';
@@ -41,6 +41,12 @@ function slotsToShow(
   };
 }
 
+/** A quote's window ends when the cake is needed, which may be months away. A slot that starts then would run past it. */
+function latestInTimeFirst(slots: Slot[], neededMs: number): Slot[] {
+  const runsPast = ({ startMs }: Slot): number => Number(startMs + HOUR_MS > neededMs);
+  return slots.sort((a, b) => runsPast(a) - runsPast(b) || b.startMs - a.startMs);
+}
+
 const asObstacle = (error: unknown): ApiError => {
   if (error instanceof ApiError) {
     return error;
@@ -77,7 +83,10 @@ export async function previewOrder(
         }),
     pickupCode: pickupCodeFor(ctx, buyerId, request.idempotencyKey),
     kitchenIsOpen: isOpenAt(kitchen, now.getTime()),
-    // A quote's window ends when the cake is needed, which may be months away.
-    ...slotsToShow(schedule, request.quoteId ? slots.reverse() : slots, request.showDayOf),
+    ...slotsToShow(
+      schedule,
+      request.quoteId ? latestInTimeFirst(slots, window.untilMs) : slots,
+      request.showDayOf,
+    ),
   };
 }

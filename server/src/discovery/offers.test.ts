@@ -9,7 +9,12 @@ const earliest = async (bakery, listing) => (await offersOf(bakery, listing)).it
 const iso = text => lagosTime(text).toISOString();
 
 test.each([
-  ['round the clock', '20:00', { leadTimeHours: 2 }, ['02-12 22:00', '02-12 23:00', '02-13 00:00', '02-13 01:00']],
+  [
+    'round the clock',
+    '20:00',
+    { leadTimeHours: 2 },
+    ['02-12 22:00', '02-12 23:00', '02-13 00:00', '02-13 01:00'],
+  ],
   [
     'only Friday 20:00–02:00',
     '12:00',
@@ -38,17 +43,22 @@ test('1.5 kg in two tiers at ₦18,333.33 is ₦30,250.00 from the baker row to 
   const bakery = await openBakery();
   const listing = await bakery.listing(await bakery.baker(), { pricePerKgMinor: 1_833_333 });
   const line = { weightGrams: 1500, tiers: 2 };
-  expect((await offersOf(bakery, listing, line)).items).toMatchObject([{ pricePerKgMinor: 1_833_333, priceMinor: 3_025_000 }]);
+  expect((await offersOf(bakery, listing, line)).items).toMatchObject([
+    { pricePerKgMinor: 1_833_333, priceMinor: 3_025_000 },
+  ]);
   const order = await bakery.paidOrder({ listing, line, expectedTotalMinor: 3_025_000 });
   expect(await bakery.orderRow(order)).toMatchObject({ status: 'placed', totalMinor: 3_025_000 });
   expect(await bakery.rows('payments')).toMatchObject([{ status: 'success', amountMinor: 3_025_000 }]);
 });
 
-test.each(['Ẹ kú ọjọ́ ìbí 🎂', `${'a'.repeat(39)}🎂`])('the message %s reaches the baker unchanged', async message => {
-  const bakery = await openBakery();
-  const order = await bakery.paidOrder({ line: { message } });
-  expect((await order.baker.get(`/kitchen/orders/${order.id}`)).body.items[0].message).toBe(message);
-});
+test.each(['Ẹ kú ọjọ́ ìbí 🎂', `${'a'.repeat(39)}🎂`])(
+  'the message %s reaches the baker unchanged',
+  async message => {
+    const bakery = await openBakery();
+    const order = await bakery.paidOrder({ line: { message } });
+    expect((await order.baker.get(`/kitchen/orders/${order.id}`)).body.items[0].message).toBe(message);
+  },
+);
 
 test('the earliest slot moves on when it fills, and back when a place is freed', async () => {
   const bakery = await openBakery();
@@ -102,12 +112,19 @@ test('a baker’s page tells nothing private, and goes when she is suspended', a
   await bakery.listing(baker);
   const path = `/bakers/${baker.kitchenId}`;
   const page = await browse(bakery, path);
-  expect(page).toMatchObject({ story: 'Since 1998.', inReach: true, shelves: [{ name: 'Cakes', items: [{ rateMinor: 1_200_000 }] }] });
+  expect(page).toMatchObject({
+    story: 'Since 1998.',
+    inReach: true,
+    shelves: [{ name: 'Cakes', items: [{ rateMinor: 1_200_000 }] }],
+  });
   expect(JSON.stringify(page)).not.toMatch(/Hidden Close|2348031112222|"lat"|userId/);
   expect(await browse(bakery, path, { lat: 6.7 })).toMatchObject({ inReach: false });
   expect((await bakery.guest.get(path)).body).toMatchObject({ inReach: null, distanceKm: null });
   await change(bakery, 'bakers', baker.kitchenId, { paused: true });
-  expect(await browse(bakery, path)).toMatchObject({ isTakingOrders: false, shelves: [{ items: [{ earliestSlot: null }] }] });
+  expect(await browse(bakery, path)).toMatchObject({
+    isTakingOrders: false,
+    shelves: [{ items: [{ earliestSlot: null }] }],
+  });
   await change(bakery, 'bakers', baker.kitchenId, { status: 'suspended' });
   expect((await bakery.guest.get(path)).status).toBe(404);
 });
@@ -122,10 +139,39 @@ test('an order is repeated with the same baker, or the next when she cannot', as
   expect(again).toHaveLength(1);
   expect((await browse(bakery, '/home')).again).toEqual([]);
 
-  const reorder = async extras => (await buyer.post('/reorders', { ...YABA, items: again[0].items, ...extras })).body;
-  expect(await reorder()).toMatchObject({ kitchen: { id: baker.kitchenId }, listings: [{ listingId: listing.id }] });
+  const reorder = async extras =>
+    (await buyer.post('/reorders', { ...YABA, items: again[0].items, ...extras })).body;
+  expect(await reorder()).toMatchObject({
+    kitchen: { id: baker.kitchenId },
+    listings: [{ listingId: listing.id }],
+  });
   expect((await reorder({ otherBakerThan: baker.kitchenId })).kitchen.id).toBe(sooner.kitchenId);
   await change(bakery, 'listings', listing.id, { maxGrams: 1000 });
   expect((await reorder()).kitchen.id).toBe(sooner.kitchenId);
   expect((await reorder({ otherBakerThan: sooner.kitchenId })).code).toBe('no_baker');
+});
+
+test('the next baker can hand it over in the same way, as near to the wanted time as anyone', async () => {
+  const bakery = await openBakery();
+  const { buyer, baker, listing } = await bakery.paidOrder();
+  const rival = async fields => {
+    const kitchen = await bakery.baker(fields);
+    await bakery.listing(kitchen, { productId: listing.productId });
+    return kitchen.kitchenId;
+  };
+  const mornings = await rival({ leadTimeHours: 1, hours: everyDay({ open: '08:00', close: '12:00' }) });
+  const evenings = await rival({ offersDelivery: false, hours: everyDay({ open: '17:00', close: '20:00' }) });
+  const items = [{ productId: listing.productId, listingId: listing.id, weightGrams: 2000 }];
+  const next = async fulfilment => {
+    const wanted = { fulfilment, slotStart: '2027-02-20T18:00:00+01:00' };
+    const { body } = await buyer.post('/reorders', {
+      ...YABA,
+      items,
+      otherBakerThan: baker.kitchenId,
+      wanted,
+    });
+    return [body.kitchen.id, body.slotStart];
+  };
+  expect(await next('pickup')).toEqual([evenings, '2027-02-20T17:00:00.000Z']);
+  expect(await next('delivery')).toEqual([mornings, '2027-02-21T07:00:00.000Z']);
 });

@@ -10,32 +10,33 @@ import { cartListingOf } from './views';
 export function kitchenForReorder(
   catalogue: Catalogue,
   outlook: Outlook,
-  { items, otherBakerThan }: ParsedRequestOf<'POST /reorders'>['body'],
+  { items, otherBakerThan, wanted }: ParsedRequestOf<'POST /reorders'>['body'],
 ): ResultOf<'POST /reorders'> {
+  const suits = ({ baker }: Kitchen): boolean =>
+    baker.id !== otherBakerThan &&
+    (!wanted || (wanted.fulfilment === 'delivery' ? baker.offersDelivery : baker.offersPickup));
   const candidatesByItem = items.map(({ productId, weightGrams }) =>
     (catalogue.byId.has(productId) ? outlook.candidatesFor(productId) : []).filter(
-      ({ kitchen, listing }) =>
-        kitchen.baker.id !== otherBakerThan && (weightGrams === null || takesWeight(listing, weightGrams)),
+      ({ kitchen, listing }) => suits(kitchen) && (weightGrams === null || takesWeight(listing, weightGrams)),
     ),
   );
-  const candidates = candidatesByItem.flat();
-  const itemCounts = new Map<Kitchen, number>();
-  candidates.forEach(({ kitchen }) => itemCounts.set(kitchen, (itemCounts.get(kitchen) ?? 0) + 1));
-  const previous = candidates.find(({ listing }) =>
-    items.some(item => item.listingId === listing.id),
-  )?.kitchen;
-  const merit = (kitchen: Kitchen): number =>
-    (itemCounts.get(kitchen) ?? 0) * 2 + Number(kitchen === previous);
-  const [best] = candidates.sort(
-    (a, b) => merit(b.kitchen) - merit(a.kitchen) || bySoonestThenBestRated(a, b),
-  );
+  const byKitchen = new Map(candidatesByItem.flat().map(candidate => [candidate.kitchen, candidate]));
+  const offers = [...byKitchen].flatMap(([kitchen, candidate]) => {
+    const listings = candidatesByItem.map(forItem => forItem.find(each => each.kitchen === kitchen)?.listing);
+    const baked = listings.filter(listing => listing !== undefined);
+    const isPrevious = baked.some(listing => items.some(item => item.listingId === listing.id));
+    const earliestSlotMs = kitchen.firstSlotMs(baked, outlook.nowMs, wanted?.slotStart.getTime() ?? 0);
+    const merit = baked.length * 2 + Number(isPrevious);
+    return earliestSlotMs === null ? [] : { ...candidate, earliestSlotMs, listings, merit };
+  });
+  const [best] = offers.sort((a, b) => b.merit - a.merit || bySoonestThenBestRated(a, b));
   if (!best) {
     throw conflict('no_baker', `No ${otherBakerThan ? 'other ' : ''}baker nearby bakes this right now.`);
   }
   return {
     kitchen: { id: best.kitchen.baker.id, name: best.kitchen.baker.kitchenName },
-    listings: candidatesByItem.map(forItem => {
-      const listing = forItem.find(({ kitchen }) => kitchen === best.kitchen)?.listing;
+    slotStart: best.earliestSlotMs,
+    listings: best.listings.map(listing => {
       const product = listing && catalogue.byId.get(listing.productId);
       return listing && product ? cartListingOf(product, listing) : null;
     }),

@@ -70,7 +70,10 @@ test('an application is checked at each field, and can follow a refusal', async 
 test('a baker can apply in a city that is not live yet', async () => {
   const bakery = await openBakery();
   await bakery.db.updateTable('cities').set({ isLive: false }).execute();
-  expect((await (await bakery.buyer()).post('/kitchen', APPLICATION)).body.status).toBe('pending');
+  expect((await (await bakery.buyer()).post('/kitchen', APPLICATION)).body).toMatchObject({
+    status: 'pending',
+    cityIsLive: false,
+  });
 });
 
 test('closing a time that holds an order warns first, and keeps the order', async () => {

@@ -83,7 +83,7 @@ function Roles({ account: { kitchen, role } }: { account: Account }) {
       {role === 'operator' && (
         <LinkRow
           icon={LayoutDashboard}
-          label="Operator desk"
+          label="Operator console"
           onPress={() => navigation.navigate('Operator')}
         />
       )}

@@ -9,7 +9,9 @@ export function NewCartSheet({ kitchenName, waiting }: { kitchenName: string; wa
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const keep = (): void => void dispatch(otherKitchenOffered(null));
-  const names = Object.values(waiting.listings).map(listing => listing.name).join(', ');
+  const names = Object.values(waiting.listings)
+    .map(listing => listing.name)
+    .join(', ');
 
   function replace(): void {
     dispatch(cartStarted(waiting));
@@ -20,7 +22,7 @@ export function NewCartSheet({ kitchenName, waiting }: { kitchenName: string; wa
   return (
     <Sheet title="Start a new cart?" onClose={keep}>
       <Text>
-        {`${waiting.preselect ? 'A Quick order goes on its own' : 'An order comes from one kitchen'}. ${names} from ${waiting.kitchen?.name} would replace what you have from ${kitchenName}.`}
+        {`${waiting.preselect ? 'This order goes on its own' : 'An order comes from one kitchen'}. ${names} from ${waiting.kitchen?.name} would replace what you have from ${kitchenName}.`}
       </Text>
       <Button label="Start a new cart" onPress={replace} />
       <Button variant="secondary" label="Keep my cart" onPress={keep} />

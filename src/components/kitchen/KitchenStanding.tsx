@@ -57,6 +57,18 @@ export function KitchenStanding({ kitchen }: { kitchen: OwnKitchen }) {
         </Card>
       );
     default:
+      if (!kitchen.cityIsLive) {
+        return (
+          <Card highlighted>
+            <Text variant="heading">Your kitchen is approved</Text>
+            <Text colour="quiet">
+              Homebaker is not taking orders in your city right now. Buyers will see what you list as soon as
+              it is.
+            </Text>
+            {addListing}
+          </Card>
+        );
+      }
       return kitchen.activeListings === 0 ? (
         <Card highlighted>
           <Text variant="heading">Your kitchen is approved</Text>

@@ -13,7 +13,7 @@ import { space, TOUCH_TARGET, type Tone } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 
 function standingOf(kitchen: OwnKitchen, now: number): { label: string; tone: Tone } {
-  if (kitchen.status !== 'approved' || kitchen.activeListings === 0) {
+  if (kitchen.status !== 'approved' || kitchen.activeListings === 0 || !kitchen.cityIsLive) {
     return { label: 'Not open', tone: 'neutral' };
   }
   if (kitchen.paused) {

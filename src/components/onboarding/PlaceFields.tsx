@@ -23,6 +23,7 @@ export function PlaceFields({ form: { control } }: PartProps) {
       <PlaceField
         value={pin.field.value}
         radiusKm={radius.value}
+        unservedNote="Homebaker has not opened there yet. If we are preparing that city, you can already apply."
         error={pin.fieldState.error?.message}
         onChange={point => pin.field.onChange(point)}
       />

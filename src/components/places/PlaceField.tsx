@@ -17,10 +17,19 @@ interface Props {
   label?: string;
   error?: string;
   radiusKm?: number;
+  /** Shown for a place outside every open city. */
+  unservedNote?: string;
 }
 
 /** A typed search or the phone's position puts the pin nearby; a tap on the map puts it on the spot. */
-export function PlaceField({ value, onChange, label = 'Find it on the map', error, radiusKm }: Props) {
+export function PlaceField({
+  value,
+  onChange,
+  label = 'Find it on the map',
+  error,
+  radiusKm,
+  unservedNote = 'Homebaker has not opened there yet.',
+}: Props) {
   const [found, setFound] = useState<Place>();
 
   function choose(place: Place): void {
@@ -50,7 +59,7 @@ export function PlaceField({ value, onChange, label = 'Find it on the map', erro
           {here.fault.message}
         </Notice>
       )}
-      {found?.isServed === false && <Notice tone="warning">Homebaker has not opened there yet.</Notice>}
+      {found?.isServed === false && <Notice tone="warning">{unservedNote}</Notice>}
       {value && (
         <PinMap value={value} radiusKm={radiusKm} onChange={point => onChange(point, found?.label ?? '')} />
       )}

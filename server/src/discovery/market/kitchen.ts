@@ -40,14 +40,16 @@ export class Kitchen {
     if (known !== undefined) {
       return known;
     }
-    const { schedule, bookings } = (this.diary ??= this.readDiary());
-    const slotMs = earliestSlotMs(
-      schedule,
-      bookings,
-      orderingWindow(nowMs, leadTimeHoursFor(this.baker, [listing])),
-    );
+    const slotMs = this.firstSlotMs([listing], nowMs, nowMs);
     this.slotByLeadTime.set(listing.leadTimeHours ?? 0, slotMs);
     return slotMs;
+  }
+
+  /** Her first open slot for all of these together, at or after `wantedMs`. */
+  firstSlotMs(listings: Listing[], nowMs: number, wantedMs: number): number | null {
+    const { schedule, bookings } = (this.diary ??= this.readDiary());
+    const { fromMs, untilMs } = orderingWindow(nowMs, leadTimeHoursFor(this.baker, listings));
+    return earliestSlotMs(schedule, bookings, { fromMs: Math.max(fromMs, wantedMs), untilMs });
   }
 
   /** One request asks once for each of her listings. */
