@@ -32,7 +32,7 @@ export { itemTitle } from '@homebaker/domain';
 /** "Vanilla · Round · 2 tiers · eggless" */
 export const itemOptions = (item: Pick<OrderItem, 'flavours' | 'shape' | 'tiers' | 'eggless'>): string =>
   dotted(
-    item.flavours.join(', '),
+    new Set(item.flavours).size === 1 ? item.flavours[0] : item.flavours.join(', '),
     item.shape && capitalise(item.shape),
     item.shape && plural(item.tiers, 'tier'),
     item.eggless && 'eggless',
