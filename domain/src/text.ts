@@ -7,12 +7,20 @@ export const countCharacters = (text: string): number => countGraphemes(text);
 // PostgreSQL cannot store NUL, and half a surrogate pair would be silently replaced.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
+/** That of a family emoji. Accents can be piled on one letter without end, far past what an index or a push holds. */
+const BYTES_A_CHARACTER = 25;
+
+const byteLength = (text: string): number => encodeURIComponent(text).replace(/%../g, '.').length;
+
 export function readText(typed: string, maxCharacters: number): Reading<string> {
   const text = typed.trim();
   if (UNSTORABLE.test(text)) {
     return refused('This contains a character that cannot be saved. Please type it again.');
   }
-  if (text.length > maxCharacters && countCharacters(text) > maxCharacters) {
+  if (
+    text.length > maxCharacters &&
+    (byteLength(text) > maxCharacters * BYTES_A_CHARACTER || countCharacters(text) > maxCharacters)
+  ) {
     return refused(`Keep this to ${maxCharacters} characters.`);
   }
   return understood(text);

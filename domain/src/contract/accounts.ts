@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { BAKER_STATUSES } from '../eligibility';
 import { TEXT_LIMITS } from '../limits';
 import { email, requiredText, sixDigitCode, text } from './fields';
+import { machineText } from './machineText';
 import type { Routes } from './route';
 
 export const account = z.object({
@@ -20,7 +21,7 @@ export type Session = z.output<typeof session>;
 const socialProvider = z.enum(['google', 'apple']);
 export type SocialProvider = z.output<typeof socialProvider>;
 
-const credential = z.string().max(8000);
+const credential = machineText(8000);
 
 export const accountRoutes = {
   'POST /auth/email': {

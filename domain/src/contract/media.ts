@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { byId, id, photo } from './fields';
+import { machineText } from './machineText';
 import type { Routes } from './route';
 
 export const PHOTO_SIZES = ['card', 'full'] as const;
@@ -23,7 +24,7 @@ export const mediaRoutes = {
     summary: 'A photo. A private one needs the signature that came with its path',
     access: 'public',
     params: byId.extend({ size: z.enum(PHOTO_SIZES) }),
-    query: z.object({ until: z.string().max(20).optional(), signature: z.string().max(100).optional() }),
+    query: z.object({ until: machineText(20).optional(), signature: machineText(100).optional() }),
     produces: 'image/webp',
   },
 } as const satisfies Routes;

@@ -25,6 +25,7 @@ export async function openBakery({
   now = '2027-02-12 09:00',
   env = {},
   database = undefined,
+  webFolder = undefined,
   baseClock = { now: () => lagosTime(now) },
 } = {}) {
   database ??= await freshDatabase();
@@ -39,6 +40,7 @@ export async function openBakery({
     env: { ...sandbox.env, HOMEBAKER_DATA_DIR: folder, ...env },
     database,
     clock: sandbox.clock,
+    webFolder,
     logDestination: { write: line => logs.push(JSON.parse(line)) },
   });
   const url = await http.listen({ host: '127.0.0.1', port: 0 });

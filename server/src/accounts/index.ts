@@ -1,5 +1,6 @@
 import { after, DAY_MS } from '@homebaker/domain';
 import type { Feature, Sweep } from '../platform/feature';
+import { announce } from '../platform/live';
 import { appleSettings } from '../providers/apple';
 import { googleSettings } from '../providers/google';
 import { personalData, revokeApple } from './personalData';
@@ -8,14 +9,25 @@ import { signInRoutes } from './signInRoutes';
 
 export { sendCode, spendCode } from './emailCodes';
 export { mustUnlinkApple } from './personalData';
-export { authenticate, startSession } from './sessions';
+export { authenticate, endSessions, startSession } from './sessions';
 export { userIdFor } from './users';
+
+/** As many as one announcement can name. */
+const SESSIONS_AT_ONCE = 150;
 
 const forgetExpired: Sweep = {
   name: 'forget expired sign-ins',
   async run({ db, clock }) {
     const now = clock.now();
-    await db.deleteFrom('sessions').where('expiresAt', '<=', now).execute();
+    const due = db.selectFrom('sessions').select('id').where('expiresAt', '<=', now).limit(SESSIONS_AT_ONCE);
+    const ended = await db.deleteFrom('sessions').where('id', 'in', due).returning('userId').execute();
+    if (ended.length > 0) {
+      await announce(
+        db,
+        ended.map(session => session.userId),
+        ['Account'],
+      );
+    }
     await db.deleteFrom('signInNonces').where('expiresAt', '<=', now).execute();
     // Kept for a day, since the limits on sending count them.
     await db.deleteFrom('emailCodes').where('expiresAt', '<=', after(now, -DAY_MS)).execute();

@@ -26,8 +26,10 @@ export function feedRoutes(api: Api, ctx: Context): void {
     const now = ctx.clock.now();
     const kitchen = await ctx.db
       .selectFrom('bakers')
-      .select(['id', 'kitchenName'])
+      .innerJoin('users', 'users.id', 'bakers.userId')
+      .select(['bakers.id', 'kitchenName'])
       .where('calendarToken', '=', params.token)
+      .where('blockedAt', 'is', null)
       .executeTakeFirstOrThrow(() => notFound('calendar'));
     const orders = await standingOrders(ctx.db, kitchen.id)
       .where('slotStart', '>', after(now, -PAST_DAYS * DAY_MS))

@@ -2,7 +2,7 @@ import { changedPriceMinor, KITCHEN_LIMITS, LIMITS } from '@homebaker/domain';
 import type { ParsedRequestOf, ShelfItem } from '@homebaker/domain/contract';
 import { sql } from 'kysely';
 import { pictureOf } from '../catalogue';
-import { claimPhotos, publicPhotosOf } from '../media';
+import { claimPhotos, releasePhotos, publicPhotosOf } from '../media';
 import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
@@ -88,6 +88,10 @@ export function listingRoutes(api: Api, ctx: Context): void {
         .where('products.id', '=', params.id)
         .executeTakeFirstOrThrow(() => notFound('product'));
       await claimPhotos(trx, viewer.id, terms.photoIds, 'public');
+      const before = await listingsOf(trx, viewer.kitchenId)
+        .where('productId', '=', params.id)
+        .executeTakeFirst();
+      await releasePhotos(ctx, trx, before?.photoIds ?? [], terms.photoIds);
       const columns = {
         ...terms,
         allergens: [...new Set(terms.allergens)],

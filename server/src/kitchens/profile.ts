@@ -1,6 +1,7 @@
 import { blurPin, cityAt, FULFILMENT_MESSAGE, localDate, MARKETS, type Point } from '@homebaker/domain';
 import type { ParsedRequestOf } from '@homebaker/domain/contract';
 import { readPhone } from '@homebaker/domain/phone';
+import { releasePhotos } from '../media';
 import type { Api, Viewer } from '../platform/api';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
@@ -101,6 +102,7 @@ async function change(ctx: Context, trx: Db, bakerId: string, changes: Changes):
     .returningAll()
     .executeTakeFirstOrThrow();
   await claimKitchenPhotos(trx, kitchen);
+  await releasePhotos(ctx, trx, before.photoIds, kitchen.photoIds);
   await announce(trx, [kitchen.userId], ['Kitchen']);
 }
 

@@ -2,16 +2,18 @@ import type { Feature } from '../platform/feature';
 import { storageSettings } from '../providers/storage';
 import { discardUnclaimed, removeFiles } from './files';
 import { personalData } from './personalData';
+import { withdrawUnused } from './release';
 import { routes } from './routes';
 
 export { claimPhotos, unpublishPhotos } from './claims';
 export { readPublicPhoto } from './files';
 export { photosOf, publicPhotosOf } from './paths';
+export { releasePhotos } from './release';
 
 export const media: Feature = {
   settings: [storageSettings],
   routes,
-  jobs: [removeFiles],
+  jobs: [removeFiles, withdrawUnused],
   sweeps: [discardUnclaimed],
   personalData,
 };

@@ -1,3 +1,4 @@
+import { endSessions } from '../accounts';
 import { loadKitchen } from '../kitchens';
 import { mailUser } from '../notifications';
 import type { Api } from '../platform/api';
@@ -11,7 +12,7 @@ import { containing, pastCursor, phoneIn } from './lists';
 
 /** A blocked baker could not answer her orders, so her kitchen closes with her account. */
 async function shutOut(ctx: Context, trx: Db, userId: string, reason: string): Promise<void> {
-  await trx.deleteFrom('sessions').where('userId', '=', userId).execute();
+  await endSessions(trx, userId);
   const owned = await trx.selectFrom('bakers').select('id').where('userId', '=', userId).executeTakeFirst();
   const kitchen = owned && (await loadKitchen(trx, owned.id, { lock: true }));
   if (kitchen?.status === 'approved') {

@@ -1,6 +1,6 @@
 import type { ProductInput } from '@homebaker/domain/contract';
 import { loadStarterCatalogue, pictureOf, type ProductRow } from '../catalogue';
-import { claimPhotos, photosOf } from '../media';
+import { claimPhotos, photosOf, releasePhotos } from '../media';
 import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
@@ -123,6 +123,7 @@ export function productRoutes(api: Api, ctx: Context): void {
       await checkPricesStillFit(trx, before, after);
       const added = after.photoIds.filter(photoId => !before.photoIds.includes(photoId));
       await claimPhotos(trx, viewer.id, added, 'public');
+      await releasePhotos(ctx, trx, before.photoIds, after.photoIds);
       await trx
         .updateTable('products')
         .set({ ...rowOf(after), version: version + 1 })

@@ -1,0 +1,84 @@
+import { ALL_DAY, everyDay } from '@homebaker/domain';
+import { lagosTime, YABA } from '@homebaker/sandbox/testing';
+import { ALLOWED, anyBaker, anyUser, itsBaker, on } from './rule.test-kit';
+import { ACCOUNT_NUMBER } from './secrets.test-kit';
+
+const BANK = { bankCode: '044', accountNumber: ACCOUNT_NUMBER };
+const DETAILS = {
+  kitchenName: 'New Oven',
+  photoIds: [],
+  phone: '0802 000 1111',
+  pin: YABA,
+  addressLine: '1 Open Road',
+  pickupArea: 'Yaba',
+  radiusKm: 8,
+  offersDelivery: true,
+  offersPickup: true,
+  hours: everyDay(ALL_DAY),
+  leadTimeHours: 6,
+};
+const DAY = { params: { date: '2027-02-12' } };
+
+const otherKitchens = status => ({ otherBaker: status, pendingBaker: status, suspendedBaker: status });
+
+export function bakerRules({ listing, placed, delivery, ready, design, dispute, review, photos, bankCode }) {
+  const product = { id: listing.productId };
+  const terms = {
+    priceMinor: 14_000_000,
+    earliestAt: lagosTime('2027-02-20 08:00').toISOString(),
+    allergens: ['milk'],
+  };
+  return {
+    'POST /kitchen': anyUser(
+      { body: { ...DETAILS, ...BANK, holderName: 'New Baker' } },
+      { baker: 409, ...otherKitchens(409) },
+    ),
+    'GET /kitchen': anyBaker(),
+    'PATCH /kitchen': anyBaker({ body: { ...DETAILS, daysOff: ['2027-03-01'] } }),
+    // Above all, a suspended baker cannot turn herself into an applicant.
+    'POST /kitchen/application': anyBaker({}, { baker: 409, ...otherKitchens(409), pendingBaker: ALLOWED }),
+    'POST /kitchen/bank/lookup': anyUser({ body: BANK }),
+    'POST /kitchen/bank/code': anyBaker(),
+    'PUT /kitchen/bank': anyBaker(
+      { body: { ...BANK, holderName: 'Test Baker', code: bankCode } },
+      otherKitchens(400),
+    ),
+    'GET /kitchen/qr': anyBaker(),
+    'GET /kitchen/listings': anyBaker(),
+    'PUT /kitchen/listings/:id': anyBaker(
+      on(product, { priceMinor: 1_300_000, allergens: ['milk'], photoIds: [] }),
+    ),
+    // The id is the product's, which the pending baker has not listed.
+    'PATCH /kitchen/listings/:id': anyBaker(on(product, { active: true }), { pendingBaker: 404 }),
+    'POST /kitchen/prices': anyBaker(
+      { body: { basisPoints: 500, seen: [{ productId: product.id, priceMinor: 1_200_000 }] } },
+      { pendingBaker: 409 },
+    ),
+    'GET /kitchen/agenda': anyBaker(),
+    'GET /kitchen/days/:date': anyBaker(DAY),
+    'GET /kitchen/months/:date': anyBaker(DAY),
+    'POST /kitchen/feed': anyBaker(),
+    'DELETE /kitchen/feed': anyBaker(),
+    'GET /kitchen/orders': anyBaker(),
+    'GET /kitchen/orders/:id': itsBaker(on(delivery)),
+    'POST /kitchen/orders/:id/steps': itsBaker(on(placed, { action: 'decline', reason: 'Oven broke' })),
+    'POST /kitchen/orders/:id/late': itsBaker(on(delivery, { minutes: 15 })),
+    'PUT /kitchen/orders/:id/photo': itsBaker(on(ready, { photoId: photos.baker.id })),
+    'GET /kitchen/requests': anyBaker(),
+    'GET /kitchen/requests/:id': itsBaker(on(design)),
+    'PUT /kitchen/requests/:id/quote': itsBaker(on(design, terms)),
+    'DELETE /kitchen/requests/:id/quote': itsBaker(on(design)),
+    'POST /kitchen/requests/:id/decline': itsBaker(on(design)),
+    'POST /kitchen/requests/:id/messages': itsBaker(
+      on(design, { text: 'Fresh flowers?', idempotencyKey: 'first' }),
+    ),
+    'POST /disputes/:id/answer': itsBaker(
+      on(dispute, { text: 'It left whole', photoIds: [photos.baker.id] }),
+    ),
+    'POST /reviews/:id/reply': itsBaker(on(review, { text: 'Thank you' })),
+    'GET /kitchen/earnings': anyBaker(),
+    'GET /kitchen/earnings/orders': anyBaker(),
+    'GET /kitchen/payouts': anyBaker(),
+    'GET /kitchen/statement': anyBaker(),
+  };
+}

@@ -1,0 +1,60 @@
+import { after, DAY_MS } from '@homebaker/domain';
+import { sql } from 'kysely';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/database';
+import type { Job } from '../platform/jobs';
+
+/** Long enough for its owner to save it again from a form that she still has open. */
+const GRACE_MS = DAY_MS;
+
+const isShown = sql<boolean>`(
+  exists (select from products where photos.id::text ilike any (photo_ids))
+  or exists (select from listings where photos.id::text ilike any (photo_ids))
+  or exists (select from bakers where photos.id::text ilike any (photo_ids) and status in ('approved', 'suspended'))
+  or exists (select from reviews where photos.id::text ilike any (photo_ids) and hidden_at is null))`;
+
+const isKeptPrivately = sql<boolean>`(
+  exists (select from bakers where photos.id::text ilike any (photo_ids))
+  or exists (select from reviews where photos.id::text ilike any (photo_ids))
+  or exists (select from designs where photos.id::text ilike any (photo_ids))
+  or exists (select from messages where photos.id::text ilike any (photo_ids))
+  or exists (select from disputes where photos.id = any (photo_ids || answer_photo_ids))
+  or exists (select from orders where photos.id = ready_photo_id))`;
+
+/** A job, because one photo can be used in many places and the search for them reads whole tables. */
+export const withdrawUnused: Job<{ photoIds: string[] }> = {
+  name: 'withdraw unused photos',
+  run: (ctx, { photoIds }) =>
+    ctx.db.transaction().execute(async trx => {
+      // Waits for any claim under way, so that the search sees where it put the photo.
+      await trx
+        .selectFrom('photos')
+        .select('id')
+        .where('id', 'in', photoIds)
+        .orderBy('id')
+        .forUpdate()
+        .execute();
+      await trx
+        .updateTable('photos')
+        .set({
+          isPublic: false,
+          discardAt: sql`case when ${isKeptPrivately} then null else ${after(ctx.clock.now(), GRACE_MS)}::timestamptz end`,
+        })
+        .where('id', 'in', photoIds)
+        .where(eb => eb.not(isShown))
+        .execute();
+    }),
+};
+
+/** Photos that an edit took away stop being public, and are deleted a day later, unless something else uses them. */
+export async function releasePhotos(
+  ctx: Context,
+  trx: Db,
+  had: readonly string[],
+  has: readonly string[],
+): Promise<void> {
+  const photoIds = had.filter(id => !has.includes(id));
+  if (photoIds.length > 0) {
+    await ctx.jobs.enqueue(trx, withdrawUnused, { photoIds });
+  }
+}
