@@ -2,6 +2,9 @@ import { cp } from 'node:fs/promises';
 import { build } from 'esbuild';
 import manifest from '../package.json' with { type: 'json' };
 
+// Hundreds of small modules, which Node would take a third of the start to find and link.
+const INLINED = ['kysely', 'zod', 'jose', 'fastify-type-provider-zod'];
+
 /** Writes `homebaker.mjs`. The folder must be inside the project, where its dependencies are found. */
 export async function bundleCommand(folder: string): Promise<void> {
   await build({
@@ -13,7 +16,11 @@ export async function bundleCommand(folder: string): Promise<void> {
     format: 'esm',
     platform: 'node',
     target: 'node20',
-    external: Object.keys(manifest.dependencies),
+    // An inlined CommonJS module needs `require` to reach Node's own.
+    banner: {
+      js: `import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);`,
+    },
+    external: Object.keys(manifest.dependencies).filter(name => !INLINED.includes(name)),
   });
 }
 

@@ -5,6 +5,7 @@ import { holdsWholeSlot, WEEKDAYS } from '../hours';
 import { LIMITS } from '../limits';
 import type { Reading } from '../reading';
 import { readCode, readEmail, readText } from '../text';
+import { isoOf } from '../time';
 import { checkWeight } from '../weights';
 
 /** Applies one of the domain's readers, so that a route refuses with the same words as its form. */
@@ -46,7 +47,7 @@ export const instantInput = z.iso
   );
 /** In a response: the handler gives a Date and the app receives ISO text. */
 export const instant = z.preprocess(
-  (value: Date | string | number) => new Date(value).toISOString(),
+  (value: Date | string | number) => isoOf(value),
   z.string().meta({ format: 'date-time' }),
 );
 

@@ -122,6 +122,6 @@ export async function placeOrder(ctx: Context, sandbox: Sandbox, plan: PlannedOr
     commissionBasisPoints: kitchen.commissionBasisPoints,
     pickupCode: String(randomInt(100_000, 1_000_000)),
   });
-  await pay(ctx, sandbox, order, buyer.email);
+  await pay(ctx, sandbox, await findOrder(ctx.db, { id: order.id }), buyer.email);
   return takeSteps(ctx, await findOrder(ctx.db, { id: order.id }), ['accept']);
 }

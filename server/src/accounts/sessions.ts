@@ -2,10 +2,13 @@ import { createSecretKey } from 'node:crypto';
 import { after, SESSION_MS } from '@homebaker/domain';
 import type { Session } from '@homebaker/domain/contract';
 import { jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
 import type { Viewer } from '../platform/api';
+import { batched } from '../platform/batching';
 import { perServer, type Context } from '../platform/context';
-import type { Db } from '../platform/database';
+import { isAmong, type Db } from '../platform/database';
 import { ApiError, signedOut } from '../platform/errors';
+import { fixedQuery } from '../platform/fixedQuery';
 import { announce } from '../platform/live';
 import { accountOf } from './users';
 
@@ -67,30 +70,52 @@ export async function endSessions(db: Db, userId: string, sessionId?: string): P
   await announce(db, [userId], ['Account']);
 }
 
-export async function authenticate(ctx: Context, token: string): Promise<Viewer | null> {
-  const verified = await jwtVerify<{ sid: string }>(token, keyOf(ctx), {
+interface Claims {
+  sid: string;
+  exp: number;
+}
+
+/** Only the signature is remembered. The session is read again for every request. */
+const claimsByToken = perServer(() => new LRUCache<string, Claims>({ max: 10_000 }));
+
+async function verify(ctx: Context, token: string): Promise<Claims | undefined> {
+  const verified = await jwtVerify<Claims>(token, keyOf(ctx), {
     algorithms: ['HS256'],
     currentDate: ctx.clock.now(),
-  }).catch(() => null);
-  const viewer =
-    verified &&
-    (await ctx.db
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.userId')
-      .leftJoin('bakers', 'bakers.userId', 'users.id')
-      .select([
-        'users.id',
-        'sessions.id as sessionId',
-        'email',
-        'name',
-        'isOperator',
-        'bakers.id as kitchenId',
-        'bakers.status as kitchenStatus',
-      ])
-      .where('sessions.id', '=', verified.payload.sid)
-      .where('deletedAt', 'is', null)
-      .where('blockedAt', 'is', null)
-      .$narrowType<{ email: string }>()
-      .executeTakeFirst());
-  return viewer ?? null;
+  }).catch(() => undefined);
+  claimsByToken(ctx).set(token, verified?.payload);
+  return verified?.payload;
+}
+
+const selectViewers = fixedQuery((db, { sessionIds }: { sessionIds: string[] }) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .leftJoin('bakers', 'bakers.userId', 'users.id')
+    .select([
+      'users.id',
+      'sessions.id as sessionId',
+      'email',
+      'name',
+      'isOperator',
+      'bakers.id as kitchenId',
+      'bakers.status as kitchenStatus',
+    ])
+    .where(isAmong('sessions.id', sessionIds))
+    .where('deletedAt', 'is', null)
+    .where('blockedAt', 'is', null)
+    .$narrowType<{ email: string }>(),
+);
+
+const viewersWith = perServer(ctx =>
+  batched((sessionIds: string[]) => selectViewers(ctx.db, { sessionIds })),
+);
+
+export async function authenticate(ctx: Context, token: string): Promise<Viewer | null> {
+  const claims = claimsByToken(ctx).get(token) ?? (await verify(ctx, token));
+  if (!claims || claims.exp * 1000 <= ctx.clock.now().getTime()) {
+    return null;
+  }
+  const viewers = await viewersWith(ctx)(claims.sid);
+  return viewers.find(viewer => viewer.sessionId === claims.sid) ?? null;
 }

@@ -12,8 +12,9 @@ import type { CartLine, OrderItem } from '@homebaker/domain/contract';
 import { pictureOf } from '../catalogue';
 import { quotedBasket } from '../designs';
 import { loadKitchen, rateMinorOf, type Kitchen } from '../kitchens';
-import type { Db } from '../platform/database';
+import { isAmong, type Db } from '../platform/database';
 import { conflict, forbidden, invalid } from '../platform/errors';
+import { fixedQuery } from '../platform/fixedQuery';
 
 interface Basket {
   kitchen: Kitchen;
@@ -24,7 +25,7 @@ interface Basket {
   designId?: string;
 }
 
-const loadListings = (db: Db, lines: CartLine[]) =>
+const loadListings = fixedQuery((db, { ids }: { ids: string[] }) =>
   db
     .selectFrom('listings')
     .innerJoin('products', 'products.id', 'listings.productId')
@@ -39,13 +40,9 @@ const loadListings = (db: Db, lines: CartLine[]) =>
       'drawing',
       'products.photoIds as productPhotoIds',
     ])
-    .where(
-      'listings.id',
-      'in',
-      lines.map(line => line.listingId),
-    )
-    .where(eb => eb.and({ 'listings.active': true, 'products.active': true, hidden: false }))
-    .execute();
+    .where(isAmong('listings.id', ids))
+    .where(eb => eb.and({ 'listings.active': true, 'products.active': true, hidden: false })),
+);
 
 type Listing = Awaited<ReturnType<typeof loadListings>>[number];
 
@@ -93,7 +90,7 @@ function itemFor(line: CartLine, listing: Listing): OrderItem {
 }
 
 async function priceCart(db: Db, lines: CartLine[], now: Date, lock: boolean): Promise<Basket> {
-  const listings = await loadListings(db, lines);
+  const listings = await loadListings(db, { ids: lines.map(line => line.listingId) });
   const items = lines.map(line => {
     const listing = listings.find(({ id }) => id === line.listingId);
     if (!listing) {

@@ -1,8 +1,10 @@
 import { LIMITS } from '@homebaker/domain';
 import type { CartLine, OrderItem, ParsedRequestOf } from '@homebaker/domain/contract';
+import { sql } from 'kysely';
 import type { OrderRow } from '../orders';
 import type { Db } from '../platform/database';
 import { conflict } from '../platform/errors';
+import { fixedQuery } from '../platform/fixedQuery';
 
 export type OrderRequest = ParsedRequestOf<'POST /orders'>['body'];
 
@@ -47,14 +49,23 @@ interface EarlierOrders {
   replaced: OrderRow[];
 }
 
+// Two index look-ups, so that a buyer's long history is never walked.
+const keyedOrUnpaid = fixedQuery(
+  (
+    db,
+    { buyerId, idempotencyKey, replacesKey }: Record<'buyerId' | 'idempotencyKey' | 'replacesKey', string>,
+  ) => {
+    const hers = db.selectFrom('orders').selectAll().where('buyerId', '=', buyerId);
+    return hers
+      .where('idempotencyKey', 'in', [idempotencyKey, replacesKey])
+      .union(hers.where('status', '=', sql.lit('pending_payment')))
+      .orderBy('position', 'desc');
+  },
+);
+
 export async function earlierOrders(db: Db, buyerId: string, request: OrderRequest): Promise<EarlierOrders> {
   const { idempotencyKey, replacesKey = idempotencyKey } = request;
-  const hers = db.selectFrom('orders').selectAll().where('buyerId', '=', buyerId);
-  const orders = await hers
-    .where('idempotencyKey', 'in', [idempotencyKey, replacesKey])
-    .union(hers.where('status', '=', 'pending_payment'))
-    .orderBy('position', 'desc')
-    .execute();
+  const orders = await keyedOrUnpaid(db, { buyerId, idempotencyKey, replacesKey });
   const same = orders.find(order => order.idempotencyKey === idempotencyKey);
   if (same) {
     if (!asksFor(request, same)) {

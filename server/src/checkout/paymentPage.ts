@@ -2,10 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { after, MARKETS, type PaymentMethod } from '@homebaker/domain';
 import type { PaymentPage } from '@homebaker/domain/contract';
 import { sql } from 'kysely';
-import type { OrderRow } from '../orders';
+import type { Payable } from '../orders';
+import type { PaymentRow } from '../payments';
 import { API_PREFIX } from '../platform/api';
 import type { Context } from '../platform/context';
 import { invalid, tooMany } from '../platform/errors';
+import { fixedQuery } from '../platform/fixedQuery';
 import { html } from '../platform/html';
 import { initializeCharge } from '../providers/paystack/charges';
 import { POLL_EVERY_MS } from './verification';
@@ -18,13 +20,43 @@ export function checkPaymentMethod(ctx: Context, method: PaymentMethod | undefin
   }
 }
 
-const returnUrlFor = (ctx: Context, order: OrderRow): string =>
+const returnUrlFor = (ctx: Context, order: Payable): string =>
   `${ctx.config.PUBLIC_URL}${API_PREFIX}/orders/${order.id}/return`;
+
+type Attempt = Pick<
+  PaymentRow,
+  'id' | 'orderId' | 'method' | 'amountMinor' | 'authorizationUrl' | 'nextPollAt'
+>;
+
+const saveAttempt = fixedQuery(
+  (db, { id, orderId, method, amountMinor, authorizationUrl, nextPollAt, now }: Attempt & { now: Date }) =>
+    db
+      .insertInto('payments')
+      .values({
+        id,
+        orderId,
+        method,
+        amountMinor,
+        status: 'initiated',
+        authorizationUrl,
+        nextPollAt,
+        createdAt: now,
+        updatedAt: now,
+      })
+      // Two requests that race both get the page of the first.
+      .onConflict(clash =>
+        clash
+          .columns(['orderId', 'method'])
+          .where('status', '=', sql.lit('initiated'))
+          .doUpdateSet({ updatedAt: now }),
+      )
+      .returning('authorizationUrl'),
+);
 
 /** Nobody can pay until we hand the page out, so the attempt is recorded only once Paystack has answered. */
 async function startAttempt(
   ctx: Context,
-  order: OrderRow,
+  order: Payable,
   email: string,
   method: PaymentMethod,
 ): Promise<string | null> {
@@ -40,44 +72,34 @@ async function startAttempt(
     returnUrl,
   });
   const now = ctx.clock.now();
-  const saved = await ctx.db
-    .insertInto('payments')
-    .values({
-      id,
-      orderId: order.id,
-      method,
-      amountMinor,
-      status: 'initiated',
-      authorizationUrl,
-      nextPollAt: after(now, POLL_EVERY_MS),
-      createdAt: now,
-      updatedAt: now,
-    })
-    // Two requests that race both get the page of the first.
-    .onConflict(clash =>
-      clash
-        .columns(['orderId', 'method'])
-        .where('status', '=', sql.lit('initiated'))
-        .doUpdateSet({ updatedAt: now }),
-    )
-    .returning('authorizationUrl')
-    .executeTakeFirstOrThrow();
-  return saved.authorizationUrl;
+  const [saved] = await saveAttempt(ctx.db, {
+    id,
+    orderId: order.id,
+    method,
+    amountMinor,
+    authorizationUrl,
+    now,
+    nextPollAt: after(now, POLL_EVERY_MS),
+  });
+  return saved?.authorizationUrl ?? null;
 }
+
+const attemptsAt = fixedQuery((db, { orderId }: { orderId: string }) =>
+  db
+    .selectFrom('payments')
+    .select(['method', 'status', 'authorizationUrl'])
+    .where('orderId', '=', orderId)
+    .orderBy('createdAt', 'desc'),
+);
 
 /** Reopens the saved page while it is usable, since a reference can be initialised only once. */
 async function openAttempt(
   ctx: Context,
-  order: OrderRow,
+  order: Payable,
   email: string,
   chosen?: PaymentMethod,
 ): Promise<string | null> {
-  const attempts = await ctx.db
-    .selectFrom('payments')
-    .select(['method', 'status', 'authorizationUrl'])
-    .where('orderId', '=', order.id)
-    .orderBy('createdAt', 'desc')
-    .execute();
+  const attempts = await attemptsAt(ctx.db, { orderId: order.id });
   const method =
     chosen ?? MARKETS[order.currency].paymentMethods.find(each => each === attempts[0]?.method) ?? 'card';
   const usable = attempts.find(attempt => attempt.status === 'initiated' && attempt.method === method);
@@ -89,7 +111,7 @@ async function openAttempt(
 
 export const paymentPageFor = async (
   ctx: Context,
-  order: OrderRow,
+  order: Payable,
   email: string,
   method?: PaymentMethod,
 ): Promise<PaymentPage> => ({

@@ -7,7 +7,7 @@ import {
   lockOrder,
   statusChanged,
   transition,
-  type OrderRow,
+  type Payable,
 } from '../orders';
 import type { Context } from '../platform/context';
 import { violates, type Db } from '../platform/database';
@@ -43,7 +43,7 @@ async function takePlace(
   buyerId: string,
   request: OrderRequest,
   delivery?: Handover,
-): Promise<OrderRow> {
+): Promise<Payable> {
   const buyer = await lockBuyer(trx, buyerId);
   const { same, replaced } = await earlierOrders(trx, buyerId, request);
   if (same) {
@@ -111,7 +111,7 @@ export async function findOrCreateOrder(
   ctx: Context,
   buyerId: string,
   typed: OrderRequest,
-): Promise<OrderRow> {
+): Promise<Payable> {
   const request = {
     ...typed,
     buyerPhone: phoneIn(ctx, typed, 'buyerPhone'),

@@ -1,6 +1,5 @@
 import { bySoonestThenNearest, DAY_MS, usualGramsFor, wallClockOf, type SearchSort } from '@homebaker/domain';
 import type { ParsedRequestOf, ResultOf } from '@homebaker/domain/contract';
-import { rateMinorOf } from '../kitchens';
 import { pageOf, type Page } from '../platform/pages';
 import type { Catalogue, ShownProduct } from './market/catalogue';
 import type { Candidate, Outlook } from './market/market';
@@ -36,9 +35,9 @@ function bakerFilter(
   const avoided = eggless ? [...avoid, 'eggs'] : avoid;
   const toWallClock = query.today && city ? wallClockOf(city.timeZone) : undefined;
   const midnightMs = toWallClock ? nowMs + DAY_MS - (toWallClock(nowMs) % DAY_MS) : Infinity;
-  return (product, { kitchen, listing, earliestSlotMs }) =>
-    rateMinorOf(listing) >= minMinor &&
-    rateMinorOf(listing) <= maxMinor &&
+  return (product, { kitchen, listing, earliestSlotMs, rateMinor }) =>
+    rateMinor >= minMinor &&
+    rateMinor <= maxMinor &&
     earliestSlotMs < midnightMs &&
     (!pickupOnly || kitchen.baker.offersPickup) &&
     (avoided.length === 0 ||

@@ -44,8 +44,8 @@ export interface Summary {
 /** The best that any of the bakers offers. */
 export function summaryOf(candidates: Candidate[]): Summary {
   let [fromMinor, earliestSlot, bestRating] = [Infinity, Infinity, 0];
-  for (const { listing, earliestSlotMs, ratingAvg } of candidates) {
-    fromMinor = Math.min(fromMinor, rateMinorOf(listing));
+  for (const { rateMinor, earliestSlotMs, ratingAvg } of candidates) {
+    fromMinor = Math.min(fromMinor, rateMinor);
     earliestSlot = Math.min(earliestSlot, earliestSlotMs);
     bestRating = Math.max(bestRating, ratingAvg ?? 0);
   }

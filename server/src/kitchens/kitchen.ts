@@ -8,6 +8,7 @@ import {
 } from '@homebaker/domain';
 import type { Db } from '../platform/database';
 import { notFound } from '../platform/errors';
+import { fixedQuery } from '../platform/fixedQuery';
 import type { CityRow } from '../places';
 import type { BakerRow, ListingRow } from './tables';
 
@@ -16,17 +17,37 @@ export type Kitchen = BakerRow &
     cityIsLive: boolean;
   };
 
-/** With `lock`, changes to the kitchen and other buyers' bookings wait for this transaction. */
-export function loadKitchen(db: Db, bakerId: string, { lock = false } = {}): Promise<Kitchen> {
-  return db
+const oneKitchen = (db: Db, { bakerId }: { bakerId: string }) =>
+  db
     .selectFrom('bakers')
     .innerJoin('cities', 'cities.id', 'bakers.cityId')
     .selectAll('bakers')
     .select(['timeZone', 'baseFeeMinor', 'perKmFeeMinor', 'commissionBasisPoints', 'isLive as cityIsLive'])
-    .where('bakers.id', '=', bakerId)
-    .$if(lock, query => query.forNoKeyUpdate('bakers'))
-    .executeTakeFirstOrThrow(() => notFound('baker'));
+    .where('bakers.id', '=', bakerId);
+
+const readKitchen = fixedQuery(oneKitchen);
+const lockKitchen = fixedQuery((db, key: { bakerId: string }) =>
+  oneKitchen(db, key).forNoKeyUpdate('bakers'),
+);
+
+/** With `lock`, changes to the kitchen and other buyers' bookings wait for this transaction. */
+export async function loadKitchen(db: Db, bakerId: string, { lock = false } = {}): Promise<Kitchen> {
+  const [kitchen] = await (lock ? lockKitchen : readKitchen)(db, { bakerId });
+  if (!kitchen) {
+    throw notFound('baker');
+  }
+  return kitchen;
 }
+
+const takenSlots = fixedQuery((db, { bakerId, from, until }: { bakerId: string; from: Date; until: Date }) =>
+  db
+    .selectFrom('orders')
+    .select('slotStart')
+    .where('bakerId', '=', bakerId)
+    .where('seat', 'is not', null)
+    .where('slotStart', '>=', from)
+    .where('slotStart', '<=', until),
+);
 
 export interface Diary {
   schedule: Schedule;
@@ -35,14 +56,11 @@ export interface Diary {
 
 /** Reads a day beyond each end of the window, because the daily cap counts whole days. */
 export async function loadDiary(db: Db, kitchen: Kitchen, window: SlotWindow): Promise<Diary> {
-  const taken = await db
-    .selectFrom('orders')
-    .select('slotStart')
-    .where('bakerId', '=', kitchen.id)
-    .where('seat', 'is not', null)
-    .where('slotStart', '>=', new Date(window.fromMs - DAY_MS))
-    .where('slotStart', '<=', new Date(window.untilMs + DAY_MS))
-    .execute();
+  const taken = await takenSlots(db, {
+    bakerId: kitchen.id,
+    from: new Date(window.fromMs - DAY_MS),
+    until: new Date(window.untilMs + DAY_MS),
+  });
   const schedule = scheduleOf(kitchen);
   return {
     schedule,

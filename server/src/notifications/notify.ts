@@ -1,9 +1,11 @@
 import type { NotificationKind } from '@homebaker/domain/contract';
+import { sql } from 'kysely';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
-import { announce } from '../platform/live';
+import { fixedQuery } from '../platform/fixedQuery';
+import { announce, announcement } from '../platform/live';
 import { mailUser } from './mail';
-import { queuePushes } from './push';
+import { phonesOf, queuePushes } from './push';
 
 export interface Notice {
   userId: string;
@@ -16,24 +18,29 @@ export interface Notice {
   byEmail?: boolean;
 }
 
+const saveAndAnnounce = fixedQuery(
+  (db, { userId, kind, title, body, link, now }: Omit<Notice, 'byEmail'> & { now: Date }) =>
+    db
+      .insertInto('notifications')
+      .columns(['userId', 'kind', 'title', 'body', 'link', 'createdAt'])
+      .expression(
+        sql`select id, ${kind}, ${title}, ${body}, ${link}, ${now} from users where id = ${userId} and deleted_at is null`,
+      )
+      .returning([
+        'id',
+        phonesOf(userId, now).as('sessionIds'),
+        announcement([userId], ['Notification']).as('announced'),
+      ]),
+);
+
 /** Puts it in the inbox, and pushes it to the person's phones once the transaction commits. */
 export async function notify(ctx: Context, trx: Db, { byEmail, ...notice }: Notice): Promise<void> {
   const { userId, title, body, link } = notice;
-  const recipient = await trx
-    .selectFrom('users')
-    .select('deletedAt')
-    .where('id', '=', userId)
-    .executeTakeFirst();
-  if (recipient?.deletedAt) {
+  const [saved] = await saveAndAnnounce(trx, { ...notice, now: ctx.clock.now() });
+  if (!saved) {
     return;
   }
-  const { id } = await trx
-    .insertInto('notifications')
-    .values({ ...notice, createdAt: ctx.clock.now() })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  await announce(trx, [userId], ['Notification']);
-  await queuePushes(ctx, trx, userId, id);
+  await queuePushes(ctx, trx, saved.id, saved.sessionIds);
   if (byEmail) {
     await mailUser(ctx, trx, userId, title, `${body}\n\n${ctx.config.PUBLIC_URL}${link}`);
   }

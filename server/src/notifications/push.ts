@@ -1,4 +1,5 @@
 import { DAY_MS } from '@homebaker/domain';
+import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import type { Job } from '../platform/jobs';
@@ -43,25 +44,19 @@ export const pushNotice: Job<{ notificationId: string; sessionId: string; waits:
   },
 };
 
+/** The ids of her sessions that can be pushed to. */
+export const phonesOf = (userId: string, now: Date): RawBuilder<string[]> => sql`array(
+  select session_id from device_tokens join sessions on sessions.id = session_id
+  where device_tokens.user_id = ${userId} and expires_at > ${now}
+  order by registered_at desc limit ${sql.lit(PHONES_A_PERSON)})`;
+
 export async function queuePushes(
   ctx: Context,
   trx: Db,
-  userId: string,
   notificationId: string,
+  sessionIds: string[],
 ): Promise<void> {
-  if (!isPushConfigured(ctx)) {
-    return;
-  }
-  const phones = await trx
-    .selectFrom('deviceTokens')
-    .innerJoin('sessions', 'sessions.id', 'deviceTokens.sessionId')
-    .select('sessionId')
-    .where('deviceTokens.userId', '=', userId)
-    .where('sessions.expiresAt', '>', ctx.clock.now())
-    .orderBy('registeredAt', 'desc')
-    .limit(PHONES_A_PERSON)
-    .execute();
-  for (const { sessionId } of phones) {
+  for (const sessionId of isPushConfigured(ctx) ? sessionIds : []) {
     await ctx.jobs.enqueue(trx, pushNotice, { notificationId, sessionId, waits: 0 });
   }
 }

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { after, HOLD_MS, HOUR_MS } from '@homebaker/domain';
+import { sql } from 'kysely';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import type { NewOrder, OrderRow } from './tables';
@@ -15,29 +16,36 @@ export type OrderDraft = Omit<
   'number' | 'status' | 'slotEnd' | 'holdUntil' | 'currency' | 'createdAt'
 >;
 
+/** What paying needs to know of an order. */
+export type Payable = Pick<OrderRow, 'id' | 'status' | 'totalMinor' | 'currency'>;
+
 /** An unpaid order that holds its seat. */
-export async function createOrder(ctx: Context, trx: Db, draft: OrderDraft): Promise<OrderRow> {
+export async function createOrder(ctx: Context, trx: Db, draft: OrderDraft): Promise<Payable> {
   const now = ctx.clock.now();
   const order = await trx
-    .insertInto('orders')
-    .values({
-      ...draft,
-      number: newNumber(),
-      status: 'pending_payment',
-      slotEnd: after(draft.slotStart, HOUR_MS),
-      holdUntil: after(now, HOLD_MS),
-      currency: ctx.config.CURRENCY,
-      createdAt: now,
-    })
-    .onConflict(clash => clash.column('number').doNothing())
-    .returningAll()
+    .with('created', db =>
+      db
+        .insertInto('orders')
+        .values({
+          ...draft,
+          number: newNumber(),
+          status: 'pending_payment',
+          slotEnd: after(draft.slotStart, HOUR_MS),
+          holdUntil: after(now, HOLD_MS),
+          currency: ctx.config.CURRENCY,
+          createdAt: now,
+        })
+        .onConflict(clash => clash.column('number').doNothing())
+        .returning(['id', 'status', 'totalMinor', 'currency']),
+    )
+    .with('recorded', db =>
+      db
+        .insertInto('orderEvents')
+        .columns(['orderId', 'status', 'actor', 'at'])
+        .expression(sql`select id, status, 'buyer', ${now} from created`),
+    )
+    .selectFrom('created')
+    .selectAll()
     .executeTakeFirst();
-  if (!order) {
-    return createOrder(ctx, trx, draft);
-  }
-  await trx
-    .insertInto('orderEvents')
-    .values({ orderId: order.id, status: order.status, actor: 'buyer', at: now })
-    .execute();
-  return order;
+  return order ?? createOrder(ctx, trx, draft);
 }

@@ -4,7 +4,7 @@ import { closeFinished, declineUnanswered, remindBakers } from './deadlines';
 import { personalData } from './personalData';
 import { slotChangeRoutes } from './slotChanges';
 
-export { createOrder, type OrderDraft } from './create';
+export { createOrder, type OrderDraft, type Payable } from './create';
 export { withEachLocked } from './deadlines';
 export { closeOrder, refundFromEscrow } from './money';
 export { leftToRefundMinor, refundByOperator, type OperatorRefund } from './operatorRefunds';

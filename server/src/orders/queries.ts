@@ -1,5 +1,5 @@
 import type { Side } from '@homebaker/domain';
-import type { Updateable } from 'kysely';
+import { sql, type RawBuilder, type Updateable } from 'kysely';
 import type { PaymentRow } from '../payments';
 import type { Viewer } from '../platform/api';
 import type { Db, Tables } from '../platform/database';
@@ -58,11 +58,11 @@ export const updateOrder = (
 export const paymentOf = (db: Db, order: OrderRow): Promise<PaymentRow | undefined> =>
   db.selectFrom('payments').selectAll().where('id', '=', order.paymentId).executeTakeFirst();
 
+/** The id of the kitchen's account. */
+export const ownerOf = (order: Pick<OrderRow, 'bakerId'>): RawBuilder<string> =>
+  sql`(select user_id from bakers where id = ${order.bakerId})`;
+
 export async function bakerUserIdOf(db: Db, order: Pick<OrderRow, 'bakerId'>): Promise<string> {
-  const { userId } = await db
-    .selectFrom('bakers')
-    .select('userId')
-    .where('id', '=', order.bakerId)
-    .executeTakeFirstOrThrow();
+  const { userId } = await db.selectNoFrom(ownerOf(order).as('userId')).executeTakeFirstOrThrow();
   return userId;
 }

@@ -16,8 +16,9 @@ import { conflict } from '../platform/errors';
 import type { Event } from '../platform/jobs';
 import { emptyEscrow, NO_REFUND } from './money';
 import { tellParties } from './notices';
+import { ownerOf } from './queries';
 import type { OrderRow } from './tables';
-import { announceOrder } from './tell';
+import { orderAnnouncement } from './tell';
 
 export interface OrderChange {
   orderId: string;
@@ -56,7 +57,13 @@ export async function transition(
   if (!row) {
     throw statusChanged();
   }
+  const statuses = row.via ? [row.via, row.to] : [row.to];
   const changed = await trx
+    .with('recorded', db =>
+      db
+        .insertInto('orderEvents')
+        .values(statuses.map(status => ({ orderId: order.id, status, action, actor, reason, at: now }))),
+    )
     .updateTable('orders')
     .set({
       status: row.to,
@@ -68,19 +75,14 @@ export async function transition(
     })
     .where('id', '=', order.id)
     .returningAll()
+    .returning([ownerOf(order).as('bakerUserId'), orderAnnouncement(order).as('announced')])
     .executeTakeFirstOrThrow();
-  const statuses = row.via ? [row.via, row.to] : [row.to];
-  await trx
-    .insertInto('orderEvents')
-    .values(statuses.map(status => ({ orderId: order.id, status, action, actor, reason, at: now })))
-    .execute();
 
   const refundMinor = refundMinorFor(row, order.totalMinor);
   const endsNow = isFinal(row.to) && !isFinal(order.status);
   const refund = endsNow ? await emptyEscrow(ctx, trx, changed, refundMinor) : NO_REFUND;
 
   await tellParties(ctx, trx, { order: changed, action, actor, refund });
-  await announceOrder(trx, order);
   await ctx.jobs.emit(trx, orderChanged, {
     orderId: order.id,
     designId: order.designId,

@@ -7,11 +7,13 @@ import {
   type OrderFacts,
   type OrderStatus,
 } from '@homebaker/domain';
-import type { Photo, ResultOf } from '@homebaker/domain/contract';
+import type { BuyerOrder, Photo, ResultOf } from '@homebaker/domain/contract';
+import { sql } from 'kysely';
 import { photosOf } from '../media';
 import type { PaymentRow } from '../payments';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
+import { fixedQuery } from '../platform/fixedQuery';
 import { paymentOf } from './queries';
 import type { OrderRow } from './tables';
 
@@ -37,17 +39,19 @@ export const actionsFor = (order: OrderFacts, actor: Actor, now: Date): OrderAct
   openTransitions(order, actor, now).map(row => row.action);
 
 /** Exact addresses and phone numbers are shared from acceptance until the order closes. */
-export const sharesContact = (order: OrderRow, history: HistoryEntry[]): boolean =>
+export const sharesContact = (order: OrderRow, history: Pick<HistoryEntry, 'status'>[]): boolean =>
   !order.closedAt && history.some(entry => entry.status === 'accepted');
 
 export const readyPhotoOf = (ctx: Context, { readyPhotoId }: OrderRow): Photo | null =>
   photosOf(ctx, readyPhotoId ? [readyPhotoId] : [])[0] ?? null;
 
+type Chargebacks = Pick<PaymentRow, 'isFrozen' | 'chargedBackMinor'> | null | undefined;
+
 /** What a chargeback has returned for good. */
-const lostMinorOf = (payment: PaymentRow | undefined): number =>
+const lostMinorOf = (payment: Chargebacks): number =>
   payment?.isFrozen === false ? payment.chargedBackMinor : 0;
 
-function cancelRefundOf(order: OrderRow, payment: PaymentRow | undefined, now: Date): number | null {
+function cancelRefundOf(order: OrderRow, payment: Chargebacks, now: Date): number | null {
   const cancellation = findTransition(order, 'cancel', 'buyer', now);
   return cancellation
     ? Math.max(0, refundMinorFor(cancellation, order.totalMinor) - lostMinorOf(payment))
@@ -57,21 +61,30 @@ function cancelRefundOf(order: OrderRow, payment: PaymentRow | undefined, now: D
 export const cancelRefundMinor = async (db: Db, order: OrderRow, now: Date): Promise<number | null> =>
   cancelRefundOf(order, await paymentOf(db, order), now);
 
+// Keys inside JSON keep the database's spelling, so the two-word ones are named by hand.
+const selectDetails = fixedQuery((db, order: Pick<OrderRow, 'id' | 'paymentId' | 'bakerId'>) =>
+  db.selectNoFrom([
+    sql<BuyerOrder['history']>`(
+      select coalesce(json_agg(entry order by id), '[]')
+      from (select id, status, action, reason, at from order_events where order_id = ${order.id}) entry)`.as(
+      'history',
+    ),
+    sql<(BuyerOrder['refunds'][number] & { paymentId: string })[]>`(
+      select coalesce(json_agg(refund order by created_at), '[]')
+      from (select id, status, created_at, amount_minor as "amountMinor", payment_id as "paymentId"
+        from refunds where order_id = ${order.id}) refund)`.as('refunds'),
+    sql<(Chargebacks & Pick<PaymentRow, 'method'>) | null>`(
+      select json_build_object('method', method, 'isFrozen', is_frozen, 'chargedBackMinor', charged_back_minor)
+      from payments where id = ${order.paymentId})`.as('payment'),
+    sql<string | null>`(select phone from bakers where id = ${order.bakerId})`.as('bakerPhone'),
+  ]),
+);
+
 export async function buyerView(ctx: Context, order: OrderRow): Promise<ResultOf<'GET /orders/:id'>> {
-  const { db } = ctx;
   const now = ctx.clock.now();
-  const history = await historyOf(db, [order.id]);
-  const refunds = await db
-    .selectFrom('refunds')
-    .selectAll()
-    .where('orderId', '=', order.id)
-    .orderBy('createdAt')
-    .execute();
-  const payment = await paymentOf(db, order);
+  const [details] = await selectDetails(ctx.db, order);
+  const { history = [], refunds = [], payment, bakerPhone } = details ?? {};
   const shared = sharesContact(order, history);
-  const baker = shared
-    ? await db.selectFrom('bakers').select('phone').where('id', '=', order.bakerId).executeTakeFirst()
-    : undefined;
   return {
     ...order,
     history,
@@ -85,7 +98,7 @@ export async function buyerView(ctx: Context, order: OrderRow): Promise<ResultOf
     readyPhoto: readyPhotoOf(ctx, order),
     actions: actionsFor(order, 'buyer', now),
     address: shared || order.fulfilment === 'delivery' ? order.address : null,
-    contactPhone: baker?.phone || null,
+    contactPhone: (shared && bakerPhone) || null,
     pickupCode: order.fulfilment === 'pickup' ? order.pickupCode : null,
     cancelRefundMinor: cancelRefundOf(order, payment, now),
     paidBy: payment?.method ?? null,

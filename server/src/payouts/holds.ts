@@ -2,7 +2,10 @@ import { formatDateTime } from '@homebaker/domain';
 import type { Kitchen } from '../kitchens';
 
 /** Why nothing may be sent to this kitchen now, or null. */
-export function holdOn(kitchen: Kitchen, now: Date): string | null {
+export function holdOn(
+  kitchen: Pick<Kitchen, 'status' | 'payoutRef' | 'payoutsHeldUntil' | 'timeZone'>,
+  now: Date,
+): string | null {
   if (kitchen.status === 'suspended') {
     return 'Payouts are held while the kitchen is suspended.';
   }

@@ -1,4 +1,5 @@
 import { after, lastPayoutRunAt, MIN_PAYOUT_MINOR } from '@homebaker/domain';
+import { sql } from 'kysely';
 import { loadKitchen } from '../kitchens';
 import { owedMinor, post } from '../ledger';
 import type { Context } from '../platform/context';
@@ -40,11 +41,17 @@ export async function startPayout(ctx: Context, trx: Db, bakerId: string): Promi
 
 /** Pays every baker who can be paid. Call it outside a transaction. */
 export async function runPayouts(ctx: Context): Promise<{ count: number; totalMinor: number }> {
+  const kitchens = await ctx.db
+    .selectFrom('bakers')
+    .innerJoin('cities', 'cities.id', 'cityId')
+    .select(['bakers.id', 'status', 'payoutRef', 'payoutsHeldUntil', 'timeZone'])
+    .execute();
+  const unheldIds = kitchens.filter(kitchen => !holdOn(kitchen, ctx.clock.now())).map(({ id }) => id);
   const owed = await ctx.db
     .selectFrom('ledgerEntries')
     .select('bakerId')
     .where('account', '=', 'baker_payable')
-    .where('bakerId', 'is not', null)
+    .where(sql<boolean>`baker_id = any(${unheldIds}::uuid[])`)
     .groupBy('bakerId')
     .having(eb => eb.fn.sum('amountMinor'), '<=', -MIN_PAYOUT_MINOR)
     .$narrowType<{ bakerId: string }>()

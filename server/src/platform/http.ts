@@ -15,7 +15,7 @@ import {
   jsonSchemaTransform,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { API_PREFIX } from './api';
 import type { Context } from './context';
 import { isDatabaseAway } from './database';
@@ -50,6 +50,12 @@ function refusalFor(thrown: FastifyError): [status: number, problem: Problem] | 
   }
   const status = error.statusCode ?? 500;
   return status < 500 ? [status, { code: 'bad_request', message: error.message }] : undefined;
+}
+
+/** Compiling every route's schemas would slow the start. */
+function builtOnFirstUse<Result>(build: () => (data: unknown) => Result): (data: unknown) => Result {
+  let built: ((data: unknown) => Result) | undefined;
+  return data => (built ??= build())(data);
 }
 
 const DRAIN_MS = 20_000;
@@ -98,12 +104,15 @@ export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
     frameworkErrors: (error, _request, reply) => sendError(error, reply),
   });
   app.decorateRequest('viewer', null);
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler<z.ZodType>(route =>
+    builtOnFirstUse(() => validatorCompiler({ ...route, schema: z.compile(route.schema) })),
+  );
   // Parsing drops every field that the contract does not name, so a row cannot leak by accident.
-  app.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      data =>
-        JSON.stringify(schema.parse(data)),
+  app.setSerializerCompiler<z.ZodType>(({ schema }) =>
+    builtOnFirstUse(() => {
+      const compiled = z.compile(schema);
+      return data => JSON.stringify(compiled.parse(data));
+    }),
   );
   app.setErrorHandler<FastifyError>((error, _request, reply) => sendError(error, reply));
 

@@ -1,4 +1,4 @@
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import PgBoss from 'pg-boss';
 import type { Context } from './context';
 import type { Db } from './database';
@@ -52,6 +52,12 @@ export async function installJobTables(db: Db): Promise<void> {
   await boss.createQueue(DEAD_QUEUE);
   await boss.createQueue(WORK_QUEUE);
   await boss.stop({ graceful: false });
+  // Without it pg-boss sorts the whole backlog for each job that it takes. Asking first spares a table lock.
+  await sql`do $$ begin
+    if to_regclass('pgboss.jobs_in_turn') is null then
+      create index jobs_in_turn on pgboss.job (name, priority desc, created_on, id) where state < 'active';
+    end if;
+  end $$`.execute(db);
 }
 
 const POLICY = {

@@ -1,20 +1,30 @@
 import websocket, { type WebSocket } from '@fastify/websocket';
 import type { LiveUpdate, Topic } from '@homebaker/domain';
+import { sql, type RawBuilder } from 'kysely';
 import { API_PREFIX, type Api } from './api';
 import type { Context } from './context';
-import { publish, type Db } from './database';
+import type { Db } from './database';
 
 const CHANNEL = 'live';
 const HEARTBEAT_MS = 30_000;
 const SIGN_IN_WITHIN_MS = 10_000;
 const SIGNED_OUT = 4401;
 
+/** `announce` as an expression, for a statement that announces its own change. */
+export const announcement = (userIds: unknown[], topics: Topic[]): RawBuilder<unknown> =>
+  sql`pg_notify(${sql.lit(CHANNEL)}, json_build_object(
+    'userIds', array[${sql.join(userIds)}]::uuid[], 'topics', ${JSON.stringify(topics)}::json)::text)`;
+
 /** Tells these users' open apps to refetch, once the transaction commits. It carries no data. */
-export const announce = (trx: Db, userIds: string[], topics: Topic[]): Promise<void> =>
-  publish(trx, CHANNEL, JSON.stringify({ userIds, topics }));
+export async function announce(trx: Db, userIds: string[], topics: Topic[]): Promise<void> {
+  if (userIds.length > 0) {
+    await sql`select ${announcement(userIds, topics)}`.execute(trx);
+  }
+}
 
 export async function serveLiveUpdates(api: Api, ctx: Context): Promise<void> {
   const socketsByUser = new Map<string, Set<WebSocket>>();
+  const tokens = new WeakMap<WebSocket, string>();
   const silent = new WeakSet<WebSocket>();
   await api.app.register(websocket, { options: { maxPayload: 2048 } });
   const everySocket = (): Set<WebSocket> => api.app.websocketServer.clients;
@@ -24,6 +34,7 @@ export async function serveLiveUpdates(api: Api, ctx: Context): Promise<void> {
     if (!viewer || socket.readyState !== socket.OPEN) {
       return socket.close(SIGNED_OUT);
     }
+    tokens.set(socket, token);
     const sockets = socketsByUser.get(viewer.id) ?? new Set();
     socketsByUser.set(viewer.id, sockets.add(socket));
     socket.once(
@@ -48,7 +59,16 @@ export async function serveLiveUpdates(api: Api, ctx: Context): Promise<void> {
     payload => {
       const { userIds, topics } = JSON.parse(payload) as LiveUpdate & { userIds: string[] };
       userIds.forEach(userId =>
-        socketsByUser.get(userId)?.forEach(socket => socket.send(JSON.stringify({ topics }))),
+        socketsByUser.get(userId)?.forEach(socket => {
+          socket.send(JSON.stringify({ topics }));
+          // Every end of a session is announced under this topic.
+          if (topics.includes('Account')) {
+            api.authenticate(tokens.get(socket) ?? '').then(
+              viewer => viewer || socket.close(SIGNED_OUT),
+              () => socket.terminate(),
+            );
+          }
+        }),
       );
     },
     // Apps refetch when they reconnect, which covers whatever was missed.

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
+import { batched } from './batching';
 import { kyselyOver, type Bus, type Database } from './database';
 import { preparing } from './preparing';
 
@@ -35,24 +36,16 @@ function openBus(connectionString: string): ReturnType<Database['openBus']> {
   }
 
   let connection: Promise<pg.Client | undefined> | undefined;
-  let lastTrip = Promise.resolve();
-  let nextTrip: Promise<void> | undefined;
   return {
     async listen(...listener) {
       listeners.push(listener);
       connection ??= connect();
       await (await connection)?.query(`listen "${listener[0]}"`);
     },
-    async caughtUp() {
-      // Callers share the next round trip, but never one that began before they asked.
-      nextTrip ??= lastTrip.then(async () => {
-        nextTrip = undefined;
-        // PostgreSQL sends pending notifications before it answers. A lost connection ends in `onGap`.
-        await (await connection)?.query('select 1').catch(() => {});
-      });
-      lastTrip = nextTrip;
-      await nextTrip;
-    },
+    // PostgreSQL sends pending notifications before it answers. A lost connection ends in `onGap`.
+    caughtUp: batched<void, void>(async () => {
+      await (await connection)?.query('select 1').catch(() => {});
+    }),
     async close() {
       closed = true;
       await (await connection)?.removeAllListeners('end').end();

@@ -1,7 +1,7 @@
 import { after, DAY_MS } from '@homebaker/domain';
 import { sql } from 'kysely';
 import type { ListingRow } from '../../kitchens';
-import type { Db } from '../../platform/database';
+import { isAmong, type Db } from '../../platform/database';
 
 export type Listing = Omit<ListingRow, 'bakerId' | 'active'>;
 
@@ -28,7 +28,7 @@ export const readKitchens = (db: Db, now: Date, ids?: string[]) =>
     .select(['status', 'paused', 'ratingAvg', 'ratingCount'])
     .select([activeListings.as('listings'), takenSlots(now).as('takenSlotsMs')])
     .where('status', '=', 'approved')
-    .$if(ids !== undefined, query => query.where(sql<boolean>`id = any(${ids}::uuid[])`))
+    .$if(ids !== undefined, query => query.where(isAmong('id', ids ?? [])))
     .execute();
 
 export type KitchenRow = Awaited<ReturnType<typeof readKitchens>>[number];

@@ -1,4 +1,5 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
+import { request } from 'undici';
 import { z } from 'zod';
 import { baseUrl } from '../../platform/config';
 import { perServer, type Context } from '../../platform/context';
@@ -46,7 +47,8 @@ async function send(
   body?: object,
 ): Promise<z.output<typeof envelope>> {
   const { PAYSTACK_URL, PAYSTACK_SECRET_KEY } = settingsOf(ctx);
-  const { status, reply } = await fetch(PAYSTACK_URL + path, {
+  // Not fetch, whose web streams cost several times the call itself.
+  const { status, reply } = await request(PAYSTACK_URL + path, {
     method,
     headers: {
       authorization: `Bearer ${PAYSTACK_SECRET_KEY}`,
@@ -56,8 +58,8 @@ async function send(
     signal: AbortSignal.timeout(TIMEOUT_MS),
   })
     .then(async response => ({
-      status: response.status,
-      reply: envelope.parse(parsePaystackJson(await response.text())),
+      status: response.statusCode,
+      reply: envelope.parse(parsePaystackJson(await response.body.text())),
     }))
     .catch((cause: unknown) => {
       throw new ProviderDown('Paystack', cause);

@@ -1,0 +1,20 @@
+import { expect, test, vi } from 'vitest';
+import { batched } from './batching';
+
+test('callers share the next trip, never one under way, and a failed trip does not stop the next', async () => {
+  const trips = [];
+  const ask = batched(keys => new Promise((resolve, reject) => trips.push({ keys, resolve, reject })));
+  const early = Promise.allSettled([ask('a'), ask('b')]);
+  await vi.waitFor(() => expect(trips).toHaveLength(1));
+  const late = Promise.all([ask('c'), ask('d')]);
+  trips[0].reject(new Error('away'));
+  await vi.waitFor(() => expect(trips).toHaveLength(2));
+  trips[1].resolve('fresh');
+
+  expect(trips.map(trip => trip.keys)).toEqual([
+    ['a', 'b'],
+    ['c', 'd'],
+  ]);
+  expect((await early).map(outcome => outcome.status)).toEqual(['rejected', 'rejected']);
+  expect(await late).toEqual(['fresh', 'fresh']);
+});
