@@ -1,5 +1,5 @@
 import type { Db } from '@homebaker/server';
-import { sql } from 'kysely';
+import { CompiledQuery } from 'kysely';
 import type { Sandbox } from '../sandbox';
 
 export interface Order {
@@ -41,7 +41,7 @@ interface Tables {
   disputes: (Owned & { kind: string; providerRef: string | null })[];
   payouts: (Omit<Owned, 'orderId'> & { bakerId: string })[];
   designs: { id: string; buyerId: string; status: string; requiredMs: number }[];
-  quotes: { id: string; designId: string; status: string; revision: number }[];
+  quotes: { id: string; designId: string; bakerId: string; status: string; revision: number }[];
   /** Debits less credits. */
   ledger: { kind: string; account: string; orderId: string | null; bakerId: string | null; minor: number }[];
   unbalanced: string[];
@@ -87,7 +87,7 @@ const QUERIES: Record<Exclude<keyof Tables, 'unbalanced'>, string> = {
   designs: `
     select id, buyer_id as "buyerId", status, ${ms('required_at')} as "requiredMs" from designs order by position`,
   quotes: `
-    select q.id, d.id as "designId", q.status, revision
+    select q.id, d.id as "designId", b.id as "bakerId", q.status, revision
     from quotes q join designs d on d.id = q.design_id join bakers b on b.id = q.baker_id
     order by d.position, kitchen_name`,
   ledger: `
@@ -98,11 +98,11 @@ const QUERIES: Record<Exclude<keyof Tables, 'unbalanced'>, string> = {
     where state in ('created', 'retry', 'active') order by 1, 2`,
 };
 
-const EVERYTHING = sql.raw<{ tables: string }>(`
+const EVERYTHING = `
   select json_build_object(
     ${Object.entries(QUERIES).map(([name, query]) => `'${name}', (select coalesce(json_agg(t), '[]') from (${query}) t)`)},
-    'unbalanced', array(select kind from ledger_entries group by kind, reference having sum(amount_minor) <> 0)
-  )::text as tables`);
+    'unbalanced', array(select kind from ledger_entries group by kind, reference having sum(amount_minor) <> $1)
+  )::text as tables`.replace(/\s+/g, ' ');
 
 const copies = <Row extends object>(rows: Row[]): Row[] => rows.map(row => ({ ...row }));
 
@@ -114,6 +114,7 @@ const readPaystack = ({ paystack, transfers }: Sandbox) => ({
 });
 
 export async function readBooks(db: Db, sandbox: Sandbox): Promise<Books> {
-  const { rows } = await EVERYTHING.execute(db);
+  // Short and with a parameter, so that the connection plans it only once.
+  const { rows } = await db.executeQuery<{ tables: string }>(CompiledQuery.raw(EVERYTHING, [0]));
   return { ...(JSON.parse(rows[0]?.tables ?? '') as Tables), ...readPaystack(sandbox) };
 }

@@ -69,8 +69,12 @@ async function runSeed(seed: number, steps: number): Promise<void> {
   totals.orders += world.books.orders.length;
 }
 
+// Ctrl-C lets the seed finish, so that the totals are printed and the database is dropped.
+let isStopping = false;
+process.on('SIGINT', () => (isStopping = true));
+
 try {
-  for (; totals.seeds * STEPS_A_SEED < allSteps; totals.seeds++) {
+  for (; !isStopping && totals.seeds * STEPS_A_SEED < allSteps; totals.seeds++) {
     await runSeed(firstSeed + totals.seeds, Math.min(STEPS_A_SEED, allSteps - totals.seeds * STEPS_A_SEED));
   }
 } finally {

@@ -22,7 +22,6 @@ export const ACTIONS = [
   ...PAYSTACK_ACTIONS,
   ...MACHINERY_ACTIONS,
 ];
-const WEIGHTED = ACTIONS.flatMap(action => Array<Action>(action.weight).fill(action));
 const DUTIES = [decideChargeback, deliverLateWebhook, ...OPERATOR_DUTIES, giveRefundAccount, carryOn];
 
 // Each spoils every call that it matches. A count would leave to chance which of two parallel calls fails.
@@ -77,9 +76,13 @@ async function take(world: World, trace: Step[], action: string, move: Move, out
 /** Takes random steps, adds each to the trace, and throws at the first breach. */
 export async function wander(world: World, steps: number, trace: Step[]): Promise<void> {
   const { dice } = world;
+  // Each seed has a temper of its own, so that what is rare in one run is common in another.
+  const weighted = ACTIONS.flatMap(action =>
+    Array<Action>(action.weight * dice.pick([1, 2, 2, 4])).fill(action),
+  );
   let outage: Fault | undefined;
   for (let taken = 0; taken < steps;) {
-    const action = dice.pick(WEIGHTED);
+    const action = dice.pick(weighted);
     const moves = action.moves(world);
     if (moves.length > 0) {
       if (dice.chance(outage ? 0.3 : 0.06)) {

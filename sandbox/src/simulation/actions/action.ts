@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@homebaker/domain';
 import type { Order } from '../books';
+import { holdsPlace } from '../reckoning';
 import { LEAD_TIME_HOURS } from '../town';
 import { nowMs, orderOf, type World } from '../world';
 
@@ -58,7 +59,14 @@ export const iso = (ms: number): string => new Date(ms).toISOString();
 const POPULAR_EVERY_MS = 8 * HOUR_MS;
 
 /** Everyone wants the same few hours, so that slots and days fill up. */
-export function popularSlot(world: World): string {
-  const first = Math.ceil((nowMs(world) + LEAD_TIME_HOURS * HOUR_MS) / POPULAR_EVERY_MS);
+export function popularSlot(world: World, bakerId: string): string {
+  const earliestMs = nowMs(world) + LEAD_TIME_HOURS * HOUR_MS;
+  const booked = world.books.orders.filter(
+    order => order.bakerId === bakerId && order.slotMs >= earliestMs && holdsPlace(order),
+  );
+  if (booked.length > 0 && world.dice.chance(0.7)) {
+    return iso(world.dice.pick(booked).slotMs);
+  }
+  const first = Math.ceil(earliestMs / POPULAR_EVERY_MS);
   return iso((first + world.dice.pick([0, 0, 0, 0, 0, 1, 1, 2, 3, 4, 9])) * POPULAR_EVERY_MS);
 }

@@ -19,8 +19,13 @@ function nextStep({ dice }: World, { status, fulfilment, pickupCode }: Order): B
   return steps[status] ?? { action: 'deliver' };
 }
 
-export const carryOn = action('baker takes the next step', 14, ordersIn(...UNDERWAY), (world, order) =>
-  take(world, order, nextStep(world, order)),
+const takeNextStep = (world: World, order: Order) => take(world, order, nextStep(world, order));
+
+export const carryOn = action(
+  'baker takes the next step',
+  14,
+  ({ books }) => having(books.orders, ...UNDERWAY),
+  takeNextStep,
 );
 
 const everyBaker = ({ bakers }: World) => bakers;
@@ -31,6 +36,7 @@ export const BAKER_ACTIONS: Action[] = [
     take(world, order, { action: 'decline', reason: 'No eggs today.' }),
   ),
   carryOn,
+  action('baker acts on any order', 1, ({ books }) => books.orders, takeNextStep),
   action('baker calls off', 1, ordersIn('placed', ...UNDERWAY), (world, order) =>
     take(world, order, { action: 'call_off', reason: 'The oven broke.' }),
   ),

@@ -8,7 +8,12 @@ type Basket = Pick<RequestOf<'POST /orders'>['body'], 'lines' | 'quoteId'>;
 
 const METHODS = ['card', 'bank_transfer', 'ussd'] as const;
 
-export async function checkOut(world: World, buyer: Buyer, basket: Basket): Promise<{ outcome: string }> {
+export async function checkOut(
+  world: World,
+  buyer: Buyer,
+  bakerId: string,
+  basket: Basket,
+): Promise<{ outcome: string }> {
   const { dice, lastOrderKeys } = world;
   const wish = {
     ...basket,
@@ -26,7 +31,7 @@ export async function checkOut(world: World, buyer: Buyer, basket: Basket): Prom
     body: {
       ...wish,
       replacesKey,
-      slotStart: (basket.quoteId && preview.suggestedSlot) || popularSlot(world),
+      slotStart: (basket.quoteId && preview.suggestedSlot) || popularSlot(world, bakerId),
       expectedTotalMinor: preview.totalMinor - (dice.chance(0.02) ? 1 : 0),
       paymentMethod: dice.pick(METHODS),
     },
@@ -51,8 +56,8 @@ export const BUYER_ACTIONS: Action[] = [
     ({ buyers }) => buyers,
     (world, buyer) => {
       const { dice, bakers } = world;
-      const { listingId } = dice.pick([...bakers, ...bakers.slice(0, 1)]);
-      return checkOut(world, buyer, {
+      const { kitchenId, listingId } = dice.pick([...bakers, ...bakers.slice(0, 1)]);
+      return checkOut(world, buyer, kitchenId, {
         lines: [{ listingId, weightGrams: 500 * dice.int(2, 9), tiers: dice.int(1, 2) }],
       });
     },
@@ -77,7 +82,7 @@ export const BUYER_ACTIONS: Action[] = [
       .pick([buyerOf, bakerOf])(world, order)
       .send('POST /orders/:id/slot-change', {
         params: order,
-        body: { slotStart: popularSlot(world) },
+        body: { slotStart: popularSlot(world, order.bakerId) },
       }),
   ),
   action(

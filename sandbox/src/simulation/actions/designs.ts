@@ -51,7 +51,8 @@ export const DESIGN_ACTIONS: Action[] = [
         ({ designId }) =>
           !books.orders.some(order => order.designId === designId && holdsPlace(order)) || dice.chance(0.05),
       ),
-    (world, quote) => checkOut(world, buyerOf(world, designOf(world, quote)), { quoteId: quote.id }),
+    (world, quote) =>
+      checkOut(world, buyerOf(world, designOf(world, quote)), quote.bakerId, { quoteId: quote.id }),
   ),
   action(
     'buyer reopens or cancels a design',
