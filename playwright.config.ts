@@ -16,6 +16,8 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {
+      // Without a graphics card, Chromium emulates one, which costs more than drawing without.
+      args: ['--disable-gpu'],
       executablePath: process.env.CHROMIUM ?? execSync('command -v chromium', { encoding: 'utf8' }).trim(),
     },
   },

@@ -1,17 +1,10 @@
 import { readFile } from 'node:fs/promises';
-import AxeBuilder from '@axe-core/playwright';
+import { expectAccessible } from './support/accessibility';
 import { button, expect, newEmail, snap, test, words } from './support/fixtures';
 
 const field = (page, name) => page.getByRole('textbox', { name, exact: typeof name === 'string' });
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 const stored = page => page.evaluate(() => JSON.stringify([{ ...localStorage }, { ...sessionStorage }]));
-
-async function expectAccessible(page, name) {
-  await page.waitForFunction(() => document.getAnimations().length === 0);
-  await snap(page, name);
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag22aa']).analyze();
-  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
-}
 
 async function signIn(page, email) {
   await field(page, 'E-mail').fill(email);

@@ -1,9 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
+import { expectAccessible } from './support/accessibility';
 import { choice, openCheckout, payButton } from './support/checkout';
 import { button, expect, newEmail, snap, test, words, YABA } from './support/fixtures';
-
-const expectAccessible = async page =>
-  expect((await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
 
 test('a surprise gift is delivered on a far date, after the map fails and the card is declined', async ({
   openAs,
@@ -102,7 +99,7 @@ test('a new price and a lost time are put to her before anything is charged', as
     photoIds: [],
   });
   await payButton(page).click();
-  await expect(words(page, /Chocolate fudge, 2 kg was ₦[\d,.]+ and is now ₦70,000.00/)).toBeVisible();
+  await expect(words(page, /Chocolate fudge, 2\skg was ₦[\d,.]+ and is now ₦70,000.00/)).toBeVisible();
   await snap(page, 'checkout-new-price');
 
   const tomorrow = new Date(Date.now() + 86_400_000).toLocaleDateString('en-CA', {

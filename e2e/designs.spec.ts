@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { expectAccessible } from './support/accessibility';
 import { addPhoto } from './support/conversations';
 import {
   acceptQuote,
@@ -12,13 +12,6 @@ import {
   writeQuote,
 } from './support/designs';
 import { button, expect, newEmail, snap, test, words } from './support/fixtures';
-
-async function expectAccessible(page, name) {
-  await page.waitForFunction(() => document.getAnimations().length === 0);
-  await snap(page, name);
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag22aa']).analyze();
-  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
-}
 
 /** Pays for pick-up at Checkout, and has Ada's Oven bake and hand over the order. Gives her tab. */
 async function payAndCollect(page, openAs, total) {
@@ -133,7 +126,7 @@ test('a 60 kg catalogue cake is quoted by demo bakers, chosen twice and complete
   );
   await acceptQuote(page, 'Ada’s Oven');
   const baker = await payAndCollect(page, openAs, `${price}.00`);
-  await expect(words(baker, /cake, 60 kg/).first()).toBeVisible();
+  await expect(words(baker, /cake, 60\skg/).first()).toBeVisible();
   await expect(words(baker, 'Chocolate fudge').first()).toBeVisible();
 });
 

@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import sharp from 'sharp';
-import { button, expect, newEmail, snap, test, words, YABA } from './support/fixtures';
+import { expectAccessible } from './support/accessibility';
+import { button, expect, newEmail, test, words, YABA } from './support/fixtures';
 
 const HERE = `lat=${YABA.lat}&lng=${YABA.lng}`;
 const offerOf = (page, kitchen) => page.getByRole('radio', { name: new RegExp(kitchen) });
@@ -16,13 +16,6 @@ async function productId(request, name) {
 async function choose(page, picker, option) {
   await button(page, new RegExp(`^${picker}:`)).click();
   await page.getByRole('dialog').last().getByText(option, { exact: true }).last().click();
-}
-
-async function look(page, name) {
-  await page.waitForLoadState('networkidle');
-  await snap(page, name);
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag22aa']).analyze();
-  expect.soft(violations.map(({ id, nodes }) => `${name}: ${id} ${nodes[0].html}`)).toEqual([]);
 }
 
 /** Moves the browsing location, as if the app had been closed there. */
@@ -45,7 +38,7 @@ test('Home leads to search, which forgives, filters, sorts and keeps the newest 
   const page = await openAs(newEmail());
   await expect(button(page, /^Chocolate fudge from ₦[\d,]+ \/ kg To\w+ \d\d:00$/)).toBeVisible();
   await expect(button(page, /^See all/)).toHaveCount(6);
-  await look(page, 'home');
+  await expectAccessible(page, 'home');
   await page.getByRole('checkbox', { name: 'Wedding' }).click();
   await expect(button(page, /^Chocolate fudge/)).toBeHidden();
   await button(page, 'See all Cakes').click();
@@ -77,13 +70,13 @@ test('Home leads to search, which forgives, filters, sorts and keeps the newest 
   await expect(results(page)).toHaveCount(2);
   await choose(page, 'Sort by', 'Lowest price');
   await expect(results(page)).toHaveText([/Walnut brownies/, /Carrot and walnut/]);
-  await look(page, 'search');
+  await expectAccessible(page, 'search');
   await button(page, 'Filters').click();
   await choose(page, 'Category', 'Cakes');
   await page.getByLabel('Highest price').fill('35.000');
   await button(page, 'Show results').click();
   await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
-  await look(page, 'filters');
+  await expectAccessible(page, 'filters');
   await page.getByLabel('Highest price').fill('₦35,000');
   await button(page, 'Show results').click();
   await expect(results(page)).toHaveText([/Carrot and walnut/]);
@@ -127,7 +120,7 @@ test('the drawing and every price follow each choice without the network', async
   await message.fill('Happy 60th, Mum');
   await expect(drawing).toContainText('Happy 60th, Mum');
   await drawing.scrollIntoViewIfNeeded();
-  await look(page, 'product');
+  await expectAccessible(page, 'product');
 
   await context.setOffline(true);
   const weight = page.getByRole('textbox', { name: 'Weight' });
@@ -148,7 +141,7 @@ test('the drawing and every price follow each choice without the network', async
   await weight.fill('20');
   await expect(offerOf(page, 'Crumb Lane')).toBeHidden();
   await expect(button(page, 'Ask other bakers for a quote')).toBeVisible();
-  await look(page, 'product-bakers');
+  await expectAccessible(page, 'product-bakers');
   await weight.fill('50.5');
   await expect(button(page, 'Request quote')).toBeVisible();
   await expect(button(page, /^Add/)).toBeHidden();
@@ -188,7 +181,7 @@ test('a guest’s cart holds one kitchen, is repriced, opens offline and survive
   await button(page, 'Edit Chocolate fudge').click();
   await page.getByRole('textbox', { name: 'Weight' }).fill('2');
   await button(page, /^Update/).click();
-  await expect(lines(page)).toHaveText([/Chocolate fudge, 2 kg/, /2 × Chocolate chip, box of 6/]);
+  await expect(lines(page)).toHaveText([/Chocolate fudge, 2\skg/, /2 × Chocolate chip, box of 6/]);
 
   await page.goto('/');
   await button(page, /^Red velvet from/).click();
@@ -209,7 +202,7 @@ test('a guest’s cart holds one kitchen, is repriced, opens offline and survive
   await expect(words(page, /The price changed from ₦[\d,]+ to ₦70,000/)).toBeVisible();
   await expect(words(page, 'No longer sold. Remove it to go on.')).toBeVisible();
   await expect(button(page, /^Checkout/)).toBeDisabled();
-  await look(page, 'cart');
+  await expectAccessible(page, 'cart');
   await button(page, 'Remove Chocolate chip').click();
   await expect(button(page, 'Checkout · ₦70,000')).toBeEnabled();
 
@@ -262,7 +255,7 @@ test('a shared link opens without an account, with photos, and leads to the bake
   await button(page, 'Previous picture').click();
   await expect(words(page, '1 / 2')).toBeVisible();
   await expect(photo).toBeInViewport({ ratio: 0.5 });
-  await look(page, 'product-photo');
+  await expectAccessible(page, 'product-photo');
 
   await button(page, 'More about Ada’s Oven').click();
   await expect(words(page, /A demo kitchen in Yaba/)).toBeVisible();
@@ -274,7 +267,7 @@ test('a shared link opens without an account, with photos, and leads to the bake
   await expect(heading(stranger, 'Ada’s Oven')).toBeVisible();
   await expect(words(stranger, 'All day and night')).toBeVisible();
   await expect(heading(stranger, 'Reviews')).toBeVisible();
-  await look(stranger, 'baker-page');
+  await expectAccessible(stranger, 'baker-page');
   await stranger.goto('/bakers/00000000-0000-4000-8000-000000000000');
   await expect(words(stranger, 'We could not find that baker.')).toBeVisible();
 });
@@ -295,7 +288,7 @@ test('a returning buyer keeps favourites and orders again; a baker is not offere
   await button(page, 'Browse cakes').click();
   await expect(heading(page, 'Order again')).toBeVisible();
   await button(page, 'Chocolate fudge, 2 kg Ada’s Oven').click();
-  await expect(lines(page)).toHaveText([/Chocolate fudge, 2 kg/]);
+  await expect(lines(page)).toHaveText([/Chocolate fudge, 2\skg/]);
   await button(page, 'From Ada’s Oven').click();
   await button(page, 'Save to favourites').click();
   await expect(button(page, 'Remove from favourites')).toBeVisible();
@@ -306,7 +299,7 @@ test('a returning buyer keeps favourites and orders again; a baker is not offere
   await page.goto('/favourites');
   await expect(button(page, /^Red velvet/)).toBeVisible();
   await expect(button(page, /^Ada’s Oven/)).toBeVisible();
-  await look(page, 'favourites');
+  await expectAccessible(page, 'favourites');
 
   const own = await openAs('ada@example.com', productPath);
   await expect(offerOf(own, 'Crumb Lane')).toBeVisible();

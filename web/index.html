@@ -26,6 +26,11 @@
           background: #1b1310;
         }
       }
+      /* Fields mark their own frames. */
+      :focus-visible:not(input, textarea) {
+        outline: 2px solid light-dark(#b02a4a, #ff93a8);
+        outline-offset: 1px;
+      }
       #root {
         display: flex;
         flex-direction: column;

@@ -10,6 +10,15 @@ export { expect };
 export const YABA = { label: 'Yaba, Lagos', lat: 6.5095, lng: 3.3711 };
 export const newEmail = () => `buyer-${randomUUID().slice(0, 8)}@example.com`;
 
+async function fudgeFromAda(call) {
+  const place = `lat=${YABA.lat}&lng=${YABA.lng}`;
+  const { rows } = await call(`GET /home?${place}`);
+  const product = rows.flatMap(row => row.items).find(item => item.name === 'Chocolate fudge');
+  const { items } = await call(`GET /products/${product.id}/offers?${place}`);
+  const { listingId } = items.find(offer => offer.kitchenName === 'Ada’s Oven');
+  return { listingId, weightGrams: 2000 };
+}
+
 export const test = base.extend({
   seededFolder: [
     async ({ browserName: _ }, provide) => {
@@ -66,12 +75,8 @@ export const test = base.extend({
   paidOrder: ({ apiAs, request }, provide) =>
     provide(async (email, extras = {}) => {
       const call = await apiAs(email);
-      const place = `lat=${YABA.lat}&lng=${YABA.lng}`;
-      const { rows } = await call(`GET /home?${place}`);
-      const product = rows.flatMap(row => row.items).find(item => item.name === 'Chocolate fudge');
-      const { items } = await call(`GET /products/${product.id}/offers?${place}`);
-      const { listingId } = items.find(offer => offer.kitchenName === 'Ada’s Oven');
-      const basket = { lines: [{ listingId, weightGrams: 2000 }], idempotencyKey: randomUUID(), ...extras };
+      const lines = extras.lines ?? [await fudgeFromAda(call)];
+      const basket = { lines, idempotencyKey: randomUUID(), ...extras };
       const { slots, totalMinor } = await call('POST /checkout/preview', basket);
       // Not the first open slot, which could pass its lead time while the test runs.
       const slotStart = slots.filter(slot => !slot.full)[1].start;

@@ -17,8 +17,8 @@ interface Props {
 function Pickup({ preview }: Pick<Props, 'preview'>) {
   return (
     <Card>
-      <Row spread wrap gap="md">
-        <Stack gap="none">
+      <Row gap="md" align="flex-start">
+        <Stack grow gap="none">
           <Text variant="small" colour="quiet">
             Collect in
           </Text>

@@ -1,16 +1,15 @@
 import type { Picture } from '@homebaker/domain/contract';
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { Row, Stack } from '../ui/Layout';
 import { PictureTile } from '../ui/PictureTile';
 import { Text } from '../ui/Text';
-import { space } from '../ui/theme';
+import { space, useIsWide } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 
 const TILE_WIDTH = 156;
-const GRID_FROM_WIDTH = 760;
 
-export interface Tile {
+interface Tile {
   id: string;
   name: string;
   picture: Picture;
@@ -40,7 +39,7 @@ const tileOf = ({ id, name, picture, detail, when, open }: Tile): ReactElement =
 
 /** A row that scrolls sideways on a phone, and a grid on a wide window. */
 export function ProductShelf({ tiles }: { tiles: Tile[] }) {
-  return useWindowDimensions().width >= GRID_FROM_WIDTH ? (
+  return useIsWide() ? (
     <Row wrap gap="md" align="flex-start">
       {tiles.map(tileOf)}
     </Row>

@@ -1,3 +1,4 @@
+import { LIVE_STATUSES } from '@homebaker/domain';
 import type { KitchenOrder } from '@homebaker/domain/contract';
 import Gift from 'lucide-react-native/icons/gift';
 import { dotted } from '../../helpers/format';
@@ -13,17 +14,22 @@ import { Text } from '../ui/Text';
 export function HandoverCard({ order }: { order: KitchenOrder }) {
   const { address } = order;
   const isDelivery = order.fulfilment === 'delivery';
+  const isLive = LIVE_STATUSES.some(status => status === order.status);
+  const detail = isDelivery
+    ? dotted(order.area, order.distanceKm !== null && `about ${order.distanceKm} km`)
+    : isLive && 'Ask for the six-digit code at the door.';
+  const [ahead, past] = isDelivery ? ['You deliver', 'Delivery'] : ['The buyer collects', 'Pick-up'];
   return (
     <Card>
       <Stack gap="none">
-        <Text variant="strong">{isDelivery ? 'You deliver' : 'The buyer collects'}</Text>
+        <Text variant="strong">{isLive ? ahead : past}</Text>
         {address && <Text selectable>{address.line}</Text>}
         {address?.notes ? <Text selectable>{address.notes}</Text> : null}
-        <Text variant="small" colour="quiet">
-          {isDelivery
-            ? dotted(order.area, order.distanceKm !== null && `about ${order.distanceKm} km`)
-            : 'Ask for the six-digit code at the door.'}
-        </Text>
+        {detail ? (
+          <Text variant="small" colour="quiet">
+            {detail}
+          </Text>
+        ) : null}
       </Stack>
       {order.buyerName ? <Fact label="Buyer" value={order.buyerName} /> : null}
       {order.recipientName ? <Fact label="For" value={order.recipientName} /> : null}

@@ -8,12 +8,11 @@ import { ShareAndSave } from '../favourites/ShareAndSave';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Layout';
 import { LiveDrawing } from '../ui/LiveDrawing';
-import { space, useTheme } from '../ui/theme';
+import { radius, space, useIsWide, useTheme } from '../ui/theme';
 import type { MessageControl } from './MessageField';
 import { PhotoCarousel } from './PhotoCarousel';
 
-const HEIGHT = 216;
-const DRAWING_HEIGHT = HEIGHT - 2 * space.sm;
+const HEIGHT = { narrow: 216, wide: 280 };
 
 interface Props {
   product: Product;
@@ -26,6 +25,8 @@ interface Props {
 export function ProductHero({ product, drawing, bakerPhotoIds, control }: Props) {
   const goBack = useGoBack();
   const backgroundColor = useTheme().backdrops[drawing.backdrop];
+  const isWide = useIsWide();
+  const height = isWide ? HEIGHT.wide : HEIGHT.narrow;
   const message = useWatch({ control, name: 'message' });
   const photoIds = [...bakerPhotoIds, ...product.photoIds];
   const live = (
@@ -34,24 +35,22 @@ export function ProductHero({ product, drawing, bakerPhotoIds, control }: Props)
         drawing={drawing}
         message={message}
         label={`Drawing of ${product.name}`}
-        height={DRAWING_HEIGHT}
+        height={height - 2 * space.sm}
       />
     </View>
   );
   return (
-    <View style={[styles.hero, { backgroundColor }]}>
+    <View style={[isWide ? styles.framed : styles.bleed, { height, backgroundColor }]}>
       {photoIds.length === 0 ? (
         live
       ) : (
-        
-          <PhotoCarousel
-            key={photoIds.join()}
-            name={product.name}
-            photoIds={photoIds}
-            drawing={live}
-            drawingVersion={drawingCode(drawing) + message}
-          />
-        
+        <PhotoCarousel
+          key={photoIds.join()}
+          name={product.name}
+          photoIds={photoIds}
+          drawing={live}
+          drawingVersion={drawingCode(drawing) + message}
+        />
       )}
       <Row spread style={styles.buttons}>
         <IconButton variant="raised" icon={ArrowLeft} label="Back" onPress={goBack} />
@@ -62,7 +61,8 @@ export function ProductHero({ product, drawing, bakerPhotoIds, control }: Props)
 }
 
 const styles = StyleSheet.create({
-  hero: { height: HEIGHT, marginTop: -space.xs, marginHorizontal: -space.lg },
+  framed: { marginTop: space.md, borderRadius: radius.picture, overflow: 'hidden' },
+  bleed: { marginTop: -space.xs, marginHorizontal: -space.lg },
   stage: { paddingVertical: space.sm },
   buttons: {
     position: 'absolute',

@@ -38,6 +38,7 @@ export function ProductOptions({ product, choices, change, onValidChange, contro
           {product.flavours.length > 0 && (
             <Select
               hideLabel
+              compact
               label="Flavour"
               options={labelled(product.flavours)}
               value={choices.flavour}
@@ -47,6 +48,7 @@ export function ProductOptions({ product, choices, change, onValidChange, contro
           {product.shapes.length > 0 && (
             <Select
               hideLabel
+              compact
               label="Shape"
               options={labelled(product.shapes)}
               value={choices.shape}
@@ -56,6 +58,7 @@ export function ProductOptions({ product, choices, change, onValidChange, contro
           {isCake && (
             <Select
               hideLabel
+              compact
               label="Tiers"
               options={TIERS}
               value={tiers}

@@ -2,7 +2,8 @@ import type { SearchSort } from '@homebaker/domain';
 import SearchX from 'lucide-react-native/icons/search-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
-import { FlatList, useWindowDimensions } from 'react-native';
+import { FlatList, Platform, useWindowDimensions } from 'react-native';
+import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDestination } from '../../hooks/useDestination';
 import { countFilters, useProductSearch, type SearchFilters } from '../../hooks/useProductSearch';
@@ -15,12 +16,13 @@ import { EmptyState } from '../ui/EmptyState';
 import { Row, Stack } from '../ui/Layout';
 import { Loaded } from '../ui/Loaded';
 import { Select } from '../ui/Select';
+import { useIsWide } from '../ui/theme';
 import { Toggle } from '../ui/Toggle';
 import { FilterSheet } from './FilterSheet';
 import { ResultRow } from './ResultRow';
 import { SearchBox } from './SearchBox';
 
-const COLUMN_WIDTH = 380;
+const COLUMN_WIDTH = 220;
 const SORTS: Option<SearchSort>[] = [
   { value: 'match', label: 'Best match' },
   { value: 'soonest', label: 'Soonest' },
@@ -38,11 +40,13 @@ interface Props {
 export function Finder({ filters, onFilter, autoFocus = false }: Props) {
   const navigation = useAppNavigation();
   const hasDestination = useDestination() !== null;
-  const columns = Math.min(3, Math.max(1, Math.floor(useWindowDimensions().width / COLUMN_WIDTH)));
+  const { width } = useWindowDimensions();
+  const columns = useIsWide() ? Math.min(5, Math.floor(width / COLUMN_WIDTH)) : 1;
   const [text, setText] = useState('');
   const [sort, setSort] = useState<SearchSort>('match');
   const [isFiltering, setFiltering] = useState(false);
   const search = useProductSearch(text, filters, sort);
+  const refresh = useAction(async () => search.results.refetch());
   const soonest = useSoonest(search.timeZone);
   const filterCount = countFilters(filters);
 
@@ -106,6 +110,10 @@ export function Finder({ filters, onFilter, autoFocus = false }: Props) {
             )}
             ListEmptyComponent={search.isSearching ? null : search.timeZone ? nothing : <OutsideCities />}
             keyboardShouldPersistTaps="handled"
+            // A browser's on-drag would drop focus at any scroll, the keyboard's included.
+            keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+            refreshing={refresh.busy}
+            onRefresh={refresh.run}
             onEndReached={search.loadMore}
           />
         )}

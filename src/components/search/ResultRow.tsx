@@ -38,11 +38,17 @@ export function ResultRow({ found, columns, when, fulfilment, onPress }: Props) 
           bestRating ? `best ★ ${bestRating.toFixed(1)}` : null,
         ),
       ];
+  const isTile = columns > 1;
+  const Frame = isTile ? Stack : Row;
   return (
-    <Touchable testID="result" onPress={onPress} style={[styles.result, { width: `${100 / columns}%` }]}>
-      <Row gap="md">
-        <PictureTile picture={picture} width={104} aspectRatio={1.1} />
-        <Stack grow gap="none">
+    <Touchable
+      testID="result"
+      onPress={onPress}
+      style={[styles.result, isTile && styles.tile, { width: `${100 / columns}%` }]}
+    >
+      <Frame gap={isTile ? 'sm' : 'md'}>
+        <PictureTile picture={picture} width={isTile ? '100%' : 104} aspectRatio={isTile ? 1.3 : 1.1} />
+        <Stack grow={!isTile} gap="none">
           <Text variant="strong">{name}</Text>
           <Text variant="small">{price}</Text>
           <Text variant="small" colour="quiet">
@@ -52,9 +58,12 @@ export function ResultRow({ found, columns, when, fulfilment, onPress }: Props) 
             {dotted(quick && (fulfilment === 'delivery' ? 'Delivery' : 'Pick-up'), when)}
           </Text>
         </Stack>
-      </Row>
+      </Frame>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ result: { paddingBottom: space.md, paddingRight: space.sm } });
+const styles = StyleSheet.create({
+  result: { paddingBottom: space.md, paddingRight: space.sm },
+  tile: { paddingBottom: space.xl, paddingRight: space.lg },
+});

@@ -6,7 +6,7 @@ import { Notice } from './Notice';
 import { Stack } from './Layout';
 import { makeStyles, radius, space } from './theme';
 
-const SHOWN_MS = { plain: 4000, withAction: 12_000 };
+const SHOWN_MS = { plain: 4000, withAction: 8000 };
 
 /** Shows `showAlert`'s banners. A sheet has one of its own, since it covers the app's. */
 export function AlertHost() {
@@ -37,7 +37,7 @@ function Banner({ alert, onGone }: { alert: Alert; onGone(): void }) {
       onDismissPanResponder={onGone}
     >
       <Stack aria-live="polite" style={[styles.banner, { marginTop: insets.top + space.sm }]}>
-        <Notice tone={tone} action={action && { label: action.label, run: act }}>
+        <Notice tone={tone} onDismiss={onGone} action={action && { label: action.label, run: act }}>
           {message ? `${title}\n${message}` : title}
         </Notice>
       </Stack>

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { Row } from './Layout';
 import { Text } from './Text';
-import { makeStyles, radius, space, TOUCH_TARGET } from './theme';
+import { makeStyles, radius, space, TOUCH_TARGET, useIsWide } from './theme';
 import { Touchable } from './Touchable';
 
 /** How much of the earlier chips stays in view. */
@@ -21,7 +21,7 @@ interface Props<Value> {
   /** An array lets several be chosen. */
   selected: Value | readonly Value[] | null | undefined;
   onPress: (value: NoInfer<Value>) => void;
-  /** One line that scrolls sideways, instead of wrapping. */
+  /** One line that scrolls sideways, instead of wrapping. Not on a wide window, where a mouse could not. */
   scroll?: boolean;
 }
 
@@ -33,6 +33,7 @@ export function Chips<Value extends string | number>({
   scroll,
 }: Props<Value>) {
   const styles = useStyles();
+  const scrolls = !useIsWide() && scroll;
   const several = Array.isArray(selected);
   const scroller = useRef<ScrollView>(null);
   const offsets = useRef(new Map<unknown, number>());
@@ -45,7 +46,7 @@ export function Chips<Value extends string | number>({
   }
   useEffect(() => reveal(selected), [selected]);
   const chips = (
-    <Row wrap={!scroll} role={several ? 'group' : 'radiogroup'} aria-label={label}>
+    <Row wrap={!scrolls} role={several ? 'group' : 'radiogroup'} aria-label={label}>
       {options.map(option => {
         const on = several ? selected.includes(option.value) : selected === option.value;
         return (
@@ -69,7 +70,7 @@ export function Chips<Value extends string | number>({
       })}
     </Row>
   );
-  return scroll ? (
+  return scrolls ? (
     <ScrollView
       ref={scroller}
       horizontal

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
 
@@ -20,7 +21,7 @@ export function Field({
   children,
 }: FieldProps & { aside?: ReactNode; children: ReactNode }) {
   return (
-    <Stack gap="xs">
+    <Stack gap="xs" style={styles.field}>
       {!hideLabel && (
         <Row spread>
           <Text variant="label">{label}</Text>
@@ -41,3 +42,5 @@ export function Field({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ field: { maxWidth: '100%' } });

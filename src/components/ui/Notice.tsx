@@ -1,9 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from './Button';
+import { IconButton } from './IconButton';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
 import { radius, space, toneColours, useTheme, type Tone } from './theme';
@@ -13,16 +15,17 @@ interface Props {
   tone?: Tone;
   icon?: LucideIcon;
   action?: { label: string; run(): void };
+  onDismiss?(): void;
 }
 
-export function Notice({ children, tone = 'neutral', icon, action }: Props) {
+export function Notice({ children, tone = 'neutral', icon, action, onDismiss }: Props) {
   const { ink, ground } = toneColours(useTheme(), tone);
   const Icon = icon ?? (tone === 'warning' || tone === 'danger' ? TriangleAlert : Info);
   return (
     <Row
       gap="md"
       role={tone === 'danger' ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor: ground }]}
+      style={[styles.notice, onDismiss && styles.dismissable, { backgroundColor: ground }]}
     >
       <Icon size={18} color={ink} />
       <Stack grow>
@@ -31,8 +34,12 @@ export function Notice({ children, tone = 'neutral', icon, action }: Props) {
         </Text>
       </Stack>
       {action && <Button variant="secondary" compact label={action.label} onPress={action.run} />}
+      {onDismiss && <IconButton icon={X} label="Dismiss" onPress={onDismiss} />}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ notice: { padding: space.md, borderRadius: radius.control } });
+const styles = StyleSheet.create({
+  notice: { padding: space.md, borderRadius: radius.control },
+  dismissable: { gap: space.sm, paddingVertical: space.sm, paddingRight: space.xs },
+});

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { Loaded, type Query } from './Loaded';
-import { space } from './theme';
+import { SCROLLS_BY_KEYS, space } from './theme';
 
 interface Props<Item> {
   /** From an endpoint made with `pages`. */
@@ -24,6 +24,7 @@ export function PagedList<Item extends { id: string }>({ query, renderItem, empt
     <Loaded query={query}>
       {({ pages }) => (
         <FlashList
+          {...SCROLLS_BY_KEYS}
           data={pages.flatMap(page => page.items)}
           keyExtractor={item => item.id}
           renderItem={({ item }) => (

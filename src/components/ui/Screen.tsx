@@ -9,7 +9,7 @@ import { useGoBack } from '../../hooks/useAppNavigation';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
-import { makeStyles, space } from './theme';
+import { makeStyles, SCROLLS_BY_KEYS, space } from './theme';
 
 interface Props {
   /** Large on a tab; beside a back arrow anywhere else. Without it the screen draws its own top. */
@@ -32,7 +32,8 @@ export function Screen({ title, actions, footer, scroll = true, wide, isRoot, on
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
-  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const isTab = tabBarHeight !== undefined;
   const refresh = useAction(async () => onRefresh?.());
   const column = [styles.column, wide && styles.wide];
   const homeBar = isTab ? 0 : insets.bottom;
@@ -53,15 +54,18 @@ export function Screen({ title, actions, footer, scroll = true, wide, isRoot, on
         <Row gap="xs" style={[column, styles.header, hasBack && styles.besideArrow]}>
           {hasBack && <IconButton icon={ArrowLeft} label="Back" onPress={goBack} />}
           <Stack grow>
-            <Text role="heading" variant={hasBack ? 'strong' : 'display'} numberOfLines={2}>
-              {title}
-            </Text>
+            {title !== '' && (
+              <Text role="heading" variant={hasBack ? 'strong' : 'display'} numberOfLines={2}>
+                {title}
+              </Text>
+            )}
           </Stack>
           {actions}
         </Row>
       )}
       {scroll ? (
         <KeyboardAwareScrollView
+          {...SCROLLS_BY_KEYS}
           bottomOffset={footer ? 104 : space.xl}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[column, styles.content]}
@@ -73,7 +77,7 @@ export function Screen({ title, actions, footer, scroll = true, wide, isRoot, on
         <View style={[column, styles.fill]}>{children}</View>
       )}
       {footer ? (
-        <KeyboardStickyView offset={{ opened: homeBar }} style={styles.footer}>
+        <KeyboardStickyView offset={{ opened: tabBarHeight ?? homeBar }} style={styles.footer}>
           <Stack gap="sm" style={styles.column}>
             {footer}
           </Stack>

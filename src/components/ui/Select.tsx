@@ -1,12 +1,17 @@
+import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useRef } from 'react';
-import { View } from 'react-native';
+import { useContext, useRef, useState, type ComponentRef } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import type { Option } from './Chips';
 import { Field, type FieldProps } from './Field';
+import { Row } from './Layout';
+import { CoverSheet } from './Sheet';
 import { Text } from './Text';
 import { makeStyles, OUT_OF_SIGHT, radius, space, TOUCH_TARGET, useTheme } from './theme';
 import { Touchable } from './Touchable';
+
+const LIST = { minWidth: 200, maxHeight: 340 };
 
 interface Props<Value> extends FieldProps {
   options: Option<Value>[];
@@ -14,6 +19,8 @@ interface Props<Value> extends FieldProps {
   onChange: (value: NoInfer<Value>) => void;
   placeholder?: string;
   searchable?: boolean;
+  /** Tighter, for several on one line. */
+  compact?: boolean;
 }
 
 export function Select<Value extends string | number>({
@@ -22,15 +29,31 @@ export function Select<Value extends string | number>({
   onChange,
   placeholder = 'Choose',
   searchable,
+  compact,
   ...field
 }: Props<Value>) {
   const styles = useStyles();
   const theme = useTheme();
   const dropdown = useRef<IDropdownRef>(null);
   const chosen = options.find(option => option.value === value);
+  const frame = useRef<ComponentRef<typeof View>>(null);
+  const coverSheet = useContext(CoverSheet);
+  const window = useWindowDimensions();
+  const [place, setPlace] = useState({ isAbove: false, room: LIST.maxHeight, shift: 0 });
+
+  // The library opens downwards unless the trigger is at the very bottom, and ignores the window's side.
+  function open(): void {
+    frame.current?.measureInWindow((x, above, width, height) => {
+      const below = window.height - above - height;
+      const isAbove = below < Math.min(above, LIST.maxHeight, (options.length + 1) * TOUCH_TARGET);
+      const shift = Math.min(0, window.width - space.sm - x - Math.max(width, LIST.minWidth));
+      setPlace({ isAbove, room: (isAbove ? above : below) - space.lg, shift });
+      dropdown.current?.open();
+    });
+  }
   return (
     <Field {...field}>
-      <View>
+      <View ref={frame} collapsable={false}>
         {/* The library's own trigger has no role on the web, so it only anchors the list, under ours. */}
         <View aria-hidden style={[styles.anchor, OUT_OF_SIGHT]}>
           <Dropdown
@@ -44,19 +67,31 @@ export function Select<Value extends string | number>({
             search={searchable}
             searchPlaceholder="Search"
             autoScroll={false}
+            mode="auto"
+            inverted={false}
+            // With a search box the library places the list, since only it makes room for the keyboard.
+            dropdownPosition={place.isAbove ? 'top' : searchable ? 'auto' : 'bottom'}
+            maxHeight={Math.min(place.room, LIST.maxHeight)}
+            onFocus={() => coverSheet?.(true)}
+            onBlur={() => coverSheet?.(false)}
             activeColor={theme.accentSoft}
             style={styles.fill}
             accessibilityLabel={field.label}
-            containerStyle={styles.list}
+            containerStyle={[styles.list, { marginLeft: place.shift }]}
             inputSearchStyle={styles.search}
             renderRightIcon={() => null}
-            renderItem={(option: Option<Value>) => <Text style={styles.option}>{option.label}</Text>}
+            renderItem={(option: Option<Value>) => (
+              <Row spread style={styles.option}>
+                <Text>{option.label}</Text>
+                {option.value === value && <Check size={18} color={theme.accent} />}
+              </Row>
+            )}
           />
         </View>
         <Touchable
           aria-label={`${field.label}: ${chosen?.label ?? placeholder}`}
-          onPress={() => dropdown.current?.open()}
-          style={styles.trigger}
+          onPress={open}
+          style={[styles.trigger, compact && styles.compact]}
         >
           <Text variant="label" colour={chosen ? 'text' : 'quiet'} numberOfLines={1}>
             {chosen?.label ?? placeholder}
@@ -83,8 +118,9 @@ const useStyles = makeStyles(theme => ({
     borderColor: theme.line,
     backgroundColor: theme.card,
   },
+  compact: { gap: space.xs, paddingLeft: space.md, paddingRight: space.sm },
   list: {
-    minWidth: 140,
+    minWidth: LIST.minWidth,
     borderRadius: radius.control,
     borderColor: theme.line,
     backgroundColor: theme.card,

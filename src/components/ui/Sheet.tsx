@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { createContext, useState, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +7,7 @@ import { AlertHost } from './AlertHost';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Text } from './Text';
-import { makeStyles, radius, space } from './theme';
+import { makeStyles, radius, space, useIsWide } from './theme';
 
 interface Props {
   title: string;
@@ -15,15 +15,30 @@ interface Props {
   children: ReactNode;
 }
 
-/** Rises from the bottom for as long as it is rendered. Use it for questions too: `Alert.alert` does nothing on the web. */
+/** Lets a list that opens over a sheet hide the sheet from screen readers meanwhile. */
+export const CoverSheet = createContext<((isCovered: boolean) => void) | undefined>(undefined);
+
+/** Rises from the bottom, or floats on a wide window, for as long as it is rendered. Use it for questions too: `Alert.alert` does nothing on the web. */
 export function Sheet({ title, onClose, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const [isCovered, setCovered] = useState(false);
   return (
-    <Modal transparent statusBarTranslucent animationType="fade" aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      aria-hidden={isCovered}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, isWide && styles.centred, { paddingTop: insets.top + space.xl }]}
+      >
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <View style={styles.sheet}>
+        <View style={[styles.sheet, isWide && styles.floating]}>
           <Row spread style={styles.top}>
             <Text variant="heading">{title}</Text>
             <IconButton icon={X} label="Close" onPress={onClose} />
@@ -32,7 +47,7 @@ export function Sheet({ title, onClose, children }: Props) {
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
           >
-            {children}
+            <CoverSheet value={setCovered}>{children}</CoverSheet>
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
@@ -51,6 +66,8 @@ const useStyles = makeStyles(theme => ({
     borderTopRightRadius: radius.picture,
     backgroundColor: theme.page,
   },
+  centred: { justifyContent: 'center' },
+  floating: { marginBottom: space.xl, borderRadius: radius.picture },
   top: { paddingLeft: space.lg, padding: space.sm },
   content: { gap: space.md, paddingHorizontal: space.lg },
 }));

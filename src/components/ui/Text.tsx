@@ -13,7 +13,10 @@ const variants = StyleSheet.create({
   small: { fontSize: 14, lineHeight: 19 },
 });
 
-const styles = StyleSheet.create({ base: { flexShrink: 1 }, centred: { textAlign: 'center' } });
+const styles = StyleSheet.create({ base: { flexShrink: 1, minWidth: 0 }, centred: { textAlign: 'center' } });
+
+/** A line never breaks between a number and its unit. */
+const keepUnits = (words: string): string => words.replace(/(\d) (km|kg|%)(?!\w)/g, '$1\u00a0$2');
 
 type Variant = keyof typeof variants;
 const HEADING_LEVELS: Partial<Record<Variant, number>> = { display: 1, title: 1, heading: 2 };
@@ -24,7 +27,7 @@ interface Props extends TextProps {
   centred?: boolean;
 }
 
-export function Text({ variant = 'body', colour = 'text', centred, style, ...rest }: Props) {
+export function Text({ variant = 'body', colour = 'text', centred, style, children, ...rest }: Props) {
   const theme = useTheme();
   const level = HEADING_LEVELS[variant];
   return (
@@ -32,6 +35,8 @@ export function Text({ variant = 'body', colour = 'text', centred, style, ...res
       {...(level && { role: 'heading', 'aria-level': level })}
       style={[styles.base, variants[variant], { color: theme[colour] }, centred && styles.centred, style]}
       {...rest}
-    />
+    >
+      {typeof children === 'string' ? keepUnits(children) : children}
+    </NativeText>
   );
 }

@@ -1,4 +1,4 @@
-import { Platform, StyleSheet, useColorScheme, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, useColorScheme, useWindowDimensions, type ViewStyle } from 'react-native';
 
 const light = {
   page: '#FFF9F2',
@@ -54,6 +54,9 @@ export const HEADING_FONT = 'Fraunces-SemiBold';
 /** On the web, hides a view from eyes and the keyboard, and keeps its size and scroll position. */
 export const OUT_OF_SIGHT = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
 
+/** Props that let a browser's keyboard scroll a view which may hold nothing to press. */
+export const SCROLLS_BY_KEYS = Platform.select({ web: { tabIndex: 0 } as const });
+
 export type Tone = 'neutral' | 'accent' | 'good' | 'warning' | 'danger';
 
 export const toneColours = (theme: Theme, tone: Tone): { ink: string; ground: string } => ({
@@ -62,6 +65,9 @@ export const toneColours = (theme: Theme, tone: Tone): { ink: string; ground: st
 });
 
 export const useTheme = (): Theme => (useColorScheme() === 'dark' ? dark : light);
+
+/** A tablet or a desktop window, with room for grids and columns. */
+export const useIsWide = (): boolean => useWindowDimensions().width >= 760;
 
 /** Gives a hook for styles that follow light and dark mode. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
