@@ -1,4 +1,3 @@
-import { choice } from './support/checkout';
 import { field, sendDesign } from './support/designs';
 import { button, expect, newEmail, test, words } from './support/fixtures';
 
@@ -36,7 +35,7 @@ test('a declined gift goes to the next baker with its address, time and notes', 
   const asked = page.waitForRequest('**/reorders');
   await button(page, 'Order from the next baker').click();
   expect((await asked).postDataJSON()).toMatchObject({ lat: address.lat, lng: address.lng });
-  await expect(choice(page, 'Delivery')).toBeChecked();
+  await expect(page.getByRole('radio', { name: /^Mum/ })).toBeChecked();
   await button(page, /^Pay ₦/).click();
   await expect(words(page, 'Demo payment')).toBeVisible();
 

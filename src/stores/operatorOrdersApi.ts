@@ -13,6 +13,7 @@ export const operatorOrdersApi = api.injectEndpoints({
     refundOrder: mutation(build, 'POST /operator/orders/:id/refunds', ORDERS),
     resolveDispute: mutation(build, 'POST /operator/disputes/:id/resolution', ORDERS),
     retryRefund: mutation(build, 'POST /operator/refunds/:id/retry', ['Operator']),
+    matchRefund: mutation(build, 'POST /operator/refunds/:id/match', ['Operator']),
     retryPayout: mutation(build, 'POST /operator/payouts/:id/retry', ['Operator']),
     confirmPayout: mutation(build, 'POST /operator/payouts/:id/otp', ['Operator']),
     retryDeadJobs: mutation(build, 'POST /operator/dead-jobs/retry', ['Operator']),

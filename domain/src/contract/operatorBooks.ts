@@ -45,6 +45,7 @@ const auditAction = z.enum([
   'order_refunded',
   'dispute_resolved',
   'refund_retried',
+  'refund_matched',
   'payouts_run',
   'payout_retried',
   'payout_confirmed',

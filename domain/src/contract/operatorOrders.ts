@@ -147,6 +147,10 @@ export const operatorOrderRoutes = {
     body: z.object({ note, refund: refund.optional(), chargeback: z.enum(['won', 'lost']).optional() }),
   },
   'POST /operator/refunds/:id/retry': { ...onId, summary: 'Sends a failed refund again' },
+  'POST /operator/refunds/:id/match': {
+    ...onId,
+    summary: 'Settles a failed refund with one made on Paystack’s dashboard',
+  },
   'POST /operator/payouts/:id/retry': { ...onId, summary: 'Sends a refused payout again' },
   'POST /operator/payouts/:id/otp': {
     ...onId,

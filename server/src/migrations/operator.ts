@@ -39,7 +39,7 @@ create index on order_events (at) include (action, order_id)
 
 create index on payments (created_at) where paid_minor > 0;
 create index on refunds (sent_at);
-create index on refunds (provider_ref);
+create unique index on refunds (provider_ref);
 create index on refunds (created_at) where status in ('failed', 'needs_attention');
 create index on payouts (created_at);
 create index on ledger_entries (at, id);

@@ -111,6 +111,29 @@ test('a failed refund waits in the queue until a retry gets through', async () =
   expect([bakery.paystack.refunds.refundedMinor(order.reference), await queue()]).toEqual([2_400_000, []]);
 });
 
+test('a failed refund that was made on Paystack’s dashboard is recorded once, and sends nothing', async () => {
+  const { bakery, operator, queue } = await atDesk();
+  const { refunds } = bakery.paystack;
+  refunds.next.status = 'failed';
+  const order = await bakery.paidOrder();
+  await bakery.steps(order, 'decline');
+  await bakery.settle();
+  const [item] = await queue();
+  const match = () => operator.post(`/operator/refunds/${item.id}/match`);
+  const byHand = { ...refunds.all[0], id: 99, merchant_note: '', status: 'processed', amount: 100 };
+  refunds.all.push(byHand);
+  expect((await match()).body.code).toBe('no_such_refund');
+
+  byHand.amount = 2_400_000;
+  expect((await match()).status).toBe(204);
+  expect((await match()).body.code).toBe('refund_changed');
+  await bakery.settle();
+  expect([refunds.refundedMinor(order.reference), await queue()]).toEqual([2_400_000, []]);
+  expect(await bakery.rows('refunds')).toMatchObject([{ status: 'processed', providerRef: '99' }]);
+  expect(await bakery.balances()).not.toHaveProperty('refunds_due');
+  expect(await bakery.rows('auditEntries')).toMatchObject([{ action: 'refund_matched' }]);
+});
+
 test('a refused payout is retried, and then released with Paystack’s code', async () => {
   const { bakery, operator, queue } = await atDesk();
   const { transfers } = bakery.sandbox;

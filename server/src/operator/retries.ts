@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { loadKitchen } from '../kitchens';
 import { findOrder } from '../orders';
-import { retryRefund } from '../payments';
+import { matchRefund, retryRefund, type RefundRow } from '../payments';
 import { finalizePayout, retryPayout } from '../payouts';
 import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
@@ -26,6 +26,13 @@ async function takeDeadJobs(trx: Db, name: string): Promise<unknown[]> {
   return rows.map(row => row.payload);
 }
 
+const loadRefund = (db: Db, id: string): Promise<RefundRow> =>
+  db
+    .selectFrom('refunds')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('refund'));
+
 async function aboutPayout(trx: Db, id: string): Promise<Omit<Deed, 'action'>> {
   const { bakerId, amountMinor } = await trx
     .selectFrom('payouts')
@@ -39,11 +46,7 @@ async function aboutPayout(trx: Db, id: string): Promise<Omit<Deed, 'action'>> {
 export function retryRoutes(api: Api, ctx: Context): void {
   api.route('POST /operator/refunds/:id/retry', async ({ viewer, params: { id } }) => {
     await audited(ctx, viewer, async trx => {
-      const { orderId, amountMinor, status } = await trx
-        .selectFrom('refunds')
-        .selectAll()
-        .where('id', '=', id)
-        .executeTakeFirstOrThrow(() => notFound('refund'));
+      const { orderId, amountMinor, status } = await loadRefund(trx, id);
       await retryRefund(ctx, trx, id);
       return {
         ...(await aboutOrder(trx, await findOrder(trx, { id: orderId }))),
@@ -52,6 +55,20 @@ export function retryRoutes(api: Api, ctx: Context): void {
         after: { status: 'pending', amountMinor },
       };
     });
+  });
+
+  api.route('POST /operator/refunds/:id/match', async ({ viewer, params: { id } }) => {
+    const refund = await loadRefund(ctx.db, id);
+    if (refund.status !== 'failed') {
+      throw conflict('refund_changed', 'This refund is no longer waiting for you.');
+    }
+    await matchRefund(ctx, refund);
+    await audited(ctx, viewer, async trx => ({
+      ...(await aboutOrder(trx, await findOrder(trx, { id: refund.orderId }))),
+      action: 'refund_matched',
+      before: { status: refund.status },
+      after: { status: (await loadRefund(trx, id)).status, amountMinor: refund.amountMinor },
+    }));
   });
 
   api.route('POST /operator/payouts/:id/retry', async ({ viewer, params: { id } }) => {

@@ -7,6 +7,7 @@ import { Stack } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+import { MatchRefund } from './MatchRefund';
 import { RefundButton } from './RefundButton';
 import { RetryRefund } from './RetryRefund';
 
@@ -32,6 +33,7 @@ function Refund({
         <>
           {failureReason ? <Notice tone="warning">{failureReason}</Notice> : null}
           <RetryRefund id={id} failureReason={failureReason} />
+          <MatchRefund id={id} />
         </>
       )}
       {status === 'needs_attention' && (
