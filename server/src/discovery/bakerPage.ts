@@ -1,4 +1,4 @@
-import { isTakingOrders, roundDistanceKm, type Point } from '@homebaker/domain';
+import { distanceKm, isTakingOrders, roundDistanceKm, type Point } from '@homebaker/domain';
 import type { ResultOf } from '@homebaker/domain/contract';
 import { publicPhotosOf } from '../media';
 import type { Kitchen } from './market/kitchen';
@@ -31,9 +31,9 @@ export function bakerPageOf(
     photos: publicPhotosOf(baker.photoIds),
     timeZone: city.timeZone,
     isTakingOrders: isTakingOrders(baker),
-    distanceKm: place ? roundDistanceKm(kitchen.distanceKmFrom(place)) : null,
+    distanceKm: place ? roundDistanceKm(distanceKm(baker, place)) : null,
     inReach: place
-      ? market.seenFrom(place, now).city === city && kitchen.distanceKmFrom(place) <= baker.radiusKm
+      ? market.seenFrom(place, now).city === city && distanceKm(baker, place) <= baker.radiusKm
       : null,
     shelves: shelves.filter(shelf => shelf.items.length > 0),
   };

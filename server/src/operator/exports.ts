@@ -1,4 +1,4 @@
-import { inZone } from '@homebaker/domain';
+import { isoOf, wallClockOf } from '@homebaker/domain';
 import { sql } from 'kysely';
 import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
@@ -104,7 +104,9 @@ export function exportRoutes(api: Api, ctx: Context): void {
         after: { from, to },
       }));
       const timeZone = await marketZone(ctx.db);
-      const stamp = (instant: Date): string => inZone(instant, timeZone).format('YYYY-MM-DD HH:mm:ss');
+      const toWallClock = wallClockOf(timeZone);
+      const stamp = (instant: Date): string =>
+        isoOf(toWallClock(instant.getTime())).slice(0, 19).replace('T', ' ');
       const rows = BOOKS[book].rows(ctx.db, spanOf(from, to, timeZone), stamp);
       return csvDownload(reply, `${book}-${from}-to-${to}.csv`, BOOKS[book].columns, rows);
     },

@@ -7,14 +7,14 @@ import type { Db } from '../platform/database';
  */
 export async function eraseOthersNotices(trx: Db, userId: string): Promise<void> {
   await sql`
-    with dealings (id, buyer_id, baker_id) as (
+    with dealings (id, buyer_id, baker_id) as not materialized (
       select id, buyer_id, baker_id from orders
       union all
       select id, buyer_id, baker_id from designs join design_invitations on design_id = id
     ), hers (id, other_id) as (
       select dealings.id, bakers.user_id from dealings join bakers on bakers.id = baker_id where buyer_id = ${userId}
       union
-      select dealings.id, buyer_id from dealings join bakers on bakers.id = baker_id where bakers.user_id = ${userId}
+      select id, buyer_id from dealings where baker_id = (select id from bakers where user_id = ${userId})
     ), told (id, user_id) as (
       select id, other_id from hers
       union

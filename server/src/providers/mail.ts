@@ -1,4 +1,3 @@
-import { createTransport } from 'nodemailer';
 import { z } from 'zod';
 import { perServer, type Context } from '../platform/context';
 import { ProviderDown } from '../platform/errors';
@@ -17,7 +16,9 @@ export interface Mail {
 
 const TIMEOUT_MS = 10_000;
 
-const transportOf = perServer(ctx => {
+const transportOf = perServer(async ctx => {
+  // Loaded on first use, to keep it out of the server's start.
+  const { createTransport } = await import('nodemailer');
   const { SMTP_URL, MAIL_FROM } = mailSettings.parse(ctx.env);
   return createTransport(
     { url: SMTP_URL, connectionTimeout: TIMEOUT_MS, greetingTimeout: TIMEOUT_MS, socketTimeout: TIMEOUT_MS },
@@ -26,9 +27,7 @@ const transportOf = perServer(ctx => {
 });
 
 export async function sendMail(ctx: Context, mail: Mail): Promise<void> {
-  await transportOf(ctx)
-    .sendMail(mail)
-    .catch((cause: unknown) => {
-      throw new ProviderDown('our mail service', cause);
-    });
+  await (await transportOf(ctx)).sendMail(mail).catch((cause: unknown) => {
+    throw new ProviderDown('our mail service', cause);
+  });
 }

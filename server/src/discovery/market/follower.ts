@@ -14,10 +14,10 @@ export interface MarketFollower {
 }
 
 async function readMarket({ db, clock }: Context): Promise<Market> {
-  const [cities, catalogue, kitchens] = await Promise.all([
+  const [kitchens, cities, catalogue] = await Promise.all([
+    readKitchens(db, clock.now()),
     liveCities(db),
     readCatalogue(db),
-    readKitchens(db, clock.now()),
   ]);
   const market = new Market(cities, catalogue);
   kitchens.forEach(kitchen => market.add(kitchen));
@@ -74,7 +74,7 @@ export async function followMarket(ctx: Context): Promise<MarketFollower> {
   }
 
   await ctx.bus.listen(CHANNEL, note, () => note('all'));
-  note('all');
+  void takeTurn();
 
   return {
     // A request on its own sees every earlier commit. In a crowd one request checks for all and the rest do

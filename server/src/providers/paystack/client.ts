@@ -1,5 +1,4 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
-import { request } from 'undici';
 import { z } from 'zod';
 import { baseUrl } from '../../platform/config';
 import { perServer, type Context } from '../../platform/context';
@@ -26,6 +25,9 @@ export class PaystackRefusal extends ApiError {
   }
 }
 
+// Not fetch, whose web streams cost more than the call itself. Loaded late, to keep it out of the start.
+const undiciOf = perServer(() => import('undici'));
+
 const TIMEOUT_MS = 10_000;
 
 const envelope = z.object({
@@ -47,7 +49,7 @@ async function send(
   body?: object,
 ): Promise<z.output<typeof envelope>> {
   const { PAYSTACK_URL, PAYSTACK_SECRET_KEY } = settingsOf(ctx);
-  // Not fetch, whose web streams cost several times the call itself.
+  const { request } = await undiciOf(ctx);
   const { status, reply } = await request(PAYSTACK_URL + path, {
     method,
     headers: {
