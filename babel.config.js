@@ -1,4 +1,10 @@
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  presets: [
+    // Told the runtime's version, Babel imports its newer helpers instead of copying them into each file.
+    [
+      'module:@react-native/babel-preset',
+      { enableBabelRuntime: require('@babel/runtime/package.json').version },
+    ],
+  ],
   plugins: ['react-native-worklets/plugin'],
 };

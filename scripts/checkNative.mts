@@ -7,8 +7,8 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { XMLValidator } from 'fast-xml-parser';
 import manifest from '../package.json' with { type: 'json' };
+import { checkSize, type Bundle } from './checkSize.mjs';
 
-const MAX_BUNDLE_BYTES = 4_500_000;
 const NOT_FOR_PHONES =
   /\.web\.|node_modules\/(react-native-web|react-dom|leaflet|zod|fastify|kysely|@bugsnag\/(js|browser|node))\/|^\/?(server|sandbox|cli|web)\//;
 const HERMES = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`;
@@ -19,7 +19,7 @@ const run = async (command: string, ...args: string[]): Promise<string> =>
   (await promisify(execFile)(command, args, { maxBuffer: 100e6 })).stdout;
 const cli = (...args: string[]): Promise<string> => run('node', 'node_modules/react-native/cli.js', ...args);
 
-async function checkBundle(platform: string): Promise<void> {
+async function checkBundle(platform: Bundle): Promise<void> {
   const bundle = join(scratch, `${platform}.js`);
   await cli(
     'bundle',
@@ -42,7 +42,7 @@ async function checkBundle(platform: string): Promise<void> {
   await run(HERMES, '-emit-binary', '-O', '-w', '-out', `${bundle}.hbc`, bundle);
   const [script, bytecode] = await Promise.all([stat(bundle), stat(`${bundle}.hbc`)]);
   console.log(`${platform}: ${script.size} bytes of JavaScript, ${bytecode.size} of Hermes bytecode`);
-  assert.ok(script.size <= MAX_BUNDLE_BYTES, `The ${platform} bundle is over ${MAX_BUNDLE_BYTES} bytes`);
+  checkSize(platform, script.size);
 }
 
 async function checkAutolinking(): Promise<void> {
