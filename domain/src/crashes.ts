@@ -8,14 +8,17 @@ export interface CrashReport {
 
 // The engine writes these from the code itself. Any other message may quote what someone typed.
 const ENGINE_ERRORS = ['TypeError', 'ReferenceError', 'RangeError'];
-const VALUES = /\S*[@/?=]\S*|"[^"]*"|\+?\d[\d\s-]{3,}\d/g;
+const QUOTED = /"[^"]*"|'[^']*'/g;
+const PROPERTY_NAME = /^'[a-z_$][\w$]*'$/i;
+const VALUES = /\S*[@/?=]\S*|\S{60,}|\+?\d[\d\s-]{3,}\d/g;
+
+const withoutValues = (message: string): string =>
+  message.replace(QUOTED, quoted => (PROPERTY_NAME.test(quoted) ? quoted : '…')).replace(VALUES, '…');
 
 /** Leaves what went wrong, where in the code, and the user's id. */
 export function scrubCrashReport(report: CrashReport): void {
   for (const error of report.errors) {
-    error.errorMessage = ENGINE_ERRORS.includes(error.errorClass)
-      ? error.errorMessage.replace(VALUES, '…')
-      : '';
+    error.errorMessage = ENGINE_ERRORS.includes(error.errorClass) ? withoutValues(error.errorMessage) : '';
     error.stacktrace.forEach(frame => (frame.file = frame.file?.replace(/[?#].*/, '')));
   }
   delete report.device.id;

@@ -8,4 +8,5 @@ interface Filters {
 }
 
 /** The key and the other settings are read natively, in MainApplication and AppDelegate. */
-export const loadCrashClient = async (filters: Filters): Promise<CrashClient> => Bugsnag.start(filters);
+export const loadCrashClient = async (filters: Filters): Promise<CrashClient> =>
+  Bugsnag.start({ ...filters, logger: null });
