@@ -5,6 +5,7 @@ import { detailsOf, NEW_KITCHEN, type KitchenPart } from '../helpers/kitchenForm
 import { applicationEdited } from '../stores/kitchen';
 import { useOpenKitchenMutation } from '../stores/kitchenApi';
 import { useAccount } from './useAccount';
+import { useAndroidBack } from './useAndroidBack';
 import { useKitchenForm } from './useKitchenForm';
 import { usePayoutAccount } from './usePayoutAccount';
 import { useAppDispatch, useAppSelector } from './useStore';
@@ -20,6 +21,8 @@ export function useApplication() {
     () => true,
   );
   const [step, setStep] = useState(0);
+  const back = (): void => setStep(step - 1);
+  useAndroidBack(step > 0, back);
   const part = PARTS[step];
   const { form, schemas } = useKitchenForm(draft ?? { ...NEW_KITCHEN, phone }, part ?? 'hours');
   const [openKitchen, { isSuccess }] = useOpenKitchenMutation();
@@ -58,7 +61,7 @@ export function useApplication() {
     step,
     steps: PARTS.length + 1,
     isSent: isSuccess,
-    back: () => setStep(step - 1),
+    back,
     next: () => form.handleSubmit(() => setStep(step + 1))(),
   };
 }

@@ -1,9 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { nanoid } from '@reduxjs/toolkit';
 import { useEffect } from 'react';
+import { shallowEqual } from 'react-redux';
 import type { DesignChoices } from '../helpers/designChoices';
 import { draftStarted, type DesignDraft, type DraftPlace } from '../stores/designDraft';
 import { useAppDispatch, useAppSelector } from './useStore';
+
+// The studio's form starts from the saved choices and then holds them itself.
+const isSameButForChoices = (a?: DesignDraft, b?: DesignDraft): boolean =>
+  shallowEqual({ ...a, choices: null }, { ...b, choices: null });
 
 /** The saved draft of this origin. Without one it starts from `start`, as soon as that has loaded. */
 export function useDesignDraft(
@@ -12,7 +17,7 @@ export function useDesignDraft(
   start: DesignChoices | undefined,
 ): DesignDraft | undefined {
   const dispatch = useAppDispatch();
-  const saved = useAppSelector(state => state.designDraft[place]);
+  const saved = useAppSelector(state => state.designDraft[place], isSameButForChoices);
   const draft = saved?.origin === origin ? saved : undefined;
   const isFocused = useIsFocused();
   useEffect(() => {

@@ -18,7 +18,7 @@ export interface DesignGuide {
 /** Two significant figures, so that it reads as an estimate. */
 const roughly = (amountMinor: number): number => Math.round(Number(amountMinor.toPrecision(2)));
 
-export function useDesignGuide({ weight, tiers }: DesignChoices): DesignGuide {
+export function useDesignGuide({ weight, tiers }: Pick<DesignChoices, 'weight' | 'tiers'>): DesignGuide {
   const money = useMoney();
   const place = useDestination();
   const {

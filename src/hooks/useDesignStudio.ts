@@ -13,11 +13,16 @@ import { draftChanged, draftDiscarded, type DesignDraft, type DraftPlace } from 
 import { useSendDesignMutation } from '../stores/designsApi';
 import { useAccount } from './useAccount';
 import { useAction } from './useAction';
+import { useAndroidBack } from './useAndroidBack';
 import { useAppNavigation } from './useAppNavigation';
 import { useDestination } from './useDestination';
 import { useAppDispatch } from './useStore';
 
 type Name = keyof DesignChoices;
+/** Without the texts, so that typing redraws only the parts that watch them. */
+type Picks = Omit<DesignChoices, 'message' | 'notes' | 'budget'>;
+
+const picksOf = ({ message, notes, budget, ...picks }: DesignChoices): Picks => picks;
 
 const schema = designSchema(serverNowMs);
 type Understood = InferType<typeof schema>;
@@ -29,7 +34,7 @@ const SERVER_FIELDS: Partial<Record<string, Name>> = { requiredAt: 'requiredAt',
 
 export interface Studio {
   control: Control<DesignChoices, unknown, Checked>;
-  choices: DesignChoices;
+  choices: Picks;
   errors: FieldErrors<DesignChoices>;
   choose(changes: Partial<DesignChoices>): void;
   step: number;
@@ -56,15 +61,22 @@ export function useDesignStudio(place: DraftPlace, draft: DesignDraft): Studio {
     resolver: yupResolver(schema) as unknown as Resolver<DesignChoices, unknown, Checked>,
     mode: 'onTouched',
   });
-  const choices = useWatch({ control: form.control }) as DesignChoices;
+  const choices = useWatch({ control: form.control, compute: picksOf });
   const { id, step } = draft;
 
-  useEffect(() => {
-    // A copy, because the store freezes what it is given and the form changes its own values in place.
-    dispatch(draftChanged({ id, choices: JSON.parse(JSON.stringify(choices)) as DesignChoices }));
-  }, [choices, id, dispatch]);
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        // A copy, because the store freezes what it is given and the form changes its own values in place.
+        callback: ({ values }) =>
+          dispatch(draftChanged({ id, choices: JSON.parse(JSON.stringify(values)) as DesignChoices })),
+      }),
+    [form, id, dispatch],
+  );
 
   const goTo = (to: number): void => void dispatch(draftChanged({ id, step: to }));
+  useAndroidBack(step > 0, () => goTo(step - 1));
   const showFirstOf = (names: string[]): void =>
     goTo(
       Math.max(

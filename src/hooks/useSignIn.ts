@@ -10,6 +10,7 @@ import {
 } from '../services/socialSignIn';
 import { signedIn } from '../stores/session';
 import { useAction } from './useAction';
+import { useAndroidBack } from './useAndroidBack';
 import { useAppNavigation } from './useAppNavigation';
 import { useDestination } from './useDestination';
 import type { Challenge } from './useEmailSignIn';
@@ -21,6 +22,7 @@ export function useSignIn() {
   const settings = useAppSelector(state => state.settings);
   const isPastFirstRun = useDestination() !== null;
   const [challenge, setChallenge] = useState<Challenge>({ email: null });
+  useAndroidBack(challenge.email !== null, () => setChallenge({ email: null }));
 
   function finish(session: Session): void {
     dispatch(signedIn(session));

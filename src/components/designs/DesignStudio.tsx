@@ -1,13 +1,14 @@
 import { drawingOf, plural } from '@homebaker/domain';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { useEffect, useRef, type ComponentRef } from 'react';
+import { useEffect, useRef, type ComponentProps, type ComponentRef } from 'react';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
 import { gramsOf } from '../../helpers/designChoices';
 import { useAccount } from '../../hooks/useAccount';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDesignGuide } from '../../hooks/useDesignGuide';
-import { useDesignStudio } from '../../hooks/useDesignStudio';
+import { useDesignStudio, type Studio } from '../../hooks/useDesignStudio';
 import type { DesignDraft, DraftPlace } from '../../stores/designDraft';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -27,6 +28,13 @@ const NEXT_LABELS = ['Next: colours and finish', 'Next: flavours and photos', 'N
 const SIDE_BY_SIDE_FROM_WIDTH = 860;
 /** On a shorter screen the drawing scrolls with the choices, which would otherwise have no room. */
 const PINNED_FROM_HEIGHT = 660;
+
+function TypedCakeStage({
+  control,
+  ...stage
+}: Omit<ComponentProps<typeof CakeStage>, 'message'> & Pick<Studio, 'control'>) {
+  return <CakeStage {...stage} message={useWatch({ control, name: 'message' })} />;
+}
 
 export function DesignStudio({
   place,
@@ -52,9 +60,9 @@ export function DesignStudio({
   const phoneHeight = isTyping && isPinned ? 120 : Math.max(190, Math.min(300, height * 0.31));
   const stage = (
     <View style={isWide && styles.half}>
-      <CakeStage
+      <TypedCakeStage
         drawing={drawingOf(choices)}
-        message={choices.message}
+        control={studio.control}
         weightGrams={gramsOf(choices.weight)}
         height={isWide ? Math.max(160, Math.min(560, height - 260)) : phoneHeight}
       />

@@ -1,4 +1,5 @@
 import { DESIGN_NOTICE_HOURS, readMoney, requiredByWindow } from '@homebaker/domain';
+import { useWatch } from 'react-hook-form';
 import type { DesignGuide } from '../../hooks/useDesignGuide';
 import type { Studio } from '../../hooks/useDesignStudio';
 import { useDestination } from '../../hooks/useDestination';
@@ -10,12 +11,28 @@ import { FormField } from '../ui/FormField';
 import { Notice } from '../ui/Notice';
 import { PriceGuide } from './PriceGuide';
 
+function BudgetField({ control, guide }: { control: Studio['control']; guide: DesignGuide }) {
+  const budget = readMoney(useWatch({ control, name: 'budget' }));
+  const isLow = budget.ok && guide.prices !== null && budget.value < guide.prices.lowMinor;
+  return (
+    <FormField
+      control={control}
+      name="budget"
+      label="Your budget"
+      inputMode="decimal"
+      hint={
+        isLow
+          ? 'That is below the usual prices, so fewer bakers may quote.'
+          : 'Optional, without delivery. Asking costs nothing.'
+      }
+    />
+  );
+}
+
 export function SendStep({ studio, guide }: { studio: Studio; guide: DesignGuide }) {
   const { choices, choose, control } = studio;
   const destination = useDestination();
   const { fromMs, untilMs } = requiredByWindow(useNow());
-  const budget = readMoney(choices.budget);
-  const isLow = budget.ok && guide.prices !== null && budget.value < guide.prices.lowMinor;
   return (
     <>
       {studio.photosPending && (
@@ -50,17 +67,7 @@ export function SendStep({ studio, guide }: { studio: Studio; guide: DesignGuide
         />
       )}
       <PriceGuide guide={guide} />
-      <FormField
-        control={control}
-        name="budget"
-        label="Your budget"
-        inputMode="decimal"
-        hint={
-          isLow
-            ? 'That is below the usual prices, so fewer bakers may quote.'
-            : 'Optional, without delivery. Asking costs nothing.'
-        }
-      />
+      <BudgetField control={control} guide={guide} />
     </>
   );
 }

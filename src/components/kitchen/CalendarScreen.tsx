@@ -32,7 +32,7 @@ function Calendar({ kitchen }: { kitchen: OwnKitchen }) {
   const day = month.currentData?.items.find(each => each.date === date);
   const otherDaysOff = kitchen.daysOff.filter(each => each !== date);
   return (
-    <Screen title={TITLE}>
+    <Screen title={TITLE} onRefresh={month.refetch}>
       <CapacityCard kitchen={kitchen} change={change} />
       <Pager
         unit="month"

@@ -13,12 +13,14 @@ import { ShelfList } from './ShelfList';
 
 export default function CatalogueScreen() {
   const navigation = useAppNavigation();
+  const shelf = useShelfQuery();
   return (
     <Screen title="Add a listing" scroll={false}>
-      <Loaded query={useShelfQuery()}>
+      <Loaded query={shelf}>
         {({ items }) => (
           <ShelfList
             items={items.filter(item => !item.listing)}
+            onRefresh={shelf.refetch}
             searchLabel="Search the catalogue"
             empty={
               <EmptyState

@@ -92,6 +92,7 @@ export default function ListingsScreen() {
         {() => (
           <ShelfList
             items={listed}
+            onRefresh={shelf.refetch}
             searchLabel="Search my listings"
             renderItem={item => <ListingCard item={item} commission={commission} />}
             empty={

@@ -4,6 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { matchesWords } from '../../helpers/listingWords';
+import { useAction } from '../../hooks/useAction';
 import { EmptyState } from '../ui/EmptyState';
 import { TextField } from '../ui/TextField';
 import { space } from '../ui/theme';
@@ -15,10 +16,18 @@ interface Props<Item> {
   searchLabel: string;
   renderItem(item: Item): ReactElement;
   empty: ReactElement;
+  onRefresh(): unknown;
 }
 
-export function ShelfList<Item extends ShelfItem>({ items, searchLabel, renderItem, empty }: Props<Item>) {
+export function ShelfList<Item extends ShelfItem>({
+  items,
+  searchLabel,
+  renderItem,
+  empty,
+  onRefresh,
+}: Props<Item>) {
   const [typed, setTyped] = useState('');
+  const refresh = useAction(async () => onRefresh());
   return items.length === 0 ? (
     empty
   ) : (
@@ -46,6 +55,8 @@ export function ShelfList<Item extends ShelfItem>({ items, searchLabel, renderIt
         }
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
+        refreshing={refresh.busy}
+        onRefresh={refresh.run}
       />
     </>
   );

@@ -1,7 +1,8 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import X from 'lucide-react-native/icons/x';
 import { useRef } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WebView } from 'react-native-webview';
 import { readPaymentLink } from '../../helpers/paymentLinks';
@@ -38,38 +39,41 @@ export function PaymentWindow({ page, onExit }: PaymentWindowProps) {
   }
   return (
     <Modal animationType="slide" statusBarTranslucent onRequestClose={exit}>
-      <View style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-        <Row spread style={styles.top}>
-          <Text role="heading" variant="strong">
-            Secure payment
-          </Text>
-          <IconButton icon={X} label="Close the payment page" onPress={exit} />
-        </Row>
-        <WebView
-          source={{ uri: page.authorizationUrl }}
-          // Anything left out would skip our handler and go straight to the system.
-          originWhitelist={['*']}
-          setSupportMultipleWindows={false}
-          startInLoadingState
-          onShouldStartLoadWithRequest={shouldLoad}
-          // Android skips the handler for a posted form, and whenever the answer takes over 250 ms.
-          onNavigationStateChange={({ url }) =>
-            readPaymentLink(url, page.returnUrl).kind === 'finished' && exit()
-          }
-          onRenderProcessGone={exit}
-          onContentProcessDidTerminate={exit}
-          renderError={() => (
-            <View style={[StyleSheet.absoluteFill, styles.page]}>
-              <EmptyState
-                icon={CloudOff}
-                title="The payment page did not load"
-                body="Your order is saved. We will check whether any money left your account."
-                action={{ label: 'Back to my order', run: exit }}
-              />
-            </View>
-          )}
-        />
-      </View>
+      {/* Android draws edge to edge and would leave the card's fields under the keyboard. iOS moves them itself. */}
+      <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={styles.page}>
+        <View style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+          <Row spread style={styles.top}>
+            <Text role="heading" variant="strong">
+              Secure payment
+            </Text>
+            <IconButton icon={X} label="Close the payment page" onPress={exit} />
+          </Row>
+          <WebView
+            source={{ uri: page.authorizationUrl }}
+            // Anything left out would skip our handler and go straight to the system.
+            originWhitelist={['*']}
+            setSupportMultipleWindows={false}
+            startInLoadingState
+            onShouldStartLoadWithRequest={shouldLoad}
+            // Android skips the handler for a posted form, and whenever the answer takes over 250 ms.
+            onNavigationStateChange={({ url }) =>
+              readPaymentLink(url, page.returnUrl).kind === 'finished' && exit()
+            }
+            onRenderProcessGone={exit}
+            onContentProcessDidTerminate={exit}
+            renderError={() => (
+              <View style={[StyleSheet.absoluteFill, styles.page]}>
+                <EmptyState
+                  icon={CloudOff}
+                  title="The payment page did not load"
+                  body="Your order is saved. We will check whether any money left your account."
+                  action={{ label: 'Back to my order', run: exit }}
+                />
+              </View>
+            )}
+          />
+        </View>
+      </KeyboardAvoidingView>
       <AlertHost />
     </Modal>
   );

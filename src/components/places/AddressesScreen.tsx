@@ -39,7 +39,11 @@ export default function AddressesScreen() {
   const [deleting, setDeleting] = useState<Address>();
   const stopEditing = (): void => setEditing(undefined);
   return (
-    <Screen title="Addresses" footer={<Button label="Add an address" onPress={() => setEditing({})} />}>
+    <Screen
+      title="Addresses"
+      onRefresh={addresses.refetch}
+      footer={<Button label="Add an address" onPress={() => setEditing({})} />}
+    >
       <Loaded query={addresses}>
         {({ items }) =>
           items.length === 0 ? (
