@@ -10,9 +10,10 @@ export async function startDemo({
   folder = mkdtempSync(join(tmpdir(), 'homebaker-')),
   port = undefined,
   args = [],
+  command = 'dist/homebaker.mjs',
 } = {}) {
   port ??= await freePort();
-  const child = spawn(process.execPath, ['dist/homebaker.mjs', 'demo', ...args], {
+  const child = spawn(process.execPath, [command, 'demo', ...args], {
     env: { ...process.env, PORT: String(port), HOMEBAKER_DATA_DIR: folder, DATABASE_URL: '' },
   });
   const exited = once(child, 'close');
