@@ -41,10 +41,10 @@ export function workload(orders: KitchenOrder[]): string {
 export const handoverVerb = (order: KitchenOrder): string =>
   order.fulfilment === 'pickup' ? 'Pick-up' : 'Deliver';
 
-/** "Deliver Tomorrow 14:00 · Surulere · 3 km" */
+/** "Deliver tomorrow 14:00 · Surulere · 3 km" */
 export const handoverLine = (order: KitchenOrder, now: number): string =>
   dotted(
-    `${handoverVerb(order)} ${formatWhen(order.slotStart, order.timeZone, now).replace(/^To/, 'to')}`,
+    `${handoverVerb(order)} ${formatWhen(order.slotStart, order.timeZone, now).replace(/^(To|Yes)/, start => start.toLowerCase())}`,
     order.fulfilment === 'delivery' && order.area,
     order.fulfilment === 'delivery' && order.distanceKm !== null && `${order.distanceKm} km`,
   );

@@ -4,6 +4,7 @@ import type { Db } from '../platform/database';
 import { invalid, notFound } from '../platform/errors';
 import type { CityRow } from '../places';
 import { audited } from './audit';
+import { tellCityBakers } from './cityNews';
 
 const MAX_CITIES = 100;
 
@@ -69,6 +70,7 @@ export function cityRoutes(api: Api, ctx: Context): void {
         return null;
       }
       await trx.updateTable('cities').set(body).where('id', '=', before.id).execute();
+      await ctx.jobs.enqueue(trx, tellCityBakers, { cityId: before.id });
       return {
         action: body.isLive ? 'city_opened' : 'city_paused',
         subject: before.name,

@@ -5,6 +5,7 @@ import { bakerRoutes } from './bakers';
 import { bakerStatusRoutes } from './bakerStatus';
 import { categoryRoutes } from './categories';
 import { cityRoutes } from './cities';
+import { tellCityBakers } from './cityNews';
 import { dashboardRoutes } from './dashboard';
 import { exportRoutes } from './exports';
 import { launchRoutes } from './launch';
@@ -44,7 +45,7 @@ const ROUTES = [
 
 export const operator: Feature = {
   routes: (api, ctx) => ROUTES.forEach(register => register(api, ctx)),
-  jobs: [reconcileDay],
+  jobs: [reconcileDay, tellCityBakers],
   sweeps: [reconcileDaily, alertOperators],
   personalData,
 };

@@ -51,6 +51,20 @@ test('a city is served only while it is live, and its edits are audited', async 
   expect(await served()).toEqual(['Lagos']);
 });
 
+test('a city’s approved bakers are told when it pauses and opens', async () => {
+  const bakery = await openBakery();
+  const operator = await bakery.operator();
+  const [approved, applicant] = [await bakery.baker(), await bakery.baker({ status: 'pending' })];
+  const [{ id }] = await bakery.rows('cities');
+  for (const isLive of [false, true, true]) {
+    await operator.post(`/operator/cities/${id}/live`, { isLive });
+    await bakery.settle();
+  }
+  const told = async baker => (await baker.get('/notifications')).body.items.map(item => item.title);
+  expect(await told(approved)).toEqual(['Homebaker is open in Lagos', 'Homebaker is paused in Lagos']);
+  expect(await told(applicant)).toEqual([]);
+});
+
 test('the checklist follows the help contact and the starter catalogue', async () => {
   const bakery = await openBakery();
   const operator = await bakery.operator();

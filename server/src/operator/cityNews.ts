@@ -1,0 +1,33 @@
+import { notify } from '../notifications';
+import type { Job } from '../platform/jobs';
+import { announce } from '../platform/live';
+
+/** A baker has 30 minutes to answer an order, so she must know when they can start coming. */
+export const tellCityBakers: Job<{ cityId: string }> = {
+  name: 'tell a city’s bakers',
+  run: (ctx, { cityId }) =>
+    ctx.db.transaction().execute(async trx => {
+      const bakers = await trx
+        .selectFrom('bakers')
+        .innerJoin('cities', 'cities.id', 'bakers.cityId')
+        .innerJoin('users', 'users.id', 'bakers.userId')
+        .select(['userId', 'cities.name as city', 'isLive'])
+        .where('cityId', '=', cityId)
+        .where('status', '=', 'approved')
+        .where('users.deletedAt', 'is', null)
+        .execute();
+      for (const { userId, city, isLive } of bakers) {
+        await notify(ctx, trx, {
+          userId,
+          kind: 'kitchen',
+          title: `Homebaker is ${isLive ? 'open' : 'paused'} in ${city}`,
+          body: isLive
+            ? 'Buyers can order from you now. You have 30 minutes to answer each order.'
+            : 'No new orders will come for now. Those that you have still stand.',
+          link: '/kitchen',
+          byEmail: true,
+        });
+        await announce(trx, [userId], ['Kitchen']);
+      }
+    }),
+};
