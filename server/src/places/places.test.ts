@@ -17,7 +17,7 @@ test('a typed address gives suggestions, and says which are served', async () =>
     ]);
   }
   expect((await search('Kano')).body.items).toMatchObject([{ label: 'Kano', isServed: false }]);
-  for (const typed of ['', '..', '🎂', '3.37,6.5', 'a '.repeat(40)]) {
+  for (const typed of ['', '..', '🎂', '3.37,6.5', 'a '.repeat(40), 'ọ̣́̀'.repeat(100)]) {
     expect((await search(typed)).body).toEqual({ items: [] });
   }
   expect((await search('a'.repeat(101))).body.message).toContain('100 characters');

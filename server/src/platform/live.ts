@@ -26,7 +26,14 @@ export async function serveLiveUpdates(api: Api, ctx: Context): Promise<void> {
   const socketsByUser = new Map<string, Set<WebSocket>>();
   const tokens = new WeakMap<WebSocket, string>();
   const silent = new WeakSet<WebSocket>();
-  await api.app.register(websocket, { options: { maxPayload: 2048 } });
+  await api.app.register(websocket, {
+    options: { maxPayload: 2048 },
+    // Anyone can send a broken or oversized frame, so it is no crash of ours.
+    errorHandler(err, socket) {
+      ctx.log.warn({ err }, 'socket failed');
+      socket.terminate();
+    },
+  });
   const everySocket = (): Set<WebSocket> => api.app.websocketServer.clients;
 
   async function signIn(socket: WebSocket, token: string): Promise<void> {

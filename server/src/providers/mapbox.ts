@@ -30,6 +30,7 @@ export function publicMapSettings(ctx: Context): { mapboxToken: string | null; m
 
 const TIMEOUT_MS = 6000;
 const MAX_QUERY_WORDS = 20;
+const MAX_QUERY_LENGTH = 256;
 
 async function call<Reply>(
   ctx: Context,
@@ -105,8 +106,11 @@ async function geocode(ctx: Context, text: string, query: Record<string, string>
 
 /** Within the deployment's country, favouring those `near`. */
 export async function findPlaces(ctx: Context, typed: string, near?: Point): Promise<Geocoded[]> {
-  // Mapbox splits on punctuation, takes 20 words, and reads a semicolon as a batch and "3,6" as a position.
-  const words = typed.match(/[\p{L}\p{M}\p{N}]+/gu)?.slice(0, MAX_QUERY_WORDS);
+  // Mapbox splits on punctuation, takes 20 words in 256 characters, and reads a semicolon as a batch and "3,6" as a position.
+  const words = typed
+    .slice(0, MAX_QUERY_LENGTH)
+    .match(/[\p{L}\p{M}\p{N}]+/gu)
+    ?.slice(0, MAX_QUERY_WORDS);
   if (!words) {
     return [];
   }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useMoney } from '../../hooks/useMoney';
 import { useNow } from '../../hooks/useNow';
+import { useOrderDisputesQuery } from '../../stores/orderDisputesApi';
 import { useCancelOrderMutation } from '../../stores/ordersApi';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -34,6 +35,8 @@ export function CancelOrder({ order }: { order: BuyerOrder }) {
       cancelOrder({ params: { id: order.id }, body: { expectedRefundMinor } }).unwrap(),
     failure => failure.kind === 'refund_changed',
   );
+  const { currentData: disputes } = useOrderDisputesQuery({ params: { id: order.id } });
+  const isHeld = disputes?.items.some(({ kind, status }) => kind === 'chargeback' && status === 'open');
   const refundMinor = order.cancelRefundMinor;
   const close = (): void => setSeenMinor(undefined);
   if (refundMinor === null) {
@@ -56,15 +59,25 @@ export function CancelOrder({ order }: { order: BuyerOrder }) {
               {refundMinor > 0 && (
                 <Card>
                   <Fact label="You paid" value={money.exact(order.totalMinor)} />
-                  <Fact strong label="You get back" value={money.exact(refundMinor)} />
+                  <Fact
+                    strong
+                    label={isHeld ? 'You get back up to' : 'You get back'}
+                    value={money.exact(refundMinor)}
+                  />
                   <Text variant="small" colour="quiet">
-                    It goes back the way you paid, usually in 3 to 10 working days.
+                    {isHeld
+                      ? 'It waits until the dispute at your bank is settled. Whatever your bank returns counts towards it.'
+                      : 'It goes back the way you paid, usually in 3 to 10 working days.'}
                   </Text>
                 </Card>
               )}
               <Button
                 variant="danger"
-                label={refundMinor > 0 ? `Cancel and refund ${money.exact(refundMinor)}` : 'Yes, cancel it'}
+                label={
+                  refundMinor > 0 && !isHeld
+                    ? `Cancel and refund ${money.exact(refundMinor)}`
+                    : 'Yes, cancel it'
+                }
                 busy={cancel.busy}
                 onPress={() => cancel.run(seenMinor)}
               />
