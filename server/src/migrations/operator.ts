@@ -34,7 +34,7 @@ create index on orders (status, created_at, position);
 create index on orders (baker_id, created_at);
 create index on orders (buyer_phone) where buyer_phone is not null;
 create index on orders (recipient_phone) where recipient_phone is not null;
-create index on order_events (at) include (action, order_id)
+create index on order_events (at) include (status, action, order_id)
   where status in ('accepted', 'declined', 'ready', 'completed');
 
 create index on payments (created_at) where paid_minor > 0;
