@@ -2,9 +2,9 @@ import { spawnSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import AxeBuilder from '@axe-core/playwright';
 import { ALL_DAY, everyDay } from '@homebaker/domain';
 import { contract } from '@homebaker/domain/contract';
+import { expectAccessible } from './support/accessibility';
 import { addPhoto, complete } from './support/conversations';
 import { startDemo } from './support/demo';
 import { button, expect, snap, test, words, YABA } from './support/fixtures';
@@ -37,13 +37,6 @@ const fromEmpty = test.extend({
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const go = (page, section) => page.getByRole('navigation').getByRole('button', { name: section }).click();
 
-async function look(page, name) {
-  await expect(page.getByRole('progressbar')).toHaveCount(0);
-  await snap(page, `operator-${name}`);
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag22aa']).analyze();
-  expect.soft(violations.map(({ id, nodes }) => `${name}: ${id} ${nodes[0].html}`)).toEqual([]);
-}
-
 test.use({ viewport: DESK });
 
 fromEmpty(
@@ -51,7 +44,7 @@ fromEmpty(
   async ({ openAs, apiAs, paidOrder }) => {
     const page = await openAs(OPERATOR, '/operator');
     await expect(words(page, '0 of 5 done')).toBeVisible();
-    await look(page, 'checklist');
+    await expectAccessible(page, 'operator-checklist');
     await button(page, 'Add a city').click();
     await field(page, 'Name').fill('Lagos');
     await field(page, 'Find its centre').fill('Lagos');
@@ -149,7 +142,7 @@ fromEmpty(
     for (const deed of ['Dispute resolved', 'City opened', 'Baker approved', 'The command line']) {
       await expect(words(page, deed)).toBeVisible();
     }
-    await look(page, 'audit');
+    await expectAccessible(page, 'operator-audit');
   },
 );
 
@@ -160,13 +153,13 @@ test('two operators edit one product, and the books show a planted difference', 
 }) => {
   const page = await openAs(OPERATOR, '/operator');
   await expect(words(page, 'Takings by day')).toBeVisible();
-  await look(page, 'dashboard');
+  await expectAccessible(page, 'operator-dashboard');
   await go(page, 'Catalogue');
   await page.getByLabel('Find a product').fill('chocolate fudge');
   await button(page, /^Chocolate fudge By weight/).click();
   await field(page, 'Name').fill('Midnight fudge');
   await expect(page.getByTestId('preview')).toContainText('Midnight fudge');
-  await look(page, 'product');
+  await expectAccessible(page, 'operator-product');
   await addPhoto(page);
   await expect(page.getByLabel('Photo of Midnight fudge')).toBeVisible();
 
@@ -191,7 +184,7 @@ test('two operators edit one product, and the books show a planted difference', 
   await go(page, 'Books');
   const [file] = await Promise.all([page.waitForEvent('download'), button(page, 'Download orders').click()]);
   expect(readFileSync(await file.path(), 'utf8')).toContain('Ada’s Oven');
-  await look(page, 'books');
+  await expectAccessible(page, 'operator-books');
   await button(page, 'Check now').click();
   await expect(words(page, /records? read from Paystack/)).toBeVisible();
   await expect(words(page, 'Matches Paystack').last()).toBeVisible();
@@ -215,17 +208,17 @@ test('two operators edit one product, and the books show a planted difference', 
   await button(page, 'Check again').click();
   await expect(words(page, 'Paystack reference stray')).toBeVisible();
   await expect(words(page, '₦1,234.00')).toBeVisible();
-  await look(page, 'difference');
+  await expectAccessible(page, 'operator-difference');
   await go(page, 'Queue');
   await expect(words(page, 'Books differ from Paystack')).toBeVisible();
-  await look(page, 'queue');
+  await expectAccessible(page, 'operator-queue');
 });
 
 test('the demo’s queue is worked on a small phone, and others are kept out', async ({ openAs, request }) => {
   const page = await openAs(OPERATOR, '/operator/queue');
   await button(page, /^Open Order/).click();
   await expect(words(page, /^Demo report/)).toBeVisible();
-  await look(page, 'order');
+  await expectAccessible(page, 'operator-order');
 
   await page.setViewportSize({ width: 320, height: 640 });
   await page.emulateMedia({ colorScheme: 'dark' });
@@ -239,7 +232,7 @@ test('the demo’s queue is worked on a small phone, and others are kept out', a
   await go(page, 'Queue');
   await button(page, 'Open Zainab’s Whisk').click();
   await expect(words(page, /^A demo application/)).toBeVisible();
-  await look(page, 'phone-baker');
+  await expectAccessible(page, 'operator-phone-baker');
   await button(page, 'Refuse').click();
   await button(page, 'Refuse kitchen').click();
   await expect(words(page, /Give a reason/)).toBeVisible();

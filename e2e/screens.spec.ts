@@ -29,6 +29,12 @@ async function show(page, { width, height, colorScheme }) {
   });
 }
 
+const shownWords = page =>
+  page.evaluate(
+    () =>
+      document.body.innerText + [...document.querySelectorAll('input, textarea')].map(field => field.value),
+  );
+
 async function inspect(page, name) {
   for (const view of VIEWS) {
     const label = `${name}-${view.width}-${view.colorScheme}`;
@@ -58,7 +64,7 @@ async function visit(page, screens, scene, content) {
     await settled(page);
     await expect(page.getByRole('heading').first()).toBeVisible();
     // A screen that shows none of the long words looks as it does with real content.
-    if (content === 'real' || (await page.content()).includes(CONTENTS.long('', 20))) {
+    if (content === 'real' || (await shownWords(page)).includes(CONTENTS.long('', 20))) {
       await inspect(page, `${name}-${content}`);
     }
     expect.soft(errors.splice(0), `console of ${name}`).toEqual([]);

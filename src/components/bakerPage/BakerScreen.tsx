@@ -37,6 +37,7 @@ export default function BakerScreen({ route: { params } }: ScreenProps<'Baker'>)
   const page = useBakerPage(params.id);
   return (
     <Screen
+      wide
       title=""
       onRefresh={page.refetch}
       actions={page.data && <ShareAndSave kind="bakers" id={page.data.id} name={page.data.kitchenName} />}

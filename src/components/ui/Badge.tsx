@@ -15,7 +15,7 @@ export function Badge({
 }) {
   const { ink, ground } = toneColours(useTheme(), tone);
   return (
-    <Row>
+    <Row style={styles.frame}>
       <Row gap="xs" style={[styles.badge, { backgroundColor: ground }]}>
         {Icon && <Icon size={14} color={ink} />}
         <Text variant="label" style={[styles.words, { color: ink }]}>
@@ -27,6 +27,7 @@ export function Badge({
 }
 
 const styles = StyleSheet.create({
+  frame: { maxWidth: '100%' },
   badge: { flexShrink: 1, paddingHorizontal: space.sm + 2, paddingVertical: 2, borderRadius: radius.pill },
   words: { fontSize: 13 },
 });

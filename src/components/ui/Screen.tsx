@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useContext, type ReactNode } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { RefreshControl, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAction } from '../../hooks/useAction';
@@ -37,6 +37,7 @@ export function Screen({ title, actions, footer, scroll = true, wide, isRoot, on
   const refresh = useAction(async () => onRefresh?.());
   const column = [styles.column, wide && styles.wide];
   const homeBar = isTab ? 0 : insets.bottom;
+  const largeTitle = useWindowDimensions().width < 360 ? 'title' : 'display';
   const hasBack = !isTab && !isRoot;
   return (
     <View
@@ -55,7 +56,7 @@ export function Screen({ title, actions, footer, scroll = true, wide, isRoot, on
           {hasBack && <IconButton icon={ArrowLeft} label="Back" onPress={goBack} />}
           <Stack grow>
             {title !== '' && (
-              <Text role="heading" variant={hasBack ? 'strong' : 'display'} numberOfLines={2}>
+              <Text role="heading" variant={hasBack ? 'strong' : largeTitle} numberOfLines={2}>
                 {title}
               </Text>
             )}

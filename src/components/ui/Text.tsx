@@ -1,4 +1,4 @@
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
 import { HEADING_FONT, useTheme } from './theme';
 
 const variants = StyleSheet.create({
@@ -13,10 +13,14 @@ const variants = StyleSheet.create({
   small: { fontSize: 14, lineHeight: 19 },
 });
 
-const styles = StyleSheet.create({ base: { flexShrink: 1, minWidth: 0 }, centred: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  // A browser would let one long word push its text wider than the parent.
+  base: { flexShrink: 1, ...Platform.select({ web: { minWidth: 0, maxWidth: '100%' } as const }) },
+  centred: { textAlign: 'center' },
+});
 
 /** A line never breaks between a number and its unit. */
-const keepUnits = (words: string): string => words.replace(/(\d) (km|kg|%)(?!\w)/g, '$1\u00a0$2');
+const keepUnits = (words: string): string => words.replace(/(\d) (km|kg|%|tiers?)(?!\w)/g, '$1\u00a0$2');
 
 type Variant = keyof typeof variants;
 const HEADING_LEVELS: Partial<Record<Variant, number>> = { display: 1, title: 1, heading: 2 };
