@@ -220,5 +220,13 @@ export async function openWorld() {
     pickupCodes: (await bakery.rows('orders')).map(order => order.pickupCode).filter(Boolean),
   };
   await bakery.settle();
+  // The failed refund has since been made on Paystack's dashboard.
+  const refunds = bakery.paystack.refunds.all;
+  refunds.push({
+    ...refunds.find(({ status }) => status === 'failed'),
+    id: 99,
+    merchant_note: '',
+    status: 'processed',
+  });
   return { ...world, undo: await takeSnapshot(bakery.db) };
 }
