@@ -75,7 +75,9 @@ export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
 
   function sendError(error: FastifyError, reply: FastifyReply): void {
     const refusal = refusalFor(error);
-    if (!refusal) {
+    // A client that leaves before its answer is sent is no fault of ours.
+    const hasLeft = error.code === 'ERR_STREAM_PREMATURE_CLOSE' && reply.raw.destroyed;
+    if (!refusal && !hasLeft) {
       ctx.log.error(
         { err: error, route: reply.request.routeOptions.url, userId: reply.request.viewer?.id },
         'request failed',
