@@ -1,6 +1,10 @@
 // What a phone's own code would answer. Tests set the scene through `device`.
+import { NativeModules } from 'react-native';
+
 export const device = { keychain: null, firebaseApps: [], launchPush: null, pushToken: '' };
 const mockDevice = device;
+
+NativeModules.BugsnagReactNativeEmitter = { addListener() {}, removeListeners() {} };
 
 jest.mock('react-native-keychain', () => ({
   ACCESSIBLE: {},

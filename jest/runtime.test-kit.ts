@@ -13,6 +13,9 @@ jest.mock('react-native/Libraries/Utilities/codegenNativeComponent', () => ({
   default: name => jest.requireActual('react-native').requireNativeComponent(name),
 }));
 
+// React Native's preset has a stand-in only for the other of its two animation modules.
+jest.mock('react-native/Libraries/Animated/shouldUseTurboAnimatedModule', () => () => false);
+
 export const sockets = [];
 
 const fromReactNative = path => jest.requireActual(`react-native/Libraries/${path}`);

@@ -49,7 +49,7 @@ test('with no keys, she signs in by e-mail and pays for a quick order in the web
   await press('Use Yaba, Lagos');
   await openTab('Search');
   await press(/^Quick order/, 'switch');
-  await press(/^Chocolate fudge.* km/);
+  await press(/\skm$/);
   await press(/^Pay ₦/);
 
   const page = await paymentPage();
