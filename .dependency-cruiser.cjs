@@ -9,13 +9,11 @@ const forbid = (name, from, to) => ({ name, severity: 'error', from: { path: fro
 
 /** Each layer may import only those before it. */
 const upward = (root, layers) =>
-  layers
-    .slice(0, -1)
-    .map((layer, index) =>
-      forbid(`${layer}-imports-upward`, `^${root}/${layer}/`, {
-        path: `^${root}/(${layers.slice(index + 1).join('|')})/`,
-      }),
-    );
+  layers.slice(0, -1).map((layer, index) =>
+    forbid(`${layer}-imports-upward`, `^${root}/${layer}/`, {
+      path: `^${root}/(${layers.slice(index + 1).join('|')})/`,
+    }),
+  );
 
 module.exports = {
   forbidden: [

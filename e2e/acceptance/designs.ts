@@ -1,10 +1,23 @@
 import { addPhoto } from '../support/conversations';
-import { acceptQuote, answerOf, field, loadedPhotos, openStep, radio, sendDesign, writeQuote } from '../support/designs';
+import {
+  acceptQuote,
+  answerOf,
+  field,
+  loadedPhotos,
+  openStep,
+  radio,
+  sendDesign,
+  writeQuote,
+} from '../support/designs';
 import { button, expect, newEmail, test, words } from '../support/fixtures';
 
-test('check 3: above 50 kg, Add becomes “Request quote” and opens Design with the cake', async ({ openAs }) => {
+test('check 3: above 50 kg, Add becomes “Request quote” and opens Design with the cake', async ({
+  openAs,
+}) => {
   const page = await openAs(newEmail());
-  await button(page, /Chocolate fudge/).first().click();
+  await button(page, /Chocolate fudge/)
+    .first()
+    .click();
   await field(page, 'Message on the cake').fill('Tolu & Kemi');
   await field(page, 'Weight').fill('50');
   await expect(button(page, /^Add/)).toBeVisible();
@@ -21,7 +34,10 @@ test('check 3: above 50 kg, Add becomes “Request quote” and opens Design wit
   await expect(button(page, 'Flavour: Dark chocolate')).toBeVisible();
 });
 
-test('check 8: nearby bakers see a design with 2 photos, and accepting one quote rejects the others', async ({ openAs, apiAs }) => {
+test('check 8: nearby bakers see a design with 2 photos, and accepting one quote rejects the others', async ({
+  openAs,
+  apiAs,
+}) => {
   const email = newEmail();
   const page = await openAs(email, '/design');
   await openStep(page, 'Flavour');
@@ -32,7 +48,10 @@ test('check 8: nearby bakers see a design with 2 photos, and accepting one quote
   const id = await sendDesign(page);
 
   const bakers = [];
-  for (const [login, price] of [['ada', '45,000'], ['crumb', '₦52 000']]) {
+  for (const [login, price] of [
+    ['ada', '45,000'],
+    ['crumb', '₦52 000'],
+  ]) {
     const baker = await openAs(`${login}@example.com`, '/kitchen/requests');
     await button(baker, /Needs a quote.*Custom birthday cake, 2 kg/).click();
     await expect.poll(() => loadedPhotos(baker)).toBe(2);

@@ -43,7 +43,8 @@ export function useHome(occasion: Occasion | undefined): Shown<ResponseOf<'GET /
 
 export function useProduct(id: string): Shown<Product> {
   const saved = useAppSelector(
-    ({ catalogue }) => findSaved(catalogue.products, id) ?? savedHomeProducts(catalogue).find(item => item.id === id),
+    ({ catalogue }) =>
+      findSaved(catalogue.products, id) ?? savedHomeProducts(catalogue).find(item => item.id === id),
   );
   return orSaved(useProductQuery({ params: { id } }), saved);
 }

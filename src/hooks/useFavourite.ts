@@ -1,4 +1,8 @@
-import { useFavouritesQuery, useForgetFavouriteMutation, useSaveFavouriteMutation } from '../stores/discoveryApi';
+import {
+  useFavouritesQuery,
+  useForgetFavouriteMutation,
+  useSaveFavouriteMutation,
+} from '../stores/discoveryApi';
 import { useAccount } from './useAccount';
 import { useAction } from './useAction';
 import { useAppNavigation } from './useAppNavigation';

@@ -39,7 +39,10 @@ export function useProductChoices(product: Product, opening: ProductOpening) {
   const addToCart = useAddToCart();
   const cart = useAppSelector(state => state.cart);
   const index = Number(opening.line);
-  const edited = cart.listings[cart.lines[index]?.listingId ?? '']?.productId === product.id ? cart.lines[index] : undefined;
+  const edited =
+    cart.listings[cart.lines[index]?.listingId ?? '']?.productId === product.id
+      ? cart.lines[index]
+      : undefined;
   const [choices, setChoices] = useState<Choices>(() => {
     const usual = usualChoices(product, opening);
     return edited
@@ -59,7 +62,10 @@ export function useProductChoices(product: Product, opening: ProductOpening) {
   const nearby = (offers.data?.items ?? []).filter(offer => !edited || offer.listingId === edited.listingId);
   const able = nearby.filter(offer => weightGrams === null || takesWeight(offer, weightGrams));
   const rateOf = (offer: Offer): number => offer.pricePerKgMinor ?? offer.pricePerUnitMinor ?? 0;
-  const drawing = { ...product.drawing, ...(weightGrams !== null && { tiers, shape: shape ?? product.drawing.shape }) };
+  const drawing = {
+    ...product.drawing,
+    ...(weightGrams !== null && { tiers, shape: shape ?? product.drawing.shape }),
+  };
 
   function add(offer: Offer, message: string): void {
     const { listingId, minGrams, maxGrams } = offer;
@@ -68,12 +74,26 @@ export function useProductChoices(product: Product, opening: ProductOpening) {
       dispatch(lineChanged({ index, line }));
       return goBack();
     }
-    const picture = { drawingCode: drawingCode(product.drawing), photoId: offer.photoIds[0] ?? product.photoIds[0] ?? null };
+    const picture = {
+      drawingCode: drawingCode(product.drawing),
+      photoId: offer.photoIds[0] ?? product.photoIds[0] ?? null,
+    };
     const { id: productId, name, unit } = product;
     addToCart({
       kitchen: { id: offer.bakerId, name: offer.kitchenName },
       lines: [line],
-      listings: { [listingId]: { listingId, productId, name, picture, unit, minGrams, maxGrams, rateMinor: rateOf(offer) } },
+      listings: {
+        [listingId]: {
+          listingId,
+          productId,
+          name,
+          picture,
+          unit,
+          minGrams,
+          maxGrams,
+          rateMinor: rateOf(offer),
+        },
+      },
       preselect: null,
     });
   }
@@ -97,7 +117,15 @@ export function useProductChoices(product: Product, opening: ProductOpening) {
         'Studio',
         weightGrams === null
           ? undefined
-          : { productId: product.id, weightGrams, tiers, eggless, message, shape: shape ?? undefined, flavour: flavour ?? undefined },
+          : {
+              productId: product.id,
+              weightGrams,
+              tiers,
+              eggless,
+              message,
+              shape: shape ?? undefined,
+              flavour: flavour ?? undefined,
+            },
       ),
   };
 }

@@ -37,31 +37,55 @@ export function useProductSearch(text: string, filters: SearchFilters, sort: Sea
   const quickOptions = isQuick && { quick: true, pickupOnly: !addressId };
   // Each text has a cache entry of its own, so a late reply to an older one is never shown.
   const query = useSearchInfiniteQuery(
-    place ? { query: { ...place, ...filters, ...quickOptions, q: text, sort, avoid: filters.avoid?.join() } } : skipToken,
+    place
+      ? { query: { ...place, ...filters, ...quickOptions, q: text, sort, avoid: filters.avoid?.join() } }
+      : skipToken,
   );
 
   // The device's copy cannot tell one baker's allergens or prices from another's, so it answers no filters.
-  const isSaved = asFailure(query.error).kind === 'offline' && countFilters({ ...filters, category: '' }) === 0;
+  const isSaved =
+    asFailure(query.error).kind === 'offline' && countFilters({ ...filters, category: '' }) === 0;
   const saved = (isSaved ? savedHomeProducts({ homes }) : []).filter(
-    ({ name, category }) => name.toLowerCase().includes(text.toLowerCase()) && category === (filters.category ?? category),
+    ({ name, category }) =>
+      name.toLowerCase().includes(text.toLowerCase()) && category === (filters.category ?? category),
   );
   const pages = (query.error ? query.currentData : query.data)?.pages;
-  const items: Found[] | undefined = pages?.flatMap(page => page.items) ?? (saved.length > 0 ? saved : undefined);
+  const items: Found[] | undefined =
+    pages?.flatMap(page => page.items) ?? (saved.length > 0 ? saved : undefined);
 
-  const fulfilmentOf = (quick: { offersDelivery: boolean }) => (addressId && quick.offersDelivery ? 'delivery' : 'pickup');
+  const fulfilmentOf = (quick: { offersDelivery: boolean }) =>
+    addressId && quick.offersDelivery ? 'delivery' : 'pickup';
 
   function open({ id, name, picture, unit, bakerId, quick }: Found): void {
     const { flavour, eggless } = filters;
     if (!quick || !isQuick) {
       // With filters, the baker who met them is the one to start from.
-      return navigation.navigate('Product', { id, flavour, eggless, bakerId: countFilters(filters) > 0 ? bakerId : undefined });
+      return navigation.navigate('Product', {
+        id,
+        flavour,
+        eggless,
+        bakerId: countFilters(filters) > 0 ? bakerId : undefined,
+      });
     }
     const { listingId, weightGrams, tiers, minGrams, maxGrams } = quick;
     const rateMinor = quick.pricePerKgMinor ?? quick.priceMinor;
     addToCart({
       kitchen: { id: quick.bakerId, name: quick.kitchenName },
-      lines: [{ listingId, weightGrams, tiers, quantity: 1, flavour: flavour ?? null, shape: null, eggless: quick.eggless, message: '' }],
-      listings: { [listingId]: { listingId, productId: id, name, picture, unit, rateMinor, minGrams, maxGrams } },
+      lines: [
+        {
+          listingId,
+          weightGrams,
+          tiers,
+          quantity: 1,
+          flavour: flavour ?? null,
+          shape: null,
+          eggless: quick.eggless,
+          message: '',
+        },
+      ],
+      listings: {
+        [listingId]: { listingId, productId: id, name, picture, unit, rateMinor, minGrams, maxGrams },
+      },
       preselect: { slotStart: quick.earliestSlot, fulfilment: fulfilmentOf(quick), addressId },
     });
   }

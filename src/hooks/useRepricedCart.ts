@@ -23,7 +23,10 @@ export function useRepricedCart(kitchen: { id: string; name: string }) {
   const current = page?.shelves.flatMap(shelf => shelf.items);
 
   const reprice = useCallback(async () => {
-    const { data, isSuccess } = await readPage({ params: { id: kitchen.id }, query: { lat: place?.lat, lng: place?.lng } });
+    const { data, isSuccess } = await readPage({
+      params: { id: kitchen.id },
+      query: { lat: place?.lat, lng: place?.lng },
+    });
     if (isSuccess) {
       const seen = store.getState().cart.listings;
       const inCart = data.shelves.flatMap(shelf => shelf.items).filter(item => seen[item.listingId]);
@@ -47,7 +50,9 @@ export function useRepricedCart(kitchen: { id: string; name: string }) {
 
   const isGone = asFailure(error).kind === 'not_found';
   const isClosed = isGone || page?.isTakingOrders === false;
-  const kitchenFault = isOwn ? 'You cannot order from your own kitchen.' : isClosed && `${kitchen.name} is not taking orders right now.`;
+  const kitchenFault = isOwn
+    ? 'You cannot order from your own kitchen.'
+    : isClosed && `${kitchen.name} is not taking orders right now.`;
   return {
     page,
     isUnchecked: Boolean(error) && !isGone,

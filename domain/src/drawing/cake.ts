@@ -135,7 +135,13 @@ export function drawCake(drawing: Drawing, message: string, id: string): string 
   const chosen = (Object.keys(DECORATORS) as Decoration[]).filter(name => drawing.decorations.includes(name));
   // A trim colour always shows, as a ribbon where nothing is piped in it.
   const hasRibbon = drawing.colours.length > 2 && !chosen.includes('beads') && !chosen.includes('swirls');
-  const placements = tiers.map((tier, level) => ({ tier, level, palette, isTop: level === tiers.length - 1, hasSwirls: chosen.includes('swirls') }));
+  const placements = tiers.map((tier, level) => ({
+    tier,
+    level,
+    palette,
+    isTop: level === tiers.length - 1,
+    hasSwirls: chosen.includes('swirls'),
+  }));
   // Flowers stand in front of the tier above their own, so they are painted last.
   const flowers = chosen.includes('flowers') ? placements.map(DECORATORS.flowers) : [];
   const painted = placements.map(placement => {
@@ -158,6 +164,10 @@ export function drawCake(drawing: Drawing, message: string, id: string): string 
   const highest = Math.min(...tiers.flatMap(tier => tier.top.map(point => point.y)));
   return (
     tag('defs', {}, volume(shape, `${id}-volume`)) +
-    fitted(highest - headroomFor(chosen), footY(shape) + 17, stand(shape) + [...painted, ...flowers].join('') + words)
+    fitted(
+      highest - headroomFor(chosen),
+      footY(shape) + 17,
+      stand(shape) + [...painted, ...flowers].join('') + words,
+    )
   );
 }

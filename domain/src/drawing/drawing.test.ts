@@ -35,7 +35,10 @@ test('every cake shows each of its three colours, and a long message on two line
     for (const frosting of FROSTINGS) {
       for (const tiers of [1, 2, 3, 4, 5]) {
         const draw = colours =>
-          drawSvg({ ...plain, shape, frosting, tiers, colours }, { message: 'Congratulations on your graduation, Zara' });
+          drawSvg(
+            { ...plain, shape, frosting, tiers, colours },
+            { message: 'Congratulations on your graduation, Zara' },
+          );
         const pictures = [
           ['blush', 'ivory', 'gold'],
           ['navy', 'ivory', 'gold'],

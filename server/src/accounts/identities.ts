@@ -52,11 +52,9 @@ export async function joinIdentity(
     .insertInto('identities')
     .values({ provider, subject, userId, appleGrant: appleGrant && JSON.stringify(appleGrant) })
     .onConflict(clash =>
-      clash
-        .columns(['provider', 'subject'])
-        .doUpdateSet(eb => ({
-          appleGrant: eb.fn.coalesce('excluded.appleGrant', 'identities.appleGrant').$castTo<string>(),
-        })),
+      clash.columns(['provider', 'subject']).doUpdateSet(eb => ({
+        appleGrant: eb.fn.coalesce('excluded.appleGrant', 'identities.appleGrant').$castTo<string>(),
+      })),
     )
     .execute();
   if (name) {

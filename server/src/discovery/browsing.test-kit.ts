@@ -4,6 +4,8 @@ import { YABA } from '@homebaker/sandbox/testing';
 export const browse = async (bakery, path, query = {}) =>
   (await bakery.guest.get(`${path}?${new URLSearchParams({ ...YABA, ...query })}`)).body;
 
-export const namesFound = async (bakery, query) => (await browse(bakery, '/search', query)).items.map(item => item.name);
+export const namesFound = async (bakery, query) =>
+  (await browse(bakery, '/search', query)).items.map(item => item.name);
 
-export const change = (bakery, table, id, values) => bakery.db.updateTable(table).set(values).where('id', '=', id).execute();
+export const change = (bakery, table, id, values) =>
+  bakery.db.updateTable(table).set(values).where('id', '=', id).execute();

@@ -17,7 +17,9 @@ test('a shared link carries a title that stays text, and a picture that chat app
   onTestFinished(() => http.close());
   const pageAt = async path => (await http.inject(path)).body;
   const pictureIn = async page =>
-    sharp((await http.inject(new URL(/og:image" content="([^"]+)/.exec(page)[1]).pathname)).rawPayload).metadata();
+    sharp(
+      (await http.inject(new URL(/og:image" content="([^"]+)/.exec(page)[1]).pathname)).rawPayload,
+    ).metadata();
 
   const productPage = await pageAt(`/products/${productId}`);
   expect(productPage).toContain('<title>Chocolate fudge · Homebaker</title>');

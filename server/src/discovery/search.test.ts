@@ -27,7 +27,14 @@ test('the starter catalogue fills every category and occasion, with no picture t
   expect(await loadStarterCatalogue(bakery.db)).toBe(0);
 
   const { rows } = await browse(bakery, '/home');
-  expect(rows.map(row => row.name)).toEqual(['Cakes', 'Cookies', 'Brownies', 'Chocolates', 'Jar Desserts', 'Desserts']);
+  expect(rows.map(row => row.name)).toEqual([
+    'Cakes',
+    'Cookies',
+    'Brownies',
+    'Chocolates',
+    'Jar Desserts',
+    'Desserts',
+  ]);
   expect(rows[0].items).toHaveLength(12);
   expect(rows[0].items[0]).toMatchObject({ name: 'Chocolate fudge', fromMinor: 500_000 });
   for (const occasion of ['birthday', 'anniversary', 'wedding', 'other']) {
@@ -75,24 +82,28 @@ test('search forgives how people type, and invents nothing', async () => {
   }
 });
 
-test.each(['match', 'soonest', 'price', 'rating'])('pages sorted by %s hold each product once', async sort => {
-  const bakery = await stockedBakery();
-  const names = [];
-  let cursor;
-  do {
-    const page = await browse(bakery, '/search', { sort, limit: 25, ...(cursor && { cursor }) });
-    names.push(...page.items.map(item => item.name));
-    cursor = page.nextCursor;
-  } while (cursor);
-  expect(names.sort()).toEqual((await bakery.rows('products')).map(product => product.name).sort());
-});
+test.each(['match', 'soonest', 'price', 'rating'])(
+  'pages sorted by %s hold each product once',
+  async sort => {
+    const bakery = await stockedBakery();
+    const names = [];
+    let cursor;
+    do {
+      const page = await browse(bakery, '/search', { sort, limit: 25, ...(cursor && { cursor }) });
+      names.push(...page.items.map(item => item.name));
+      cursor = page.nextCursor;
+    } while (cursor);
+    expect(names.sort()).toEqual((await bakery.rows('products')).map(product => product.name).sort());
+  },
+);
 
 test('one baker must meet every filter, and each sort has its own winner', async () => {
   const bakery = await openBakery();
   const quick = await bakery.baker({ ratingSum: 4, ratingCount: 1 });
   const slow = await bakery.baker({ leadTimeHours: 15, ratingSum: 5, ratingCount: 1 });
   const plain = await bakery.baker({ leadTimeHours: 20 });
-  const sell = (baker, product, pricePerKgMinor, allergens) => bakery.listing(baker, { productId: product.id, pricePerKgMinor, allergens });
+  const sell = (baker, product, pricePerKgMinor, allergens) =>
+    bakery.listing(baker, { productId: product.id, pricePerKgMinor, allergens });
   const lemon = await bakery.product({ name: 'Lemon', flavours: ['Lemon'], egglessPossible: false });
   const fruit = await bakery.product({ name: 'Fruit', occasions: ['wedding'] });
   const fudge = await bakery.product({ name: 'Fudge' });
@@ -138,7 +149,8 @@ test('Quick order takes the nearest of the soonest bakers, at a weight she makes
   ]) {
     await bakery.listing(await bakery.baker({ kitchenName, ...kitchen }), { productId, ...listing });
   }
-  const quickOffer = async query => (await browse(bakery, '/search', { quick: true, ...query })).items[0].quick;
+  const quickOffer = async query =>
+    (await browse(bakery, '/search', { quick: true, ...query })).items[0].quick;
   expect(await quickOffer()).toMatchObject({ kitchenName: 'Nearer, delivers', weightGrams: 1000 });
   expect(await quickOffer({ pickupOnly: true })).toMatchObject({
     kitchenName: 'Near',
@@ -159,19 +171,34 @@ test('a renamed product is found by its new name at once', async () => {
 test('searches that found nothing are counted, unless a filter may be why', async () => {
   const bakery = await openBakery();
   await bakery.listing(await bakery.baker());
-  for (const query of [{ q: 'Meat  pie' }, { q: 'fudge' }, { q: 'fudge', occasion: 'wedding' }, { q: 'x', lat: 0 }]) {
+  for (const query of [
+    { q: 'Meat  pie' },
+    { q: 'fudge' },
+    { q: 'fudge', occasion: 'wedding' },
+    { q: 'x', lat: 0 },
+  ]) {
     await browse(bakery, '/search', query);
   }
   expect(await bakery.rows('emptySearches')).toEqual([]);
   await bakery.settle();
   await browse(bakery, '/search', { q: 'meat pie' });
   await bakery.settle();
-  expect(await bakery.rows('emptySearches')).toEqual([{ text: 'meat pie', cityId: bakery.city.id, day: '2027-02-12', count: 2 }]);
+  expect(await bakery.rows('emptySearches')).toEqual([
+    { text: 'meat pie', cityId: bakery.city.id, day: '2027-02-12', count: 2 },
+  ]);
 });
 
 test('bad input is refused by name', async () => {
   const bakery = await openBakery();
-  for (const query of [{ q: 'a'.repeat(101) }, { q: 'a\0' }, { lat: 91 }, { limit: 101 }, { avoid: 'kale' }, { sort: 'x' }, { maxMinor: 1e30 }]) {
+  for (const query of [
+    { q: 'a'.repeat(101) },
+    { q: 'a\0' },
+    { lat: 91 },
+    { limit: 101 },
+    { avoid: 'kale' },
+    { sort: 'x' },
+    { maxMinor: 1e30 },
+  ]) {
     const { code, fields } = await browse(bakery, '/search', query);
     expect([code, Object.keys(fields)[0].split('.')[0]]).toEqual(['invalid', Object.keys(query)[0]]);
   }

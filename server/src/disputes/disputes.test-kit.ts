@@ -10,13 +10,11 @@ export const openKinds = async order =>
 
 export async function resolve(bakery, disputeId, decision = {}) {
   const operator = await bakery.operator();
-  return bakery.db
-    .transaction()
-    .execute(trx =>
-      resolveDispute(bakery.ctx, trx, disputeId, {
-        operatorId: operator.id,
-        note: 'We have looked',
-        ...decision,
-      }),
-    );
+  return bakery.db.transaction().execute(trx =>
+    resolveDispute(bakery.ctx, trx, disputeId, {
+      operatorId: operator.id,
+      note: 'We have looked',
+      ...decision,
+    }),
+  );
 }

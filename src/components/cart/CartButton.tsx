@@ -6,5 +6,12 @@ import { IconButton } from '../ui/IconButton';
 export function CartButton() {
   const navigation = useAppNavigation();
   const count = useAppSelector(state => state.cart.lines.length);
-  return <IconButton icon={ShoppingBag} label="Cart" count={count} onPress={() => navigation.navigate('Cart', undefined, { pop: true })} />;
+  return (
+    <IconButton
+      icon={ShoppingBag}
+      label="Cart"
+      count={count}
+      onPress={() => navigation.navigate('Cart', undefined, { pop: true })}
+    />
+  );
 }

@@ -32,8 +32,13 @@ export function CartLineCard({ index, line, listing, formerRateMinor = listing.r
   const { name, picture, rateMinor } = listing;
   const priceAt = (rate: number): string => money.price(linePriceMinor(rate, line));
   const drawn = drawingFromCode(picture.drawingCode);
-  const chosen = line.shape ? drawingCode({ ...drawn, shape: line.shape, tiers: line.tiers }) : picture.drawingCode;
-  const options = dotted(itemOptions({ ...line, flavours: line.flavour ? [line.flavour] : [] }), line.message && `“${line.message}”`);
+  const chosen = line.shape
+    ? drawingCode({ ...drawn, shape: line.shape, tiers: line.tiers })
+    : picture.drawingCode;
+  const options = dotted(
+    itemOptions({ ...line, flavours: line.flavour ? [line.flavour] : [] }),
+    line.message && `“${line.message}”`,
+  );
   return (
     <Card testID="cart-line">
       <Row gap="md" align="flex-start">
@@ -59,7 +64,12 @@ export function CartLineCard({ index, line, listing, formerRateMinor = listing.r
       >
         <Row gap="md">
           <IconButton icon={Trash} label={`Remove ${name}`} onPress={() => dispatch(lineRemoved(index))} />
-          <Button variant="link" label="Edit" spokenLabel={`Edit ${name}`} onPress={() => navigation.navigate('Product', { id: listing.productId, line: index })} />
+          <Button
+            variant="link"
+            label="Edit"
+            spokenLabel={`Edit ${name}`}
+            onPress={() => navigation.navigate('Product', { id: listing.productId, line: index })}
+          />
         </Row>
       </Stepper>
     </Card>

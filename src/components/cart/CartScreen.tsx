@@ -21,14 +21,21 @@ function FilledCart({ kitchen }: { kitchen: { id: string; name: string } }) {
   const navigation = useAppNavigation();
   const money = useMoney();
   const cart = useAppSelector(state => state.cart);
-  const { page, isUnchecked, reprice, formerRates, faultOf, kitchenFault, canCheckOut } = useRepricedCart(kitchen);
+  const { page, isUnchecked, reprice, formerRates, faultOf, kitchenFault, canCheckOut } =
+    useRepricedCart(kitchen);
   const subtotalMinor = cartSubtotalMinor(cart);
   const hasCookies = page?.shelves.some(shelf => shelf.category === 'cookies');
   return (
     <Screen
       title="Cart"
       onRefresh={reprice}
-      footer={<Button label={`Checkout · ${money.price(subtotalMinor)}`} disabled={!canCheckOut} onPress={() => navigation.navigate('Checkout', undefined, { pop: true })} />}
+      footer={
+        <Button
+          label={`Checkout · ${money.price(subtotalMinor)}`}
+          disabled={!canCheckOut}
+          onPress={() => navigation.navigate('Checkout', undefined, { pop: true })}
+        />
+      }
     >
       <Touchable onPress={() => navigation.navigate('Baker', { id: kitchen.id })}>
         <Row gap="md">
@@ -37,7 +44,9 @@ function FilledCart({ kitchen }: { kitchen: { id: string; name: string } }) {
         </Row>
       </Touchable>
       {kitchenFault && <Notice tone="danger">{kitchenFault}</Notice>}
-      {page?.inReach === false && <Notice tone="warning">This kitchen does not reach the location you are browsing from.</Notice>}
+      {page?.inReach === false && (
+        <Notice tone="warning">This kitchen does not reach the location you are browsing from.</Notice>
+      )}
       {isUnchecked && (
         <Notice tone="warning" action={{ label: 'Retry', run: reprice }}>
           We could not check these prices just now. Checkout confirms them before you pay.
@@ -47,7 +56,14 @@ function FilledCart({ kitchen }: { kitchen: { id: string; name: string } }) {
         const listing = cart.listings[line.listingId];
         return (
           listing && (
-            <CartLineCard key={index} index={index} line={line} listing={listing} formerRateMinor={formerRates[line.listingId]} fault={faultOf(line)} />
+            <CartLineCard
+              key={index}
+              index={index}
+              line={line}
+              listing={listing}
+              formerRateMinor={formerRates[line.listingId]}
+              fault={faultOf(line)}
+            />
           )
         );
       })}
@@ -81,7 +97,10 @@ export default function CartScreen() {
         icon={ShoppingBag}
         title="Your cart is empty"
         body="Choose a cake and a baker, and it will wait for you here."
-        action={{ label: 'Browse cakes', run: () => navigation.navigate('Buyer', { screen: 'Home' }, { pop: true }) }}
+        action={{
+          label: 'Browse cakes',
+          run: () => navigation.navigate('Buyer', { screen: 'Home' }, { pop: true }),
+        }}
       />
     </Screen>
   );

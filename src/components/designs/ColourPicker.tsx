@@ -98,5 +98,10 @@ const useStyles = makeStyles(theme => ({
     borderColor: 'transparent',
   },
   chosen: { borderColor: theme.accent },
-  swatch: { flex: 1, borderRadius: radius.pill, borderWidth: StyleSheet.hairlineWidth, borderColor: theme.fieldLine },
+  swatch: {
+    flex: 1,
+    borderRadius: radius.pill,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: theme.fieldLine,
+  },
 }));

@@ -13,7 +13,17 @@ import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 
-function Favourite({ name, detail, open, children }: { name: string; detail: string; open(): void; children: ReactNode }) {
+function Favourite({
+  name,
+  detail,
+  open,
+  children,
+}: {
+  name: string;
+  detail: string;
+  open(): void;
+  children: ReactNode;
+}) {
   return (
     <Card onPress={open}>
       <Row gap="md">
@@ -42,13 +52,21 @@ export default function FavouritesScreen() {
                 icon={Heart}
                 title="Your favourites will appear here"
                 body="Tap the heart on a cake or a baker to keep it."
-                action={{ label: 'Browse cakes', run: () => navigation.navigate('Buyer', { screen: 'Home' }, { pop: true }) }}
+                action={{
+                  label: 'Browse cakes',
+                  run: () => navigation.navigate('Buyer', { screen: 'Home' }, { pop: true }),
+                }}
               />
             )}
             {products.length > 0 && (
               <Section title="Bakes">
                 {products.map(({ id, name, description, picture }) => (
-                  <Favourite key={id} name={name} detail={description} open={() => navigation.navigate('Product', { id })}>
+                  <Favourite
+                    key={id}
+                    name={name}
+                    detail={description}
+                    open={() => navigation.navigate('Product', { id })}
+                  >
                     <PictureTile picture={picture} width={72} />
                   </Favourite>
                 ))}

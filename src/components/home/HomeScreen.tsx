@@ -36,7 +36,11 @@ export default function HomeScreen() {
           </Row>
         </Row>
         <Text variant="display">What are we celebrating?</Text>
-        <Touchable aria-label="Search the catalogue" onPress={() => navigation.navigate('Buyer', { screen: 'Search' })} style={styles.box}>
+        <Touchable
+          aria-label="Search the catalogue"
+          onPress={() => navigation.navigate('Buyer', { screen: 'Search' })}
+          style={styles.box}
+        >
           <Search size={18} color={theme.quiet} />
           <Text colour="quiet" numberOfLines={1}>
             {SEARCH_PROMPT}

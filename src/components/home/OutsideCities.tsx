@@ -6,7 +6,11 @@ import { Stack } from '../ui/Layout';
 export function OutsideCities() {
   return (
     <Stack gap="none">
-      <EmptyState icon={MapPinOff} title="Not in your city yet" body="Sending a cake to someone? Choose their city." />
+      <EmptyState
+        icon={MapPinOff}
+        title="Not in your city yet"
+        body="Sending a cake to someone? Choose their city."
+      />
       <CityPicker />
     </Stack>
   );

@@ -1,5 +1,13 @@
 import {
-  formatServings, formatWeight, LIMITS, MAX_DESIGN_GRAMS, readWeight, refused, understood, WEIGHT_STEP_GRAMS, type Reading,
+  formatServings,
+  formatWeight,
+  LIMITS,
+  MAX_DESIGN_GRAMS,
+  readWeight,
+  refused,
+  understood,
+  WEIGHT_STEP_GRAMS,
+  type Reading,
 } from '@homebaker/domain';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
@@ -9,11 +17,19 @@ import { makeStyles, radius, space } from '../ui/theme';
 
 function readQuantity(typed: string): Reading<number> {
   const count = /^\s*\d+\s*$/.test(typed) ? Number(typed) : 0;
-  return count >= 1 && count <= LIMITS.quantity ? understood(count) : refused(`Enter a number from 1 to ${LIMITS.quantity}.`);
+  return count >= 1 && count <= LIMITS.quantity
+    ? understood(count)
+    : refused(`Enter a number from 1 to ${LIMITS.quantity}.`);
 }
 
 const MEASURES = {
-  weight: { label: 'Weight', step: WEIGHT_STEP_GRAMS, max: MAX_DESIGN_GRAMS, read: readWeight, format: formatWeight },
+  weight: {
+    label: 'Weight',
+    step: WEIGHT_STEP_GRAMS,
+    max: MAX_DESIGN_GRAMS,
+    read: readWeight,
+    format: formatWeight,
+  },
   quantity: { label: 'Quantity', step: 1, max: LIMITS.quantity, read: readQuantity, format: String },
 };
 
@@ -42,7 +58,14 @@ export function AmountField({ value, unit, onChange, onValidChange }: Props) {
   }
   return (
     <View style={[styles.box, !reading.ok && styles.invalid]}>
-      <Stepper noun={noun} value={value} min={step} max={max} step={step} onChange={next => enter(undefined, understood(next))}>
+      <Stepper
+        noun={noun}
+        value={value}
+        min={step}
+        max={max}
+        step={step}
+        onChange={next => enter(undefined, understood(next))}
+      >
         <TextInput
           aria-label={label}
           aria-invalid={!reading.ok}

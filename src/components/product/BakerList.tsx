@@ -23,7 +23,11 @@ export function BakerList({ picker, onDesign }: { picker: ProductChoices; onDesi
   const soonest = useSoonest(offers.data?.timeZone);
 
   if (picker.isAboveCatalogue) {
-    return <Notice>Cakes above 50 kg are made to a quote. Send the design, and nearby bakers name their price.</Notice>;
+    return (
+      <Notice>
+        Cakes above 50 kg are made to a quote. Send the design, and nearby bakers name their price.
+      </Notice>
+    );
   }
   if (!hasDestination) {
     return (
@@ -52,12 +56,18 @@ export function BakerList({ picker, onDesign }: { picker: ProductChoices; onDesi
               {askOthers}
             </Stack>
           ) : (
-            <Button variant="secondary" label="No baker nearby bakes this — design it instead" onPress={onDesign} />
+            <Button
+              variant="secondary"
+              label="No baker nearby bakes this — design it instead"
+              onPress={onDesign}
+            />
           );
         }
         const cutTitle = total > items.length && `The ${able.length} soonest of ${total} bakers`;
         return (
-          <Section title={picker.edited ? 'Your baker' : cutTitle || `${plural(able.length, 'baker')} near you`}>
+          <Section
+            title={picker.edited ? 'Your baker' : cutTitle || `${plural(able.length, 'baker')} near you`}
+          >
             <Stack gap="sm" role="radiogroup" aria-label="Baker">
               {able.map(offer => (
                 <OfferRow
@@ -76,7 +86,11 @@ export function BakerList({ picker, onDesign }: { picker: ProductChoices; onDesi
               Home kitchens may carry traces of any allergen.
             </Text>
             <Stack gap="none" align="flex-start">
-              <Button variant="link" label={`More about ${chosen.kitchenName}`} onPress={() => navigation.navigate('Baker', { id: chosen.bakerId })} />
+              <Button
+                variant="link"
+                label={`More about ${chosen.kitchenName}`}
+                onPress={() => navigation.navigate('Baker', { id: chosen.bakerId })}
+              />
               {unableCount > 0 && askOthers}
             </Stack>
           </Section>

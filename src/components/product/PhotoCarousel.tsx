@@ -34,13 +34,34 @@ export function PhotoCarousel({ name, photoIds, drawing, drawingVersion }: Props
         index={index}
         onIndexChange={show}
         renderItem={item =>
-          item ? <Image role="img" aria-label={`Photo of ${name}`} source={{ uri: publicPhotoUrl(item, 'full') }} style={styles.fill} /> : drawing
+          item ? (
+            <Image
+              role="img"
+              aria-label={`Photo of ${name}`}
+              source={{ uri: publicPhotoUrl(item, 'full') }}
+              style={styles.fill}
+            />
+          ) : (
+            drawing
+          )
         }
       />
       <Row spread align="flex-end" style={styles.controls}>
-        <IconButton variant="raised" icon={ChevronLeft} label="Previous picture" disabled={index === 0} onPress={() => show(index - 1)} />
+        <IconButton
+          variant="raised"
+          icon={ChevronLeft}
+          label="Previous picture"
+          disabled={index === 0}
+          onPress={() => show(index - 1)}
+        />
         <Badge tone="neutral" label={`${index + 1} / ${items.length}`} />
-        <IconButton variant="raised" icon={ChevronRight} label="Next picture" disabled={index === last} onPress={() => show(index + 1)} />
+        <IconButton
+          variant="raised"
+          icon={ChevronRight}
+          label="Next picture"
+          disabled={index === last}
+          onPress={() => show(index + 1)}
+        />
       </Row>
     </View>
   );
@@ -48,5 +69,11 @@ export function PhotoCarousel({ name, photoIds, drawing, drawingVersion }: Props
 
 const styles = StyleSheet.create({
   fill: { width: '100%', height: '100%' },
-  controls: { position: 'absolute', left: space.lg, right: space.lg, bottom: space.sm, pointerEvents: 'box-none' },
+  controls: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    bottom: space.sm,
+    pointerEvents: 'box-none',
+  },
 });

@@ -17,7 +17,8 @@ const COMMON_ALLERGENS = ['peanuts', 'tree nuts', 'gluten', 'milk', 'eggs', 'soy
 const ALLERGEN_CHOICES = labelled([...new Set([...COMMON_ALLERGENS, ...ALLERGENS])]);
 
 const typedOf = (minor: number | undefined): string => (minor ? String(minor / 100) : '');
-const readBound = (typed: string): Reading<number | undefined> => (typed.trim() ? readMoney(typed) : understood(undefined));
+const readBound = (typed: string): Reading<number | undefined> =>
+  typed.trim() ? readMoney(typed) : understood(undefined);
 
 interface Props {
   filters: SearchFilters;
@@ -96,7 +97,9 @@ export function FilterSheet({ filters, onApply, onClose }: Props) {
           label="Allergens to avoid"
           options={ALLERGEN_CHOICES}
           selected={avoid}
-          onPress={name => change({ avoid: avoid.includes(name) ? avoid.filter(other => other !== name) : [...avoid, name] })}
+          onPress={name =>
+            change({ avoid: avoid.includes(name) ? avoid.filter(other => other !== name) : [...avoid, name] })
+          }
         />
       </Field>
       <Row>

@@ -26,7 +26,11 @@ export function SearchBox({ onSearch, busy, autoFocus }: Props) {
   useEffect(() => onSearch(settled), [settled, onSearch]);
   return (
     <View style={[styles.box, isFocused && styles.focused]}>
-      {busy ? <ActivityIndicator aria-hidden size={18} color={theme.accent} /> : <Search size={18} color={theme.quiet} />}
+      {busy ? (
+        <ActivityIndicator aria-hidden size={18} color={theme.accent} />
+      ) : (
+        <Search size={18} color={theme.quiet} />
+      )}
       <TextInput
         role="searchbox"
         aria-label="Search"

@@ -17,5 +17,13 @@ export const useSearchBoxStyles = makeStyles(theme => ({
     backgroundColor: theme.card,
   },
   focused: { borderColor: theme.accent },
-  input: { flex: 1, minWidth: 0, minHeight: 46, fontSize: 16, color: theme.text, outlineWidth: 0, outlineStyle: 'solid' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    fontSize: 16,
+    color: theme.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
 }));

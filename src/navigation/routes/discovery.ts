@@ -13,9 +13,34 @@ declare module '../../helpers/routes' {
 }
 
 export const discoveryRoutes: ScreenRoute[] = [
-  { name: 'Product', path: 'products/:id', title: 'Product', component: lazyScreen(() => import('../../components/product/ProductScreen')) },
-  { name: 'Category', path: 'categories/:category', title: 'Catalogue', component: lazyScreen(() => import('../../components/search/CategoryScreen')) },
-  { name: 'Baker', path: 'bakers/:id', title: 'Baker', component: lazyScreen(() => import('../../components/bakerPage/BakerScreen')) },
-  { name: 'Cart', path: 'cart', title: 'Cart', component: lazyScreen(() => import('../../components/cart/CartScreen')) },
-  { name: 'Favourites', path: 'favourites', title: 'Favourites', component: lazyScreen(() => import('../../components/favourites/FavouritesScreen'), 'user') },
+  {
+    name: 'Product',
+    path: 'products/:id',
+    title: 'Product',
+    component: lazyScreen(() => import('../../components/product/ProductScreen')),
+  },
+  {
+    name: 'Category',
+    path: 'categories/:category',
+    title: 'Catalogue',
+    component: lazyScreen(() => import('../../components/search/CategoryScreen')),
+  },
+  {
+    name: 'Baker',
+    path: 'bakers/:id',
+    title: 'Baker',
+    component: lazyScreen(() => import('../../components/bakerPage/BakerScreen')),
+  },
+  {
+    name: 'Cart',
+    path: 'cart',
+    title: 'Cart',
+    component: lazyScreen(() => import('../../components/cart/CartScreen')),
+  },
+  {
+    name: 'Favourites',
+    path: 'favourites',
+    title: 'Favourites',
+    component: lazyScreen(() => import('../../components/favourites/FavouritesScreen'), 'user'),
+  },
 ];
