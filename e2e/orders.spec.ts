@@ -62,7 +62,7 @@ test('a buyer follows her cake, moves its time, reads the receipt and orders aga
     slot => !slot.full && Date.parse(slot.start) < Date.now() + 45 * 3_600_000,
   );
   await ada(`POST /orders/${order.id}/slot-change`, { slotStart: start });
-  await words(page, 'The baker asks to move it to').scrollIntoViewIfNeeded();
+  await expect(words(page, 'The baker asks to move it to')).toBeVisible();
   await snap(page, 'order-proposal');
   await button(page, 'Agree').click();
   await expect(button(page, 'Change the time')).toBeVisible();

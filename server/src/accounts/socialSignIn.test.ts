@@ -54,7 +54,7 @@ test.each(['google', 'apple'])(
         new SignJWT(claims).setProtectedHeader({ alg: 'RS256', kid: 'new' }).sign(privateKey),
       ),
       await remade(claims => new UnsecuredJWT(claims).encode()),
-      await remade(() => 'not\0a token'),
+      await remade(() => 'not a token'),
     ];
     for (const body of bad) {
       expect((await post(body)).status).toBe(401);
