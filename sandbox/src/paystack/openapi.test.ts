@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { listPaystack } from '@homebaker/server/providers/paystack/client';
 import Ajv from 'ajv';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { parse } from 'yaml';
 import { z } from 'zod';
 import { openBakery } from '../testing/bakery.test-kit';
@@ -63,30 +63,24 @@ function readDescription() {
   };
 }
 
-function recordCalls() {
-  const calls = [];
-  const realFetch = fetch;
-  const spy = vi.spyOn(globalThis, 'fetch').mockImplementation(async (url, init) => {
-    const response = await realFetch(url, init);
-    if (String(url).includes('/sandbox/paystack/')) {
-      calls.push({
-        ...init,
-        url: new URL(url),
-        status: response.status,
-        reply: await response.clone().json(),
-      });
-    }
-    return response;
-  });
-  onTestFinished(() => spy.mockRestore());
-  return calls;
-}
+const calls = vi.hoisted(() => []);
+
+// Records each call on its way through the real client.
+vi.mock('undici', async importOriginal => {
+  const undici = await importOriginal();
+  async function request(url, options) {
+    const { statusCode, body } = await undici.request(url, options);
+    const text = await body.text();
+    calls.push({ ...options, url: new URL(url), status: statusCode, reply: JSON.parse(text) });
+    return { statusCode, body: { text: async () => text } };
+  }
+  return { request };
+});
 
 test.runIf(PAYSTACK_OPENAPI)(
   'our requests and the stand-in’s replies fit Paystack’s API description',
   async () => {
     const check = readDescription();
-    const calls = recordCalls();
     const bakery = await openBakery();
     const order = await bakery.unpaidOrder();
     await order.buyer.post(`/orders/${order.id}/verify`, {});

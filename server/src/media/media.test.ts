@@ -13,7 +13,7 @@ const claim = (bakery, user, ids, visibility) =>
 const block = (width, height, background) => sharp({ create: { width, height, channels: 3, background } });
 const unsignedStatus = async (bakery, photo) => (await bakery.guest.get(`/media/${photo.id}/card`)).status;
 
-test('case 22: a turned JPEG with a GPS tag is upright at every size and holds no GPS', async () => {
+test('a turned JPEG with a GPS tag is upright at every size and holds no GPS', async () => {
   const bakery = await openBakery();
   // Orientation 6 turns the stored left edge to the top.
   const upload = await block(2400, 1200, 'blue')

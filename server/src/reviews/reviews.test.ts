@@ -9,7 +9,7 @@ const ratingOf = async (bakery, baker) => (await bakery.guest.get(`/bakers/${bak
 const listOf = async (bakery, baker, query = '') =>
   (await bakery.guest.get(`/bakers/${baker.kitchenId}/reviews${query}`)).body;
 
-test('case 24: ten one-star reviews take 4.8 from 100 down to 4.5', async () => {
+test('ten one-star reviews take 4.8 from 100 down to 4.5', async () => {
   const bakery = await openBakery();
   const baker = await bakery.baker({ ratingSum: 480, ratingCount: 100 });
   const listing = await bakery.listing(baker);

@@ -43,7 +43,7 @@ function ProductDetail({ product, opening }: { product: Product; opening: Produc
     return needsQuote && <Button label="Request quote" disabled={!isAmountValid} onPress={design} />;
   }
   return (
-    <Screen footer={mainAction()}>
+    <Screen footer={mainAction()} onRefresh={picker.offers.data && picker.offers.refetch}>
       <ProductHero
         product={product}
         drawing={picker.drawing}
