@@ -1,6 +1,6 @@
-import { formatTime, formatWeight, localDate, plural } from '@homebaker/domain';
+import { formatTime, formatWeight, itemTitle, localDate, plural } from '@homebaker/domain';
 import type { KitchenOrder, OrderItem } from '@homebaker/domain/contract';
-import { dotted, formatWhen, itemOptions, itemTitle } from './format';
+import { dotted, formatWhen, itemOptions } from './format';
 
 interface BakeTotal {
   /** "Red velvet · Classic · eggless" */

@@ -27,8 +27,6 @@ export function formatCountdown(leftMs: number): string {
 export const formatRating = (average: number | null, count: number): string =>
   average === null ? 'New' : `★ ${average.toFixed(1)} (${count})`;
 
-export { itemTitle } from '@homebaker/domain';
-
 /** "Vanilla · Round · 2 tiers · eggless" */
 export const itemOptions = (item: Pick<OrderItem, 'flavours' | 'shape' | 'tiers' | 'eggless'>): string =>
   dotted(

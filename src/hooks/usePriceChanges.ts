@@ -1,7 +1,6 @@
-import { linePriceMinor } from '@homebaker/domain';
+import { itemTitle, linePriceMinor } from '@homebaker/domain';
 import type { CheckoutPreview } from '@homebaker/domain/contract';
 import { useState } from 'react';
-import { itemTitle } from '../helpers/format';
 import { useMoney } from './useMoney';
 import { useAppSelector } from './useStore';
 

@@ -1,8 +1,8 @@
-import { LIMITS, linePriceMinor } from '@homebaker/domain';
+import { itemTitle, LIMITS, linePriceMinor } from '@homebaker/domain';
 import type { CartLine, CartListing } from '@homebaker/domain/contract';
 import { drawingCode, drawingFromCode } from '@homebaker/domain/drawing';
 import Trash from 'lucide-react-native/icons/trash';
-import { dotted, itemOptions, itemTitle } from '../../helpers/format';
+import { dotted, itemOptions } from '../../helpers/format';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMoney } from '../../hooks/useMoney';
 import { useAppDispatch } from '../../hooks/useStore';

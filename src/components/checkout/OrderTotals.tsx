@@ -1,7 +1,6 @@
-import type { Fulfilment } from '@homebaker/domain';
+import { itemTitle, type Fulfilment } from '@homebaker/domain';
 import type { CheckoutPreview } from '@homebaker/domain/contract';
 import Moon from 'lucide-react-native/icons/moon';
-import { itemTitle } from '../../helpers/format';
 import { useMoney } from '../../hooks/useMoney';
 import { Card } from '../ui/Card';
 import { Fact } from '../ui/Fact';

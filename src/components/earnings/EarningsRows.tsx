@@ -1,7 +1,7 @@
-import { formatDay, type PayoutStatus } from '@homebaker/domain';
+import { formatDay, itemTitle, type PayoutStatus } from '@homebaker/domain';
 import type { OrderEarnings, OwnPayout } from '@homebaker/domain/contract';
 import { useState } from 'react';
-import { dotted, formatWhen, itemTitle } from '../../helpers/format';
+import { dotted, formatWhen } from '../../helpers/format';
 import { useMoney } from '../../hooks/useMoney';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';

@@ -1,7 +1,6 @@
-import { isFinal } from '@homebaker/domain';
+import { isFinal, itemTitle } from '@homebaker/domain';
 import type { KitchenOrder } from '@homebaker/domain/contract';
 import { handoverLine } from '../../helpers/bakeList';
-import { itemTitle } from '../../helpers/format';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMoney } from '../../hooks/useMoney';
 import { OrderStatusBadge } from '../orders/OrderStatusBadge';

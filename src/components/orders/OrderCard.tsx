@@ -1,6 +1,6 @@
-import { canRunLate } from '@homebaker/domain';
+import { canRunLate, itemTitle } from '@homebaker/domain';
 import type { OrderSummary } from '@homebaker/domain/contract';
-import { dotted, formatSlot, itemTitle } from '../../helpers/format';
+import { dotted, formatSlot } from '../../helpers/format';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMoney } from '../../hooks/useMoney';
 import { Badge } from '../ui/Badge';

@@ -1,5 +1,6 @@
+import { itemTitle } from '@homebaker/domain';
 import type { OrderItem } from '@homebaker/domain/contract';
-import { itemOptions, itemTitle } from '../../helpers/format';
+import { itemOptions } from '../../helpers/format';
 import { Row, Stack } from '../ui/Layout';
 import { PictureTile } from '../ui/PictureTile';
 import { Text } from '../ui/Text';

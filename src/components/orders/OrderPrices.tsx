@@ -1,5 +1,5 @@
+import { itemTitle } from '@homebaker/domain';
 import type { BuyerOrder } from '@homebaker/domain/contract';
-import { itemTitle } from '../../helpers/format';
 import { useMoney } from '../../hooks/useMoney';
 import { Fact } from '../ui/Fact';
 import { Stack } from '../ui/Layout';
