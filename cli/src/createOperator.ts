@@ -1,9 +1,10 @@
 import { join, resolve } from 'node:path';
 import { readEmail } from '@homebaker/domain';
-import { connectPostgres, migrate, StartupError, systemClock, type Database } from '@homebaker/server';
+import { connectPostgres, StartupError, systemClock, type Database } from '@homebaker/server';
 import { appointOperator } from '@homebaker/server/operator/index';
 import { ApiError } from '@homebaker/server/platform/errors';
 import { lockFolder } from '@homebaker/server/platform/folderLock';
+import { migrateAt } from './migrate';
 
 async function openDatabase(): Promise<{ database: Database; place: string }> {
   const { DATABASE_URL, HOMEBAKER_DATA_DIR = '.data' } = process.env;
@@ -27,7 +28,7 @@ export async function createOperator(args: string[]): Promise<void> {
   }
   const { database, place } = await openDatabase();
   try {
-    await migrate(database.db);
+    await migrateAt(database);
     const isNew = await database.db
       .transaction()
       .execute(trx => appointOperator(trx, email.value, systemClock.now()));

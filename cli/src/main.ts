@@ -30,8 +30,9 @@ const [name = '', ...args] = process.argv.slice(2);
 const command = Object.hasOwn(COMMANDS, name) ? COMMANDS[name] : undefined;
 
 if (command) {
-  await command.run(args).catch((error: unknown) => {
-    console.error(error instanceof StartupError ? error.message : error);
+  await command.run(args).catch((error: NodeJS.ErrnoException) => {
+    const isUsersToFix = error instanceof StartupError || String(error.code).startsWith('ERR_PARSE_ARGS');
+    console.error(isUsersToFix ? error.message : error);
     process.exit(1);
   });
 } else {

@@ -39,6 +39,8 @@ export type OrderAction = (typeof ORDER_ACTIONS)[number];
 export type Actor = 'buyer' | 'baker' | 'operator' | 'system';
 
 export const HOLD_MS = 30 * MINUTE_MS;
+/** A payment in progress extends the hold, once. */
+export const LONGEST_HOLD_MS = 2 * HOLD_MS;
 export const ANSWER_WITHIN_MS = 30 * MINUTE_MS;
 export const CLOSES_AFTER_MS = 48 * HOUR_MS;
 export const PICKUP_CODE_TRIES = 5;

@@ -51,7 +51,3 @@ export function cancelledSplit(order: OrderAmounts, keptMinor: number): Split {
   const commission = commissionMinor(keptMinor, order.commissionBasisPoints);
   return { commissionMinor: commission, earningsMinor: keptMinor - commission };
 }
-
-/** From the sum and count of stars, to one decimal. Null before the first review. */
-export const ratingAverage = (starSum: number, count: number): number | null =>
-  count === 0 ? null : scaleMinor(starSum, 10, count) / 10;

@@ -1,10 +1,13 @@
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 
-export async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await new Promise(resolve => probe.close(resolve));
-  return port;
+/** Held together while they are chosen, so that no two are the same. */
+export async function freePorts(count: number): Promise<number[]> {
+  const probes = Array.from({ length: count }, () => createServer().listen(0, '127.0.0.1'));
+  await Promise.all(probes.map(probe => once(probe, 'listening')));
+  const ports = probes.map(probe => (probe.address() as AddressInfo).port);
+  await Promise.all(probes.map(probe => once(probe.close(), 'close')));
+  return ports;
 }
+
+export const freePort = async (): Promise<number> => (await freePorts(1))[0] as number;

@@ -3,46 +3,14 @@ import type { InboxNotification } from '@homebaker/domain/contract';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
 import { showAlert } from '../services/alerts';
-import { send } from '../services/http';
-import { askForPush, forgetPushToken, pushDevice, watchPushes } from '../services/push';
+import { askForPush, watchPushes } from '../services/push';
 import { serverNowMs } from '../services/serverClock';
 import { api } from '../stores/api';
 import { useReadNotificationsMutation, useUnreadNotificationsQuery } from '../stores/inboxApi';
+import { quietly, useDeviceRegistration } from './useDeviceRegistration';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 const BANNER_LENGTH = 140;
-
-/** Push is a courtesy: when it fails, the inbox and the banner still bring everything. */
-const quietly = (work: Promise<unknown>): void => void work.catch(() => {});
-
-async function registerDevice(): Promise<void> {
-  const device = await pushDevice();
-  if (device) {
-    await send('POST /devices', { body: device });
-  }
-}
-
-function useDeviceRegistration(sessionToken: string | null): void {
-  const wasSignedIn = useRef(false);
-  useEffect(() => {
-    if (!sessionToken) {
-      // The server drops the token with the session, but a sign-out made offline never reaches it.
-      if (wasSignedIn.current) {
-        quietly(forgetPushToken());
-      }
-      return;
-    }
-    wasSignedIn.current = true;
-    let isRegistered = false;
-    const register = (): void => quietly(registerDevice().then(() => (isRegistered = true)));
-    register();
-    const foreground = AppState.addEventListener(
-      'change',
-      state => state === 'active' && !isRegistered && register(),
-    );
-    return () => foreground.remove();
-  }, [sessionToken]);
-}
 
 /** Registers this phone, shows news as a banner while the app is open, and opens what is tapped. */
 export function usePush(openLink: (path: string) => void, isShowing: (path: string) => boolean): void {
@@ -51,7 +19,7 @@ export function usePush(openLink: (path: string) => void, isShowing: (path: stri
   const unread = useUnreadNotificationsQuery(undefined, { skip: !sessionToken }).currentData;
   const [markRead] = useReadNotificationsMutation();
   const handled = useRef(new Set<string>());
-  useDeviceRegistration(sessionToken);
+  const onNewToken = useEffectEvent(useDeviceRegistration(sessionToken));
 
   function open({ id, link }: Pick<InboxNotification, 'id' | 'link'>): void {
     handled.current.add(id);
@@ -59,7 +27,6 @@ export function usePush(openLink: (path: string) => void, isShowing: (path: stri
     void markRead({ body: { id } });
   }
   const onOpen = useEffectEvent(open);
-  const onNewToken = useEffectEvent(() => sessionToken && quietly(registerDevice()));
   useEffect(
     () =>
       watchPushes({

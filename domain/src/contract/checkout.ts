@@ -8,6 +8,7 @@ import { MAX_CATALOGUE_GRAMS } from '../weights';
 import {
   byId,
   id,
+  idempotencyKey,
   instant,
   instantInput,
   listOf,
@@ -37,8 +38,6 @@ export const cartLines = z
   .array(cartLine)
   .min(1)
   .max(LIMITS.cartLines, `A cart holds up to ${LIMITS.cartLines} lines.`);
-
-const idempotencyKey = text(TEXT_LIMITS.name).refine(key => key.length >= 16, 'Use 16 characters or more.');
 
 const basket = z.object({
   lines: cartLines.optional().describe('Either these or quoteId'),

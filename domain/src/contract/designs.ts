@@ -6,8 +6,10 @@ import { MAX_DESIGN_GRAMS } from '../weights';
 import {
   allergens,
   byId,
+  distinct,
   drawing,
   id,
+  idempotencyKey,
   instant,
   instantInput,
   listOf,
@@ -26,12 +28,11 @@ import {
 import type { Routes } from './route';
 
 const amount = minor.transform(through(checkAboveZero));
-const distinct = <Item>(items: Item[]): Item[] => [...new Set(items)];
 
 const newDesign = drawing
   .omit({ kind: true })
   .extend({
-    idempotencyKey: text(TEXT_LIMITS.name).refine(key => key.length >= 16),
+    idempotencyKey,
     baseProductId: id.nullable().default(null),
     occasion,
     weightGrams: weightGrams(MAX_DESIGN_GRAMS),

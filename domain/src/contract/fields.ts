@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { ALLERGENS, OCCASIONS, SHAPES } from '../catalogue';
 import { BACKDROPS, COLOURS, DECORATIONS, DRAWING_KINDS, FROSTINGS, MAX_COLOURS } from '../drawing/model';
 import { holdsWholeSlot, WEEKDAYS } from '../hours';
-import { LIMITS } from '../limits';
+import { KITCHEN_LIMITS, NO_SLOT_MESSAGE } from '../kitchens';
+import { LIMITS, TEXT_LIMITS } from '../limits';
 import type { Reading } from '../reading';
 import { readCode, readEmail, readText } from '../text';
 import { isoOf } from '../time';
@@ -20,7 +21,8 @@ export const through =
     return z.NEVER;
   };
 
-export const id = z.uuid();
+/** In lower case, as PostgreSQL gives it back, since ids are also compared as text. */
+export const id = z.uuid().toLowerCase();
 export const byId = z.object({ id });
 
 export const text = (maxCharacters: number) =>
@@ -29,6 +31,10 @@ export const text = (maxCharacters: number) =>
     .transform(through(typed => readText(typed, maxCharacters)))
     .describe(`Up to ${maxCharacters} characters`);
 export const requiredText = (maxCharacters: number) => text(maxCharacters).refine(Boolean, 'Fill this in.');
+export const idempotencyKey = text(TEXT_LIMITS.name).refine(
+  key => key.length >= 16,
+  'Use 16 characters or more.',
+);
 export const email = z.string().transform(through(readEmail));
 export const sixDigitCode = z.string().transform(through(readCode));
 
@@ -70,6 +76,8 @@ export const pageQuery = z.object({
 export const listOf = <Item extends z.ZodType>(item: Item) =>
   z.object({ items: z.array(item), nextCursor: z.string().optional() });
 
+export const distinct = <Item>(items: Item[]): Item[] => [...new Set(items)];
+
 export const allergens = z.array(z.enum(ALLERGENS)).max(ALLERGENS.length);
 export const occasion = z.enum(OCCASIONS);
 export const shape = z.enum(SHAPES);
@@ -99,9 +107,11 @@ const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time li
 export const weeklyHours = z
   .record(
     z.enum(WEEKDAYS),
-    z.array(z.object({ open: clockTime, close: clockTime.or(z.literal('24:00')) })).max(6),
+    z
+      .array(z.object({ open: clockTime, close: clockTime.or(z.literal('24:00')) }))
+      .max(KITCHEN_LIMITS.rangesADay),
   )
-  .refine(holdsWholeSlot, 'These hours hold no whole clock hour, so nobody could order.');
+  .refine(holdsWholeSlot, NO_SLOT_MESSAGE);
 
 export const problem = z.object({
   code: z.string(),

@@ -7,6 +7,7 @@ import { MAX_CATALOGUE_GRAMS, WEIGHT_STEP_GRAMS } from '../weights';
 import {
   allergens,
   byId,
+  distinct,
   id,
   instant,
   listOf,
@@ -21,10 +22,11 @@ import {
   weeklyHours,
   weightGrams,
 } from './fields';
+import { photoIds } from './media';
 import { orderAddress } from './orders';
 import type { Routes } from './route';
 
-const photoIds = z.array(id).max(KITCHEN_LIMITS.photos).default([]);
+const photos = photoIds(KITCHEN_LIMITS.photos);
 const leadTimeHours = z.int().min(1).max(KITCHEN_LIMITS.leadTimeHours);
 
 /** A day on the city's calendar, "2027-02-13". */
@@ -33,7 +35,7 @@ export const kitchenDate = z.iso.date().regex(/^2[01]/, 'That date is out of ran
 const kitchenDetails = z.object({
   kitchenName: requiredText(TEXT_LIMITS.name),
   story: text(TEXT_LIMITS.note).default(''),
-  photoIds,
+  photoIds: photos.default([]),
   phone: text(TEXT_LIMITS.name),
   pin: point,
   addressLine: requiredText(TEXT_LIMITS.line),
@@ -53,7 +55,7 @@ const accountAtBank = z.object({
 /** Where banks confirm holders' names, theirs is the one that is kept. */
 const heldAccount = accountAtBank.extend({ holderName: requiredText(TEXT_LIMITS.line) });
 
-const bankAccount = z.object({
+export const bankAccount = z.object({
   bankName: z.string(),
   lastDigits: z.string(),
   holderName: z.string(),
@@ -137,7 +139,7 @@ export const kitchenRoutes = {
       .extend({
         story: text(TEXT_LIMITS.note),
         addressNotes: text(TEXT_LIMITS.line),
-        photoIds: photoIds.unwrap(),
+        photoIds: photos,
         dailyCap: z.int().min(1).max(KITCHEN_LIMITS.dailyCap).nullable(),
         daysOff: z.array(kitchenDate).max(KITCHEN_LIMITS.daysOff),
         paused: z.boolean(),
@@ -179,8 +181,8 @@ export const kitchenRoutes = {
         priceMinor: price,
         minGrams: weightGrams(MAX_CATALOGUE_GRAMS).default(WEIGHT_STEP_GRAMS),
         maxGrams: weightGrams(MAX_CATALOGUE_GRAMS).default(MAX_CATALOGUE_GRAMS),
-        allergens,
-        photoIds,
+        allergens: allergens.transform(distinct),
+        photoIds: photos.default([]),
         leadTimeHours: leadTimeHours.nullable().default(null),
         active: z.boolean().default(true),
       })

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { byId, id, photo } from './fields';
+import { byId, distinct, id, photo } from './fields';
 import { machineText } from './machineText';
 import type { Routes } from './route';
 
@@ -8,10 +8,7 @@ export type PhotoSize = (typeof PHOTO_SIZES)[number];
 
 /** Ids from `POST /media`. */
 export const photoIds = (max: number) =>
-  z
-    .array(id)
-    .max(max, `Add at most ${max} photos.`)
-    .transform(ids => [...new Set(ids.map(each => each.toLowerCase()))]);
+  z.array(id).max(max, `Add at most ${max} photos.`).transform(distinct);
 
 export const mediaRoutes = {
   'POST /media': {

@@ -1,9 +1,10 @@
-import { createHmac, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import { after, DAY_MS, HOUR_MS, MINUTE_MS } from '@homebaker/domain';
 import { sql } from 'kysely';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import { invalid, tooMany } from '../platform/errors';
+import { keyedHash } from '../platform/secrets';
 import { sendMail } from '../providers/mail';
 import type { CodePurpose } from './tables';
 
@@ -18,7 +19,7 @@ const PURPOSE_WORDS: Record<CodePurpose, string> = {
 };
 
 const hashOf = (ctx: Context, email: string, code: string): string =>
-  createHmac('sha256', ctx.config.SESSION_SECRET).update(`code:${email}:${code}`).digest('hex');
+  keyedHash(ctx, `code:${email}:${code}`).toString('hex');
 
 async function refuseTooMany(trx: Db, email: string, now: Date): Promise<void> {
   const sent = await trx

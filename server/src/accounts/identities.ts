@@ -1,10 +1,9 @@
-import { createHmac } from 'node:crypto';
-import { after, MINUTE_MS } from '@homebaker/domain';
+import { MINUTE_MS } from '@homebaker/domain';
 import type { ParsedRequestOf, ResultOf, SocialProvider } from '@homebaker/domain/contract';
-import { EncryptJWT, jwtDecrypt } from 'jose';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import { ApiError, invalid } from '../platform/errors';
+import { seal, unseal } from '../platform/secrets';
 import { exchangeAppleCode, verifyAppleToken, type AppleGrant } from '../providers/apple';
 import { verifyGoogleToken } from '../providers/google';
 import { refusedToken, type ProvedIdentity } from '../providers/idTokens';
@@ -66,26 +65,19 @@ export async function joinIdentity(
   }
 }
 
-const ticketKey = (ctx: Context): Buffer =>
-  createHmac('sha256', ctx.config.SESSION_SECRET).update('ticket').digest();
-
-/** Carries a proved identity to the e-mail step. Encrypted, since it holds Apple's grant. */
+/** Carries a proved identity to the e-mail step. Sealed, since it holds Apple's grant. */
 const ticketFor = (ctx: Context, identity: Identity): Promise<string> =>
-  new EncryptJWT({ identity })
-    .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
-    .setExpirationTime(after(ctx.clock.now(), TICKET_MS))
-    .encrypt(ticketKey(ctx));
+  seal(ctx, 'identity', identity, TICKET_MS);
 
 export async function readTicket(ctx: Context, ticket: string, email: string): Promise<Identity> {
-  const { payload } = await jwtDecrypt<{ identity: Identity }>(ticket, ticketKey(ctx), {
-    currentDate: ctx.clock.now(),
-  }).catch(() => {
+  const identity = await unseal<Identity>(ctx, 'identity', ticket);
+  if (!identity) {
     throw new ApiError(401, 'token_refused', 'That took too long. Please start signing in again.');
-  });
-  if ((payload.identity.email ?? email) !== email) {
+  }
+  if ((identity.email ?? email) !== email) {
     throw invalid('email', 'Use the address of the account that you chose.');
   }
-  return payload.identity;
+  return identity;
 }
 
 /** The account that may be entered with no e-mailed code: the identity's own, or a new one for an address that is surely hers. */

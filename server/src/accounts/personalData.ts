@@ -18,19 +18,6 @@ export async function mustUnlinkApple(db: Db, userId: string): Promise<boolean> 
 }
 
 export const personalData: PersonalData = {
-  async blockers(db, userId) {
-    const operators = await db
-      .selectFrom('users')
-      .select('id')
-      .where('isOperator', '=', true)
-      .where('blockedAt', 'is', null)
-      .limit(2)
-      .execute();
-    return operators.length === 1 && operators[0]?.id === userId
-      ? ['You are the only operator. Add another first.']
-      : [];
-  },
-
   download: async ({ db }, userId) => ({
     profile: await db
       .selectFrom('users')

@@ -1,6 +1,5 @@
 import {
   formatWeight,
-  isTakingOrders,
   leadTimeHoursFor,
   LIMITS,
   linePriceMinor,
@@ -11,7 +10,7 @@ import {
 import type { CartLine, OrderItem } from '@homebaker/domain/contract';
 import { pictureOf } from '../catalogue';
 import { quotedBasket } from '../designs';
-import { loadKitchen, rateMinorOf, type Kitchen } from '../kitchens';
+import { checkTakingOrders, loadKitchen, rateMinorOf, type Kitchen } from '../kitchens';
 import { isAmong, type Db } from '../platform/database';
 import { conflict, forbidden, invalid } from '../platform/errors';
 import { fixedQuery } from '../platform/fixedQuery';
@@ -103,9 +102,7 @@ async function priceCart(db: Db, lines: CartLine[], now: Date, lock: boolean): P
     throw invalid('lines', 'An order comes from one baker.');
   }
   const kitchen = await loadKitchen(db, bakerId, { lock });
-  if (!isTakingOrders(kitchen) || !kitchen.cityIsLive) {
-    throw conflict('baker_unavailable', `${kitchen.kitchenName} is not taking orders right now.`);
-  }
+  checkTakingOrders(kitchen);
   const leadTimeHours = leadTimeHoursFor(kitchen, listings);
   const subtotalMinor = items.reduce((sum, item) => sum + item.priceMinor, 0);
   return {

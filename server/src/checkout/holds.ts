@@ -1,4 +1,4 @@
-import { after, HOLD_MS } from '@homebaker/domain';
+import { after, LONGEST_HOLD_MS } from '@homebaker/domain';
 import { lockOrder, transition } from '../orders';
 import { askTogether, AT_ONCE } from '../payments';
 import type { Context } from '../platform/context';
@@ -17,7 +17,7 @@ async function endHold(ctx: Context, orderId: string): Promise<void> {
     if (!order.holdUntil || order.holdUntil > now) {
       return;
     }
-    const extendedUntil = after(order.createdAt, 2 * HOLD_MS);
+    const extendedUntil = after(order.createdAt, LONGEST_HOLD_MS);
     if (progress === 'in_progress' && now < extendedUntil) {
       await trx.updateTable('orders').set({ holdUntil: extendedUntil }).where('id', '=', order.id).execute();
       await announce(trx, [order.buyerId], ['Order']);

@@ -8,7 +8,6 @@ import { API_PREFIX } from '../platform/api';
 import type { Context } from '../platform/context';
 import { invalid, tooMany } from '../platform/errors';
 import { fixedQuery } from '../platform/fixedQuery';
-import { html } from '../platform/html';
 import { initializeCharge } from '../providers/paystack/charges';
 import { POLL_EVERY_MS } from './verification';
 
@@ -120,13 +119,3 @@ export const paymentPageFor = async (
   returnUrl: returnUrlFor(ctx, order),
   authorizationUrl: order.status === 'pending_payment' ? await openAttempt(ctx, order, email, method) : null,
 });
-
-/** A browser goes on to the order. The app closes its WebView at this address, though Android may show it first. */
-export function returnPage(orderId: string): string {
-  // prettier-ignore
-  return html`<!doctype html>
-<html lang="en"><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
-<meta name="color-scheme" content="light dark"><meta http-equiv="refresh" content="0; url=/orders/${orderId}">
-<title>Back to your order</title><link rel="icon" href="data:,">
-<main><p><a href="/orders/${orderId}">Back to your order</a></p></main></html>`.markup;
-}

@@ -1,10 +1,8 @@
-import { createHmac } from 'node:crypto';
 import type { Context } from '../platform/context';
+import { keyedHash } from '../platform/secrets';
 
 /** Derived, so that Checkout can show it before the order exists. */
 export function pickupCodeFor(ctx: Context, buyerId: string, idempotencyKey: string): string {
-  const digest = createHmac('sha256', ctx.config.SESSION_SECRET)
-    .update(`pickup:${buyerId}:${idempotencyKey}`)
-    .digest();
+  const digest = keyedHash(ctx, `pickup:${buyerId}:${idempotencyKey}`);
   return String(digest.readUIntBE(0, 6) % 1_000_000).padStart(6, '0');
 }

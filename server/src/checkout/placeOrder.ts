@@ -1,5 +1,4 @@
-import { formatMoney, MARKETS, SURPRISE_NEEDS_PHONE } from '@homebaker/domain';
-import { readPhone } from '@homebaker/domain/phone';
+import { formatMoney, SURPRISE_NEEDS_PHONE } from '@homebaker/domain';
 import {
   createOrder,
   findOrder,
@@ -9,9 +8,11 @@ import {
   transition,
   type Payable,
 } from '../orders';
+import { withLockedAccount } from '../platform/accountLock';
 import type { Context } from '../platform/context';
 import { violates, type Db } from '../platform/database';
-import { conflict, invalid, notFound, signedOut } from '../platform/errors';
+import { conflict, invalid, notFound } from '../platform/errors';
+import { storedPhone } from '../platform/phones';
 import { priceBasket } from './basket';
 import { earlierOrders, type OrderRequest } from './earlierOrders';
 import { deliveryFrom, pickupFrom, type Handover } from './handover';
@@ -20,31 +21,18 @@ import { verifyPayments } from './verification';
 
 function phoneIn(ctx: Context, request: OrderRequest, field: 'buyerPhone' | 'recipientPhone'): string | null {
   const typed = request[field];
-  const reading = typed ? readPhone(typed, MARKETS[ctx.config.CURRENCY].country) : null;
-  if (reading && !reading.ok) {
-    throw invalid(field, reading.message);
-  }
-  return reading?.value ?? null;
+  return typed ? storedPhone(ctx, field, typed) : null;
 }
 
-/** A retry may arrive while the first request is still running, and she may be deleting her account. */
-const lockBuyer = (trx: Db, buyerId: string): Promise<{ phone: string | null }> =>
-  trx
-    .selectFrom('users')
-    .select('phone')
-    .where(eb => eb.and({ id: buyerId, deletedAt: null }))
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(signedOut);
-
-/** Locks the buyer, then the kitchen, then orders. A refusal undoes the replacing too. */
+/** With the buyer locked, it locks the kitchen and then orders. A refusal undoes the replacing too. */
 async function takePlace(
   ctx: Context,
   trx: Db,
-  buyerId: string,
+  buyer: { id: string; phone: string | null },
   request: OrderRequest,
   delivery?: Handover,
 ): Promise<Payable> {
-  const buyer = await lockBuyer(trx, buyerId);
+  const buyerId = buyer.id;
   const { same, replaced } = await earlierOrders(trx, buyerId, request);
   if (same) {
     return same;
@@ -128,8 +116,7 @@ export async function findOrCreateOrder(
     const { kitchen } = await priceBasket(ctx.db, buyerId, request, ctx.clock.now());
     delivery = await deliveryFrom(ctx, kitchen, buyerId, request.addressId);
   }
-  return ctx.db
-    .transaction()
-    .execute(trx => takePlace(ctx, trx, buyerId, request, delivery))
-    .catch(explain);
+  return withLockedAccount(ctx.db, buyerId, (trx, buyer) =>
+    takePlace(ctx, trx, buyer, request, delivery),
+  ).catch(explain);
 }

@@ -1,9 +1,10 @@
 import { buyerView, findOrder } from '../orders';
 import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
-import { checkPaymentMethod, paymentPageFor, returnPage } from './paymentPage';
+import { checkPaymentMethod, paymentPageFor } from './paymentPage';
 import { findOrCreateOrder } from './placeOrder';
 import { previewOrder } from './preview';
+import { returnPage } from './returnPage';
 import { verifyPayments } from './verification';
 
 export function routes(api: Api, ctx: Context): void {

@@ -1,4 +1,4 @@
-import { after, DAY_MS, HOLD_MS, MINUTE_MS, type PaymentProgress } from '@homebaker/domain';
+import { after, DAY_MS, LONGEST_HOLD_MS, MINUTE_MS, type PaymentProgress } from '@homebaker/domain';
 import { sql } from 'kysely';
 import { askTogether, AT_ONCE } from '../payments';
 import type { Context } from '../platform/context';
@@ -48,7 +48,6 @@ export async function verifyPayments(ctx: Context, orderId: string): Promise<Pay
 
 export const POLL_EVERY_MS = MINUTE_MS;
 const LATE_POLL_EVERY_MS = 15 * MINUTE_MS;
-const LONGEST_HOLD_MS = 2 * HOLD_MS;
 
 /** Finds payments whose webhook was lost: every minute while the order can be held, then less often for a day. */
 export const pollPayments: Sweep = {

@@ -2,14 +2,13 @@ import {
   drawingOf,
   describeFinish,
   DESIGN_NAMES,
-  isTakingOrders,
   quoteWindow,
   type Point,
   type SlotWindow,
 } from '@homebaker/domain';
 import type { OrderItem } from '@homebaker/domain/contract';
 import { pictureOf } from '../catalogue';
-import { loadKitchen, type Kitchen } from '../kitchens';
+import { checkTakingOrders, loadKitchen, type Kitchen } from '../kitchens';
 import type { Db } from '../platform/database';
 import { conflict } from '../platform/errors';
 import { liveOrderOf, loadBuyersQuote, loadDesign } from './queries';
@@ -50,12 +49,6 @@ function itemFor(design: DesignRow, quote: QuoteRow): OrderItem {
     allergens: quote.allergens,
     priceMinor: quote.priceMinor,
   };
-}
-
-export function checkTakingOrders(kitchen: Kitchen): void {
-  if (!isTakingOrders(kitchen) || !kitchen.cityIsLive) {
-    throw conflict('baker_unavailable', `${kitchen.kitchenName} is not taking orders right now.`);
-  }
 }
 
 /** An accepted quote as Checkout sells it. With `lock`, the design cannot reopen until the transaction ends. */

@@ -3,7 +3,7 @@ import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import { conflict, notFound } from '../platform/errors';
-import { pageOf } from '../platform/pages';
+import { pageOf, pastCursor } from '../platform/pages';
 import { guideAt } from './guide';
 import { closeDesign, reopenDesign } from './lifecycle';
 import { liveOrderOf, loadDesign, withLockedDesign } from './queries';
@@ -50,16 +50,7 @@ export function buyerRoutes(api: Api, ctx: Context): void {
         ];
       })
       .where('buyerId', '=', viewer.id)
-      .$if(cursor !== undefined, page =>
-        page.where(
-          'position',
-          '<',
-          db
-            .selectFrom('designs')
-            .select('position')
-            .where('id', '=', cursor ?? null),
-        ),
-      )
+      .where(pastCursor('designs', ['position'], '<', cursor))
       .orderBy('position', 'desc')
       .limit(limit + 1)
       .execute();

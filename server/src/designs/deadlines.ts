@@ -1,10 +1,8 @@
 import { after, DESIGN_EXPIRY_MS, TAKING_QUOTES } from '@homebaker/domain';
 import type { Sweep } from '../platform/feature';
-import { forEachDue } from '../platform/workers';
+import { forEachDue, SWEEP_ROWS } from '../platform/workers';
 import { closeDesign, reopenDesign } from './lifecycle';
 import { liveOrderOf, withLockedDesign } from './queries';
-
-const BATCH = 200;
 
 export const expireDesigns: Sweep = {
   name: 'expire design requests',
@@ -14,7 +12,7 @@ export const expireDesigns: Sweep = {
       .select('id')
       .where('status', 'in', TAKING_QUOTES)
       .where('requiredAt', '<=', after(ctx.clock.now(), DESIGN_EXPIRY_MS))
-      .limit(BATCH)
+      .limit(SWEEP_ROWS)
       .execute();
     await forEachDue(ctx, due, key =>
       withLockedDesign(ctx.db, key, async (trx, design) => {
@@ -34,7 +32,7 @@ export const reopenUnpaid: Sweep = {
       .selectFrom('designs')
       .select('id')
       .where('payBy', '<=', now)
-      .limit(BATCH)
+      .limit(SWEEP_ROWS)
       .execute();
     await forEachDue(ctx, due, key =>
       withLockedDesign(ctx.db, key, async (trx, design) => {

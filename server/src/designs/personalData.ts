@@ -1,4 +1,5 @@
 import { TAKING_QUOTES } from '@homebaker/domain';
+import { kitchenIdOf } from '../kitchens';
 import { photosOf } from '../media';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
@@ -8,8 +9,6 @@ import { closeDesign } from './lifecycle';
 
 const designIdsOf = (db: Db, userId: string) =>
   db.selectFrom('designs').select('id').where('buyerId', '=', userId);
-const kitchenIdOf = (db: Db, userId: string) =>
-  db.selectFrom('bakers').select('id').where('userId', '=', userId);
 
 async function eraseBuyer(ctx: Context, trx: Db, userId: string): Promise<void> {
   const undecided = await designIdsOf(trx, userId)

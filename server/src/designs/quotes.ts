@@ -7,11 +7,10 @@ import {
   quoteWindow,
 } from '@homebaker/domain';
 import type { ParsedRequestOf } from '@homebaker/domain/contract';
-import { loadDiary, loadKitchen, type Kitchen } from '../kitchens';
+import { checkTakingOrders, loadDiary, loadKitchen, type Kitchen } from '../kitchens';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import { conflict, invalid } from '../platform/errors';
-import { checkTakingOrders } from './basket';
 import { checkTakingQuotes, dropBaker, markTakingQuotes, moveQuotes } from './lifecycle';
 import { announceDesign, cakeName, tellBakers, tellBuyer } from './notices';
 import { findQuote, loadBuyersQuote, withLockedDesign } from './queries';

@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 import { checkRequiredAt, cityAt, LIMITS, TAKING_QUOTES } from '@homebaker/domain';
 import type { ParsedRequestOf } from '@homebaker/domain/contract';
-import { sql } from 'kysely';
 import { claimPhotos } from '../media';
 import { districtAt, liveCities } from '../places';
+import { withLockedAccount } from '../platform/accountLock';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import { conflict, invalid } from '../platform/errors';
@@ -66,9 +66,8 @@ export async function sendDesign(ctx: Context, buyerId: string, request: NewDesi
   }
   const district = await districtAt(ctx, destination);
 
-  return ctx.db.transaction().execute(async trx => {
+  return withLockedAccount(ctx.db, buyerId, async trx => {
     // A retry may arrive while the first request is still running.
-    await sql`select pg_advisory_xact_lock(hashtext(${`designs:${buyerId}`}))`.execute(trx);
     const raced = await sentEarlier(trx, buyerId, request);
     if (raced) {
       return raced;

@@ -8,6 +8,7 @@ import {
   tell,
   type OrderRow,
 } from '../orders';
+import { withLockedAccount } from '../platform/accountLock';
 import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
@@ -58,7 +59,7 @@ export function routes(api: Api, ctx: Context): void {
   });
 
   api.route('POST /orders/:id/disputes', ({ viewer, params, body }) =>
-    ctx.db.transaction().execute(async trx => {
+    withLockedAccount(ctx.db, viewer.id, async trx => {
       const order = await lockOrder(trx, { id: params.id, buyerId: viewer.id });
       const refusal = await whyNotReportable(trx, order, await disputesOf(trx, order.id));
       if (refusal) {

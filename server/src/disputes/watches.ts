@@ -14,6 +14,7 @@ import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import type { Sweep } from '../platform/feature';
 import type { Job } from '../platform/jobs';
+import { SWEEP_ROWS } from '../platform/workers';
 import { endDispute, isAlert } from './end';
 import { openDispute } from './open';
 import { disputesOf } from './queries';
@@ -46,7 +47,7 @@ export const flagOverdue: Sweep = {
       .where('status', 'in', UNDERWAY_STATUSES)
       .where('isOverdue', '=', false)
       .where('slotEnd', '<=', endedBy)
-      .limit(200)
+      .limit(SWEEP_ROWS)
       .execute();
     await withEachLocked(ctx, due, async (trx, order) => {
       if (!isFinal(order.status) && !order.isOverdue && order.slotEnd <= endedBy) {

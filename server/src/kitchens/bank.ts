@@ -2,11 +2,12 @@ import { after, BANK_CHANGE_HOLD_MS, HOUR_MS, type Currency } from '@homebaker/d
 import type { BankAccount } from '@homebaker/domain/contract';
 import { sendCode, spendCode } from '../accounts';
 import { notify } from '../notifications';
+import { withLockedAccount } from '../platform/accountLock';
 import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
 import { invalid } from '../platform/errors';
 import { announce } from '../platform/live';
-import { listBanks } from '../providers/paystack/banks';
+import { findBank } from '../providers/paystack/banks';
 import { PaystackRefusal } from '../providers/paystack/client';
 import { createRecipient, resolveHolderName, type AccountAtBank } from '../providers/paystack/transfers';
 import { countAgainst, type RateLimit } from '../system';
@@ -36,10 +37,7 @@ export async function registerBank(
   ctx: Context,
   account: AccountAtBank & { holderName: string },
 ): Promise<{ payoutRef: string; bankAccount: string }> {
-  const bank = (await listBanks(ctx)).find(({ code }) => code === account.bankCode);
-  if (!bank) {
-    throw invalid('bankCode', 'Choose your bank from the list.');
-  }
+  const bank = await findBank(ctx, account.bankCode);
   const confirmed = await confirmedName(ctx, account);
   const holderName = confirmed ?? account.holderName;
   const kept: BankAccount = {
@@ -67,7 +65,7 @@ export function bankRoutes(api: Api, ctx: Context): void {
     // Paystack first, so that a wrong account number or an outage does not use up her code.
     const columns = await registerBank(ctx, body);
     await spendCode(ctx, viewer.email, 'bank_change', body.code);
-    await ctx.db.transaction().execute(async trx => {
+    await withLockedAccount(ctx.db, viewer.id, async trx => {
       await trx
         .updateTable('bakers')
         .set({ ...columns, payoutsHeldUntil: after(ctx.clock.now(), BANK_CHANGE_HOLD_MS) })

@@ -1,13 +1,14 @@
 import {
   bookingsOf,
   DAY_MS,
+  isTakingOrders,
   scheduleOf,
   type Bookings,
   type Schedule,
   type SlotWindow,
 } from '@homebaker/domain';
 import type { Db } from '../platform/database';
-import { notFound } from '../platform/errors';
+import { conflict, notFound } from '../platform/errors';
 import { fixedQuery } from '../platform/fixedQuery';
 import type { CityRow } from '../places';
 import type { BakerRow, ListingRow } from './tables';
@@ -37,6 +38,16 @@ export async function loadKitchen(db: Db, bakerId: string, { lock = false } = {}
     throw notFound('baker');
   }
   return kitchen;
+}
+
+/** Her kitchen's id, as a query or a subquery. */
+export const kitchenIdOf = (db: Db, userId: string) =>
+  db.selectFrom('bakers').select('id').where('userId', '=', userId);
+
+export function checkTakingOrders(kitchen: Kitchen): void {
+  if (!isTakingOrders(kitchen) || !kitchen.cityIsLive) {
+    throw conflict('baker_unavailable', `${kitchen.kitchenName} is not taking orders right now.`);
+  }
 }
 
 const takenSlots = fixedQuery((db, { bakerId, from, until }: { bakerId: string; from: Date; until: Date }) =>

@@ -94,7 +94,7 @@ export function listingRoutes(api: Api, ctx: Context): void {
       await releasePhotos(ctx, trx, before?.photoIds ?? [], terms.photoIds);
       const columns = {
         ...terms,
-        allergens: [...new Set(terms.allergens)],
+
         pricePerKgMinor: soldBy === 'weight' ? priceMinor : null,
         pricePerUnitMinor: soldBy === 'unit' ? priceMinor : null,
       };

@@ -1,12 +1,13 @@
-import { blurPin, cityAt, FULFILMENT_MESSAGE, localDate, MARKETS, type Point } from '@homebaker/domain';
+import { blurPin, cityAt, FULFILMENT_MESSAGE, localDate, type Point } from '@homebaker/domain';
 import type { ParsedRequestOf } from '@homebaker/domain/contract';
-import { readPhone } from '@homebaker/domain/phone';
 import { releasePhotos } from '../media';
+import { withLockedAccount } from '../platform/accountLock';
 import type { Api, Viewer } from '../platform/api';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import { conflict, invalid } from '../platform/errors';
 import { announce } from '../platform/live';
+import { storedPhone } from '../platform/phones';
 import { registerBank } from './bank';
 import { refuseStrandedOrders } from './hoursChange';
 import { loadKitchen } from './kitchen';
@@ -15,14 +16,6 @@ import { ownView } from './view';
 
 type Application = ParsedRequestOf<'POST /kitchen'>['body'];
 type Changes = ParsedRequestOf<'PATCH /kitchen'>['body'];
-
-function phoneOf(ctx: Context, typed: string): string {
-  const phone = readPhone(typed, MARKETS[ctx.config.CURRENCY].country);
-  if (!phone.ok) {
-    throw invalid('phone', phone.message);
-  }
-  return phone.value;
-}
 
 async function placeOf(db: Db, pin: Point): Promise<Point & { cityId: string }> {
   const cities = await db.selectFrom('cities').selectAll().execute();
@@ -54,13 +47,13 @@ async function apply(ctx: Context, viewer: Viewer, application: Application): Pr
   checkFulfilment(details);
   const columns = {
     ...details,
-    phone: phoneOf(ctx, details.phone),
+    phone: storedPhone(ctx, 'phone', details.phone),
     ...(await placeOf(ctx.db, pin)),
     ...(await registerBank(ctx, { bankCode, accountNumber, holderName })),
     exactAddress: JSON.stringify({ ...pin, line: addressLine, notes: addressNotes }),
     hours: JSON.stringify(details.hours),
   };
-  return ctx.db.transaction().execute(async trx => {
+  return withLockedAccount(ctx.db, viewer.id, async trx => {
     const kitchen = await trx
       .insertInto('bakers')
       .values({ ...columns, userId: viewer.id, status: 'pending', createdAt: ctx.clock.now() })
@@ -88,7 +81,7 @@ async function change(ctx: Context, trx: Db, bakerId: string, changes: Changes):
     .set({
       ...details,
       ...(pin && (await placeOf(trx, pin))),
-      phone: details.phone === undefined ? undefined : phoneOf(ctx, details.phone),
+      phone: details.phone === undefined ? undefined : storedPhone(ctx, 'phone', details.phone),
       exactAddress: JSON.stringify({
         ...address,
         ...pin,
@@ -112,7 +105,7 @@ export function profileRoutes(api: Api, ctx: Context): void {
   api.route('GET /kitchen', ({ viewer }) => ownView(ctx, viewer.kitchenId));
 
   api.route('PATCH /kitchen', async ({ viewer, body }) => {
-    await ctx.db.transaction().execute(trx => change(ctx, trx, viewer.kitchenId, body));
+    await withLockedAccount(ctx.db, viewer.id, trx => change(ctx, trx, viewer.kitchenId, body));
     return ownView(ctx, viewer.kitchenId);
   });
 

@@ -1,14 +1,15 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { timingSafeEqual } from 'node:crypto';
 import { HOUR_MS } from '@homebaker/domain';
 import type { Photo } from '@homebaker/domain/contract';
 import { API_PREFIX } from '../platform/api';
 import type { Context } from '../platform/context';
+import { keyedHash } from '../platform/secrets';
 
 /** A path stays the same within one window, so that phones can cache it, and works until the next one ends. */
 const WINDOW_MS = 12 * HOUR_MS;
 
 const signatureOf = (ctx: Context, id: string, until: number | string): string =>
-  createHmac('sha256', ctx.config.SESSION_SECRET).update(`photo ${id} ${until}`).digest('base64url');
+  keyedHash(ctx, `photo:${id}:${until}`).toString('base64url');
 
 const photoAt = (id: string, query = ''): Photo => ({
   id,

@@ -62,3 +62,22 @@ test('a removed photo stays for whatever else uses it, and can be put back', asy
     'public',
   ]);
 });
+
+test('a photo of a finished order that the baker replaces is deleted a day later', async () => {
+  const { bakery, baker, stateOf } = await openShop();
+  const order = await bakery.paidOrder({ baker });
+  await bakery.steps(order, 'accept', 'start_baking', 'mark_ready');
+  const [wrong, right] = [await uploadPhoto(bakery, baker), await uploadPhoto(bakery, baker)];
+  for (const { id } of [wrong, right]) {
+    await baker.put(`/kitchen/orders/${order.id}/photo`, { photoId: id });
+  }
+  await bakery.settle();
+  await bakery.advance({ days: 1 });
+  expect([await stateOf(wrong), await stateOf(right)]).toEqual(['gone', 'private']);
+});
+
+test('a photo’s id means the same in capitals, and counts once', async () => {
+  const { bakery, baker, save } = await openShop();
+  const { id } = await uploadPhoto(bakery, baker);
+  expect((await save.kitchen([id.toUpperCase(), id])).body.photos).toMatchObject([{ id }]);
+});

@@ -2,6 +2,7 @@ import multipart from '@fastify/multipart';
 import { after, DAY_MS, LIMITS } from '@homebaker/domain';
 import { PHOTO_SIZES } from '@homebaker/domain/contract';
 import type { FastifyError, FastifyRequest } from 'fastify';
+import { withLockedAccount } from '../platform/accountLock';
 import type { Api, Viewer } from '../platform/api';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
@@ -54,9 +55,8 @@ export async function routes(api: Api, ctx: Context): Promise<void> {
       await checkQuota(ctx.db, viewer, createdAt);
       const renditions = await renditionsOf(await readUpload(request));
       // The row comes first, so that the sweep finds the files of an upload that fails halfway.
-      const { id } = await ctx.db.transaction().execute(async trx => {
-        // Counted again under a lock, for uploads that were sent together.
-        await trx.selectFrom('users').select('id').where('id', '=', viewer.id).forNoKeyUpdate().execute();
+      const { id } = await withLockedAccount(ctx.db, viewer.id, async trx => {
+        // Counted again under the lock, for uploads that were sent together.
         await checkQuota(trx, viewer, createdAt);
         return trx
           .insertInto('photos')

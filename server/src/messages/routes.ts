@@ -1,15 +1,16 @@
 import { photosOf } from '../media';
 import { withdrawNotices } from '../notifications';
+import { withLockedAccount } from '../platform/accountLock';
 import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import { announce } from '../platform/live';
-import { pageOf } from '../platform/pages';
+import { pageOf, pastCursor } from '../platform/pages';
 import { linkTo, partiesOf } from './conversation';
 import type { MessageRow } from './tables';
 import { writeMessage } from './writing';
 
-const positionOf = (db: Db, id = '') => db.selectFrom('messages').select('position').where('id', '=', id);
+const positionOf = (db: Db, id: string) => db.selectFrom('messages').select('position').where('id', '=', id);
 
 async function countUnread(db: Db, orderId: string, userId: string): Promise<number> {
   const { count } = await db
@@ -45,7 +46,7 @@ export function routes(api: Api, ctx: Context): void {
       .selectFrom('messages')
       .selectAll()
       .where('orderId', '=', params.id)
-      .$if(cursor !== undefined, query => query.where('position', '<', positionOf(ctx.db, cursor)))
+      .where(pastCursor('messages', ['position'], '<', cursor))
       .orderBy('position', 'desc')
       .limit(limit + 1)
       .execute();
@@ -57,7 +58,7 @@ export function routes(api: Api, ctx: Context): void {
 
   api.route('POST /orders/:id/messages', async ({ viewer, params, body }) =>
     viewOf(
-      await ctx.db.transaction().execute(trx => writeMessage(ctx, trx, params.id, viewer.id, body)),
+      await withLockedAccount(ctx.db, viewer.id, trx => writeMessage(ctx, trx, params.id, viewer.id, body)),
       viewer.id,
     ),
   );

@@ -2,14 +2,13 @@ import { after, formatTime, MINUTE_MS } from '@homebaker/domain';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import type { Sweep } from '../platform/feature';
-import { forEachDue } from '../platform/workers';
+import { forEachDue, SWEEP_ROWS } from '../platform/workers';
 import { closeOrder } from './money';
 import { tell } from './tell';
 import { lockOrder, updateOrder } from './queries';
 import type { OrderRow } from './tables';
 import { transition } from './transition';
 
-const BATCH = 200;
 const REMIND_BEFORE_MS = 15 * MINUTE_MS;
 
 /** Each in its own transaction. The order may have moved on since it was found, so `act` looks again. */
@@ -30,7 +29,7 @@ export const declineUnanswered: Sweep = {
       .select('id')
       .where('status', '=', 'placed')
       .where('acceptBy', '<=', ctx.clock.now())
-      .limit(BATCH)
+      .limit(SWEEP_ROWS)
       .execute();
     await withEachLocked(ctx, due, async (trx, order) => {
       if (order.status === 'placed') {
@@ -51,7 +50,7 @@ export const remindBakers: Sweep = {
       .where('acceptBy', '>', now)
       .where('acceptBy', '<=', after(now, REMIND_BEFORE_MS))
       .where('isReminded', '=', false)
-      .limit(BATCH)
+      .limit(SWEEP_ROWS)
       .execute();
     await withEachLocked(ctx, due, async (trx, order) => {
       if (order.status === 'placed' && order.acceptBy && !order.isReminded) {
@@ -75,7 +74,7 @@ export const closeFinished: Sweep = {
       .where('closedAt', 'is', null)
       .where('closesAt', '<=', ctx.clock.now())
       .where('isDisputed', '=', false)
-      .limit(BATCH)
+      .limit(SWEEP_ROWS)
       .execute();
     await withEachLocked(ctx, due, async (trx, order) => {
       if (!order.closedAt && !order.isDisputed) {

@@ -1,10 +1,8 @@
 import { FINAL_STATUSES, plural } from '@homebaker/domain';
 import { sql } from 'kysely';
+import { kitchenIdOf } from '../kitchens';
 import type { Db } from '../platform/database';
 import type { PersonalData } from '../platform/feature';
-
-const kitchenOf = (db: Db, userId: string) =>
-  db.selectFrom('bakers').select('id').where('userId', '=', userId);
 
 /** The ids of the orders that someone bought or baked, as a subquery. */
 export const ordersOfParty = (db: Db, userId: string) =>
@@ -12,7 +10,7 @@ export const ordersOfParty = (db: Db, userId: string) =>
     .selectFrom('orders')
     .select('id')
     .where('buyerId', '=', userId)
-    .unionAll(db.selectFrom('orders').select('id').where('bakerId', 'in', kitchenOf(db, userId)));
+    .unionAll(db.selectFrom('orders').select('id').where('bakerId', 'in', kitchenIdOf(db, userId)));
 
 const itemsWith = (blanks: ReturnType<typeof sql>) =>
   sql<string>`(select jsonb_agg(item || ${blanks} order by place) from jsonb_array_elements(items) with ordinality as lines (item, place))`;
@@ -55,7 +53,7 @@ export const personalData: PersonalData = {
         .where('buyerId', '=', userId)
         .execute(),
       kitchenOrders: await orders
-        .where('bakerId', 'in', kitchenOf(db, userId))
+        .where('bakerId', 'in', kitchenIdOf(db, userId))
         .where('paymentId', 'is not', null)
         .execute(),
     };
@@ -85,7 +83,7 @@ export const personalData: PersonalData = {
       .set({ address: null, addressId: null, area: '', distanceKm: null })
       .where('fulfilment', '=', 'delivery')
       .execute();
-    const baked = trx.updateTable('orders').where('bakerId', 'in', kitchenOf(trx, userId));
+    const baked = trx.updateTable('orders').where('bakerId', 'in', kitchenIdOf(trx, userId));
     await baked
       .set({ items: itemsWith(WITHOUT_PHOTO), kitchenName: 'A former baker', readyPhotoId: null })
       .execute();

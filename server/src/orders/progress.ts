@@ -1,5 +1,5 @@
 import { after, canRunLate, formatTime, MINUTE_MS } from '@homebaker/domain';
-import { claimPhotos } from '../media';
+import { claimPhotos, releasePhotos } from '../media';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import { updateOrder } from './queries';
@@ -29,7 +29,7 @@ export async function markRunningLate(
 }
 
 export async function setReadyPhoto(
-  _ctx: Context,
+  ctx: Context,
   trx: Db,
   order: OrderRow,
   bakerUserId: string,
@@ -39,6 +39,7 @@ export async function setReadyPhoto(
     throw statusChanged();
   }
   await claimPhotos(trx, bakerUserId, [photoId], 'private');
+  await releasePhotos(ctx, trx, order.readyPhotoId ? [order.readyPhotoId] : [], [photoId]);
   await announceOrder(trx, order);
   return updateOrder(trx, order, { readyPhotoId: photoId });
 }

@@ -1,7 +1,7 @@
 import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
-import { conflict, invalid, notFound } from '../platform/errors';
-import { listBanks } from '../providers/paystack/banks';
+import { conflict, notFound } from '../platform/errors';
+import { findBank, listBanks } from '../providers/paystack/banks';
 import { redirectRefund } from '../providers/paystack/refunds';
 import { recordRefundNews } from './refundNews';
 import { webhookRoutes } from './webhook';
@@ -25,10 +25,7 @@ export async function routes(api: Api, ctx: Context): Promise<void> {
     if (refund.isFrozen || refund.coveredMinor >= refund.amountMinor) {
       throw conflict('refund_frozen', 'Your bank is handling this payment, so we cannot refund it as well.');
     }
-    const bank = (await listBanks(ctx)).find(({ code }) => code === body.bankCode);
-    if (!bank) {
-      throw invalid('bankCode', 'Choose your bank from the list.');
-    }
+    const bank = await findBank(ctx, body.bankCode);
     const account = { currency: refund.currency, accountNumber: body.accountNumber, bankId: bank.id };
     await recordRefundNews(ctx, refund, await redirectRefund(ctx, refund.providerRef, account));
   });

@@ -4,7 +4,7 @@ import { loadKitchen } from '../kitchens';
 import type { Context } from '../platform/context';
 import type { Sweep } from '../platform/feature';
 import type { Job } from '../platform/jobs';
-import { forEachDue } from '../platform/workers';
+import { forEachDue, SWEEP_ROWS } from '../platform/workers';
 import { PaystackRefusal } from '../providers/paystack/client';
 import { createTransfer, findTransfer } from '../providers/paystack/transfers';
 import { destinationOf, holdOn } from './holds';
@@ -82,7 +82,16 @@ export const checkPayouts: Sweep = {
     const due = await ctx.db
       .updateTable('payouts')
       .set({ nextCheckAt: after(now, CHECK_EVERY_MS) })
-      .where('nextCheckAt', '<=', now)
+      .where('id', 'in', eb =>
+        eb
+          .selectFrom('payouts')
+          .select('id')
+          .where('nextCheckAt', '<=', now)
+          .orderBy('nextCheckAt')
+          .limit(SWEEP_ROWS)
+          .forNoKeyUpdate()
+          .skipLocked(),
+      )
       .returning('id')
       .execute();
     await forEachDue(ctx, due, payout => deliver(ctx, payout.id));

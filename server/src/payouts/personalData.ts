@@ -1,13 +1,10 @@
-import type { Db } from '../platform/database';
+import { kitchenIdOf } from '../kitchens';
 import type { PersonalData } from '../platform/feature';
 import { balancesOf } from './earnings';
 
-const kitchenOf = (db: Db, userId: string) =>
-  db.selectFrom('bakers').select('id').where('userId', '=', userId);
-
 export const personalData: PersonalData = {
   async blockers(db, userId) {
-    const kitchen = await kitchenOf(db, userId).executeTakeFirst();
+    const kitchen = await kitchenIdOf(db, userId).executeTakeFirst();
     if (!kitchen) {
       return [];
     }
@@ -21,7 +18,7 @@ export const personalData: PersonalData = {
     payouts: await db
       .selectFrom('payouts')
       .select(['amountMinor', 'status', 'destination', 'createdAt'])
-      .where('bakerId', 'in', kitchenOf(db, userId))
+      .where('bakerId', 'in', kitchenIdOf(db, userId))
       .orderBy('position')
       .execute(),
   }),
@@ -29,7 +26,7 @@ export const personalData: PersonalData = {
     await trx
       .updateTable('payouts')
       .set({ destination: '', problem: '' })
-      .where('bakerId', 'in', kitchenOf(trx, userId))
+      .where('bakerId', 'in', kitchenIdOf(trx, userId))
       .execute();
   },
 };

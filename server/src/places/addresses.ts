@@ -1,9 +1,10 @@
 import { LIMITS } from '@homebaker/domain';
 import type { ParsedRequestOf } from '@homebaker/domain/contract';
+import { withLockedAccount } from '../platform/accountLock';
 import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
-import { conflict, notFound, signedOut } from '../platform/errors';
+import { conflict, notFound } from '../platform/errors';
 import type { PersonalData } from '../platform/feature';
 import { announce } from '../platform/live';
 import { areaAt } from './areas';
@@ -38,14 +39,7 @@ export function addressRoutes(api: Api, ctx: Context): void {
 
   api.route('POST /addresses', async ({ viewer, body }) => {
     const address = await withArea(ctx, body);
-    return ctx.db.transaction().execute(async trx => {
-      await trx
-        .selectFrom('users')
-        .select('id')
-        .where('id', '=', viewer.id)
-        .where('deletedAt', 'is', null)
-        .forNoKeyUpdate()
-        .executeTakeFirstOrThrow(signedOut);
+    return withLockedAccount(ctx.db, viewer.id, async trx => {
       const saved = await addressesOf(trx, viewer.id);
       // A retry after a lost reply.
       const same = saved.find(row => OWN_FIELDS.every(field => row[field] === body[field]));

@@ -46,6 +46,9 @@ export async function catchUp(ctx: Context, { early = false } = {}): Promise<voi
   while (await ctx.jobs.runNext(ctx, early)) {}
 }
 
+/** How many rows a sweep takes in one round, so that a backlog never holds up a stop. */
+export const SWEEP_ROWS = 200;
+
 /** Works through what a sweep found, so that one failure does not hold up the rest. */
 export async function forEachDue<Row>(
   ctx: Context,

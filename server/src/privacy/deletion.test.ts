@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
 import { ALL_DAY, everyDay } from '@homebaker/domain';
 import { openBakery } from '@homebaker/sandbox/testing';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { putQuote, sentDesign } from '../designs/designs.test-kit';
+import { designRequest, putQuote, sentDesign } from '../designs/designs.test-kit';
 import { fetchPhoto, uploadPhoto } from '../media/photos.test-kit';
 
 const PIN = { lat: 6.512345, lng: 3.376789 };
@@ -193,7 +194,52 @@ test('deletion waits for an order and then its refund, says why, and changes not
 test('the only operator cannot delete herself', async () => {
   const bakery = await openBakery();
   const first = await bakery.operator();
-  expect((await first.delete('/me')).body.message).toContain('only operator');
+  expect((await first.delete('/me')).body.message).toBe(
+    'Homebaker needs at least one operator. Add another first.',
+  );
   await bakery.operator();
   await ok(first.delete('/me'));
+});
+
+/** The request is let in, and her account is deleted before its body arrives. */
+async function overtakenByDeletion(bakery, person, method, path, body) {
+  async function* lateBody() {
+    await ok(person.delete('/me'));
+    yield JSON.stringify(body);
+  }
+  const response = await bakery.http.inject({
+    method,
+    url: `/api/v1${path}`,
+    headers: {
+      authorization: `Bearer ${person.token}`,
+      'content-type': 'application/json',
+      'transfer-encoding': 'chunked',
+    },
+    payload: Readable.from(lateBody(), { objectMode: false }),
+  });
+  return response.statusCode;
+}
+
+test('a request that her deletion overtakes saves nothing', async () => {
+  const bakery = await openBakery();
+  const [reviewed, written, reported] = [
+    await bakery.completedOrder(),
+    await bakery.completedOrder(),
+    await bakery.completedOrder(),
+  ];
+  const reminder = { name: HER.name, occasion: 'birthday', month: 3, day: 1 };
+  const requests = [
+    [await bakery.buyer(), 'POST', '/addresses', { label: 'Home', line: LINE }],
+    [await bakery.buyer(), 'PUT', `/reminders/${randomUUID()}`, reminder],
+    [await bakery.buyer(), 'POST', '/designs', designRequest({ notes: SAID })],
+    [await bakery.buyer(), 'POST', '/kitchen', APPLICATION],
+    [await bakery.baker(), 'PATCH', '/kitchen', { story: SAID }],
+    [reviewed.buyer, 'POST', `/orders/${reviewed.id}/review`, { stars: 5, text: SAID }],
+    [written.buyer, 'POST', `/orders/${written.id}/messages`, { text: SAID }],
+    [reported.buyer, 'POST', `/orders/${reported.id}/disputes`, { text: SAID }],
+  ];
+  for (const request of requests) {
+    expect.soft(await overtakenByDeletion(bakery, ...request), request[2]).toBe(401);
+  }
+  expect(await placesHolding(bakery, TRACES)).toEqual([]);
 });

@@ -1,9 +1,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { freePorts } from '@homebaker/sandbox/freePort';
 import { AwsClient } from 'aws4fetch';
 import { expect, onTestFinished, vi } from 'vitest';
 
@@ -12,14 +12,6 @@ export const { SEAWEEDFS } = process.env;
 
 const KEYS = { accessKeyId: 'test-key', secretAccessKey: 'test-secret' };
 const PORT_FLAGS = ['s3', 'master', 'volume', 'filer'].flatMap(part => [`${part}.port`, `${part}.port.grpc`]);
-
-async function freePorts(count) {
-  const probes = Array.from({ length: count }, () => createServer().listen(0, '127.0.0.1'));
-  await Promise.all(probes.map(probe => once(probe, 'listening')));
-  const ports = probes.map(probe => probe.address().port);
-  await Promise.all(probes.map(probe => new Promise(resolve => probe.close(resolve))));
-  return ports;
-}
 
 /** A real S3 server on loopback with one empty bucket, until the test ends. `env` points a server at it. */
 export async function startBucket() {

@@ -3,7 +3,7 @@ import { mutedKindsOf, notify } from '../notifications';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import type { Sweep } from '../platform/feature';
-import { forEachDue } from '../platform/workers';
+import { forEachDue, SWEEP_ROWS } from '../platform/workers';
 import { nextNudge, nextOccasion, NUDGE_DAYS_BEFORE } from './dates';
 
 async function nudge(ctx: Context, trx: Db, id: string): Promise<void> {
@@ -50,7 +50,7 @@ export const sendNudges: Sweep = {
       .select('id')
       .where('nudgeAt', '<=', ctx.clock.now())
       .orderBy('nudgeAt')
-      .limit(100)
+      .limit(SWEEP_ROWS)
       .execute();
     await forEachDue(ctx, due, ({ id }) => ctx.db.transaction().execute(trx => nudge(ctx, trx, id)));
   },

@@ -1,3 +1,4 @@
+import { withLockedAccount } from '../platform/accountLock';
 import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
 import { conflict, notFound } from '../platform/errors';
@@ -20,8 +21,7 @@ export function routes(api: Api, ctx: Context): void {
   });
 
   api.route('PUT /reminders/:id', ({ viewer, params: { id }, body }) =>
-    ctx.db.transaction().execute(async trx => {
-      await trx.selectFrom('users').select('id').where('id', '=', viewer.id).forNoKeyUpdate().execute();
+    withLockedAccount(ctx.db, viewer.id, async trx => {
       const others = await trx
         .selectFrom('reminders')
         .select('id')

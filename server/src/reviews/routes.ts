@@ -1,8 +1,9 @@
 import { findOrder } from '../orders';
+import { withLockedAccount } from '../platform/accountLock';
 import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
 import { notFound } from '../platform/errors';
-import { pageOf } from '../platform/pages';
+import { pageOf, pastCursor } from '../platform/pages';
 import { selectReviews, viewOf } from './views';
 import { replyToReview, writeReview } from './writing';
 
@@ -27,7 +28,7 @@ export function routes(api: Api, ctx: Context): void {
   });
 
   api.route('POST /orders/:id/review', async ({ viewer, params, body }) => {
-    await db.transaction().execute(trx => writeReview(ctx, trx, params.id, viewer.id, body));
+    await withLockedAccount(db, viewer.id, trx => writeReview(ctx, trx, params.id, viewer.id, body));
     return viewOf(await ofOrder(params.id).executeTakeFirstOrThrow());
   });
 
@@ -45,22 +46,11 @@ export function routes(api: Api, ctx: Context): void {
 
   api.route('GET /bakers/:id/reviews', async ({ params, query: { cursor, limit } }) => {
     await ratingOf(params.id);
-    const last = db
-      .selectFrom('reviews')
-      .select(['createdAt', 'position'])
-      .where('id', '=', cursor ?? null);
+
     const rows = await selectReviews(db)
       .where('reviews.bakerId', '=', params.id)
       .where('reviews.hiddenAt', 'is', null)
-      .$if(cursor !== undefined, query =>
-        query.where(eb =>
-          eb(
-            eb.refTuple('reviews.createdAt', 'reviews.position'),
-            '<',
-            last.$asTuple('createdAt', 'position'),
-          ),
-        ),
-      )
+      .where(pastCursor('reviews', ['createdAt', 'position'], '<', cursor))
       .orderBy('reviews.createdAt', 'desc')
       .orderBy('reviews.position', 'desc')
       .limit(limit + 1)
@@ -69,7 +59,7 @@ export function routes(api: Api, ctx: Context): void {
   });
 
   api.route('POST /reviews/:id/reply', async ({ viewer, params, body }) => {
-    await db.transaction().execute(trx => replyToReview(ctx, trx, params.id, viewer, body.text));
+    await withLockedAccount(db, viewer.id, trx => replyToReview(ctx, trx, params.id, viewer, body.text));
     return viewOf(await selectReviews(db).where('reviews.id', '=', params.id).executeTakeFirstOrThrow());
   });
 }

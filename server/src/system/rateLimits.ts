@@ -1,10 +1,11 @@
-import { createHmac } from 'node:crypto';
 import { after } from '@homebaker/domain';
 import { sql } from 'kysely';
 import type { Context } from '../platform/context';
 import { tooMany } from '../platform/errors';
 import type { Sweep } from '../platform/feature';
+import { keyedHash } from '../platform/secrets';
 
+/** An exact limit on one costly or sensitive action. The rough ceiling on all requests is `countRequest`. */
 export interface RateLimit {
   name: string;
   max: number;
@@ -19,9 +20,7 @@ export interface RateLimit {
 export async function countAgainst(ctx: Context, limit: RateLimit, who: string): Promise<void> {
   const now = ctx.clock.now();
   const resetsAt = after(now, limit.windowMs);
-  const key = createHmac('sha256', ctx.config.SESSION_SECRET)
-    .update(`limit:${limit.name}:${who}`)
-    .digest('hex');
+  const key = keyedHash(ctx, `limit:${limit.name}:${who}`).toString('hex');
   const { count } = await ctx.db
     .insertInto('rateLimits')
     .values({ key, count: 1, resetsAt })

@@ -1,6 +1,7 @@
 import { DAY_MS, type Currency } from '@homebaker/domain';
 import { z } from 'zod';
 import { perServer, type Context } from '../../platform/context';
+import { invalid } from '../../platform/errors';
 import { listPaystack } from './client';
 
 const bank = z.object({
@@ -38,4 +39,12 @@ export async function listBanks(ctx: Context): Promise<Bank[]> {
     cache.untilMs = nowMs + DAY_MS;
   }
   return cache.banks;
+}
+
+export async function findBank(ctx: Context, bankCode: string): Promise<Bank> {
+  const found = (await listBanks(ctx)).find(({ code }) => code === bankCode);
+  if (!found) {
+    throw invalid('bankCode', 'Choose your bank from the list.');
+  }
+  return found;
 }

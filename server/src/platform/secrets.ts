@@ -1,0 +1,30 @@
+import { createHmac } from 'node:crypto';
+import { after } from '@homebaker/domain';
+import { EncryptJWT, jwtDecrypt } from 'jose';
+import type { Context } from './context';
+
+/** Only this deployment can work it out. Start the text with its purpose, so that one use cannot stand in for another. */
+export const keyedHash = (ctx: Context, text: string): Buffer =>
+  createHmac('sha256', ctx.config.SESSION_SECRET).update(text).digest();
+
+type Purpose = 'identity' | 'download';
+
+/** A ticket whose holder can neither read nor change it. */
+export const seal = (ctx: Context, purpose: Purpose, content: object, validForMs: number): Promise<string> =>
+  new EncryptJWT({ content })
+    .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
+    .setExpirationTime(after(ctx.clock.now(), validForMs))
+    .encrypt(keyedHash(ctx, `ticket:${purpose}`));
+
+/** Gives nothing for a ticket that has expired, or that we did not seal for this purpose. */
+export const unseal = <Content>(
+  ctx: Context,
+  purpose: Purpose,
+  ticket: string,
+): Promise<Content | undefined> =>
+  jwtDecrypt<{ content: Content }>(ticket, keyedHash(ctx, `ticket:${purpose}`), {
+    currentDate: ctx.clock.now(),
+  }).then(
+    ({ payload }) => payload.content,
+    () => undefined,
+  );
