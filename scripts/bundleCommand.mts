@@ -1,9 +1,19 @@
 import { cp } from 'node:fs/promises';
 import { build } from 'esbuild';
-import manifest from '../package.json' with { type: 'json' };
 
-// Hundreds of small modules, which Node would take a third of the start to find and link.
-const INLINED = ['kysely', 'zod', 'jose', 'fastify-type-provider-zod'];
+// These have native code or files of their own, or load on first use. The rest are inlined, since finding and
+// linking their thousand small modules would take a third of the start.
+const EXTERNAL = [
+  '@bugsnag/node',
+  '@electric-sql/pglite',
+  'fs-native-extensions',
+  'google-auth-library',
+  'nodemailer',
+  'prom-client',
+  'sharp',
+  'smtp-server',
+  'undici',
+];
 
 /** Writes `homebaker.mjs`. The folder must be inside the project, where its dependencies are found. */
 export async function bundleCommand(folder: string): Promise<void> {
@@ -20,7 +30,7 @@ export async function bundleCommand(folder: string): Promise<void> {
     banner: {
       js: `import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);`,
     },
-    external: Object.keys(manifest.dependencies).filter(name => !INLINED.includes(name)),
+    external: EXTERNAL,
   });
 }
 

@@ -12,7 +12,7 @@ export function bakerPageOf(
   place: Point | undefined,
 ): ResultOf<'GET /bakers/:id'> {
   const { baker, city } = kitchen;
-  const listings = new Map(baker.listings.map(listing => [listing.productId, listing]));
+  const listings = new Map(kitchen.listings.map(listing => [listing.productId, listing]));
   const shelves = market.catalogue.categories.map(({ id, name, products }) => ({
     category: id,
     name,

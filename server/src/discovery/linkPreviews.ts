@@ -21,8 +21,8 @@ const PREVIEWS: Record<string, (market: Market, id: string) => Preview | undefin
     return product && { title: product.name, description: product.description, picture: product.picture };
   },
   bakers({ catalogue, kitchens }, id) {
-    const baker = kitchens.get(id)?.baker;
-    const [product] = baker?.listings.flatMap(listing => catalogue.byId.get(listing.productId) ?? []) ?? [];
+    const { baker, listings = [] } = kitchens.get(id) ?? {};
+    const [product] = listings.flatMap(listing => catalogue.byId.get(listing.productId) ?? []);
     return (
       baker && {
         title: baker.kitchenName,

@@ -54,7 +54,13 @@ function openBus(connectionString: string): ReturnType<Database['openBus']> {
 }
 
 export function connectPostgres(connectionString: string): Database {
-  const pool = new pg.Pool({ connectionString, max: 10, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString,
+    max: 10,
+    connectionTimeoutMillis: 10_000,
+    // Compiling a query takes PostgreSQL longer than running any of ours.
+    onConnect: client => client.query('set jit = off'),
+  });
   // The pool replaces a broken connection, and a query that was using it fails by itself.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));

@@ -26,7 +26,13 @@ export async function readCatalogue(db: Db): Promise<Catalogue> {
     .execute();
   const products = rows.map(row => ({ ...row, picture: pictureOf(row.drawing, row.photoIds) }));
   const names = new Map(products.map(product => [product.category, product.categoryName]));
-  let match: Catalogue['matching'] | undefined;
+  const match = createMatcher(products, product => [
+    { text: product.name, weight: 8 },
+    { text: product.categoryName, weight: 8 },
+    { text: product.flavours.join(' '), weight: 4 },
+    { text: product.occasions.join(' '), weight: 2 },
+    { text: product.description, weight: 1 },
+  ]);
   return {
     categories: [...names].map(([id, name]) => ({
       id,
@@ -34,15 +40,6 @@ export async function readCatalogue(db: Db): Promise<Catalogue> {
       products: products.filter(product => product.category === id),
     })),
     byId: new Map(products.map(product => [product.id, product])),
-    matching(text) {
-      match ??= createMatcher(products, product => [
-        { text: product.name, weight: 8 },
-        { text: product.categoryName, weight: 8 },
-        { text: product.flavours.join(' '), weight: 4 },
-        { text: product.occasions.join(' '), weight: 2 },
-        { text: product.description, weight: 1 },
-      ]);
-      return text === '' ? products : match(text);
-    },
+    matching: text => (text === '' ? products : match(text)),
   };
 }

@@ -2,12 +2,13 @@ import { bookingsOf, earliestSlotMs, leadTimeHoursFor, orderingWindow, scheduleO
 import type { loadDiary } from '../../kitchens';
 import type { CityRow } from '../../places';
 import { periodAt } from './period';
-import type { KitchenRow, Listing } from './rows';
+import { parseListings, type KitchenRow, type Listing } from './rows';
 
 type Diary = Awaited<ReturnType<typeof loadDiary>>;
 
 /** An approved kitchen as it was last read. Any change replaces it, so what it remembers is never stale. */
 export class Kitchen {
+  private parsedListings?: Listing[];
   private diary?: Diary;
   private readonly slotByLeadTime = new Map<number, number | null>();
   private slotsPeriod = 0;
@@ -16,6 +17,13 @@ export class Kitchen {
     readonly baker: KitchenRow,
     readonly city: CityRow,
   ) {}
+
+  /** Parsed on first use, so that a start does not wait for every city's. The text is then let go. */
+  get listings(): Listing[] {
+    this.parsedListings ??= parseListings(this.baker.listingsJson);
+    this.baker.listingsJson = '';
+    return this.parsedListings;
+  }
 
   earliestSlotMs(listing: Listing, nowMs: number): number | null {
     const period = periodAt(nowMs);

@@ -31,53 +31,66 @@ interface Seller extends Point {
   slotMs: number | null;
 }
 
+type SellersByProduct = Map<string, Seller[]>;
+
+function shelve(byProduct: SellersByProduct, kitchen: Kitchen): void {
+  const { lat, lng, radiusKm, ratingAvg } = kitchen.baker;
+  for (const listing of isTakingOrders(kitchen.baker) ? kitchen.listings : []) {
+    const sellers = byProduct.get(listing.productId) ?? [];
+    const rateMinor = rateMinorOf(listing);
+    sellers.push({ lat, lng, kitchen, listing, radiusKm, ratingAvg, rateMinor, slotPeriod: 0, slotMs: null });
+    byProduct.set(listing.productId, sellers);
+  }
+}
+
+function unshelve(byProduct: SellersByProduct, kitchen: Kitchen): void {
+  for (const { productId } of kitchen.listings) {
+    byProduct.set(productId, byProduct.get(productId)?.filter(seller => seller.kitchen !== kitchen) ?? []);
+  }
+}
+
 /** Everything that buyers browse, in memory. */
 export class Market {
   readonly kitchens = new Map<string, Kitchen>();
-  private readonly sellersByCityAndProduct = new Map<string, Map<string, Seller[]>>();
+  /** A city is shelved when a buyer first looks at it. */
+  private readonly shelves = new Map<CityRow, SellersByProduct>();
 
   constructor(
     private readonly cities: CityRow[],
     public catalogue: Catalogue,
-  ) {
-    cities.forEach(city => this.sellersByCityAndProduct.set(city.id, new Map()));
-  }
+  ) {}
 
   add(baker: KitchenRow): void {
     const city = this.cities.find(({ id }) => id === baker.cityId);
-    const byProduct = this.sellersByCityAndProduct.get(baker.cityId);
-    if (!city || !byProduct) {
+    if (!city) {
       return;
     }
     const kitchen = new Kitchen(baker, city);
+    const byProduct = this.shelves.get(city);
     this.kitchens.set(baker.id, kitchen);
-    const { lat, lng, radiusKm, ratingAvg } = baker;
-    for (const listing of isTakingOrders(baker) ? baker.listings : []) {
-      const sellers = byProduct.get(listing.productId) ?? [];
-      const rateMinor = rateMinorOf(listing);
-      sellers.push({
-        lat,
-        lng,
-        kitchen,
-        listing,
-        radiusKm,
-        ratingAvg,
-        rateMinor,
-        slotPeriod: 0,
-        slotMs: null,
-      });
-      byProduct.set(listing.productId, sellers);
+    if (byProduct) {
+      shelve(byProduct, kitchen);
     }
   }
 
   remove(bakerId: string): void {
-    const baker = this.kitchens.get(bakerId)?.baker;
-    const byProduct = baker && this.sellersByCityAndProduct.get(baker.cityId);
-    for (const listing of baker?.listings ?? []) {
-      const others = byProduct?.get(listing.productId)?.filter(seller => seller.listing !== listing);
-      byProduct?.set(listing.productId, others ?? []);
-    }
+    const kitchen = this.kitchens.get(bakerId);
+    const byProduct = kitchen && this.shelves.get(kitchen.city);
     this.kitchens.delete(bakerId);
+    if (byProduct) {
+      unshelve(byProduct, kitchen);
+    }
+  }
+
+  private shelvesOf(city: CityRow): SellersByProduct {
+    const known = this.shelves.get(city);
+    if (known) {
+      return known;
+    }
+    const byProduct: SellersByProduct = new Map();
+    this.kitchens.forEach(kitchen => kitchen.city === city && shelve(byProduct, kitchen));
+    this.shelves.set(city, byProduct);
+    return byProduct;
   }
 
   seenFrom({ lat, lng }: Point, now: Date, exceptBakerId?: string | null): Outlook {
@@ -85,7 +98,7 @@ export class Market {
     const nowMs = now.getTime();
     const period = periodAt(nowMs);
     const city = cityAt(this.cities, place);
-    const byProduct = city && this.sellersByCityAndProduct.get(city.id);
+    const byProduct = city && this.shelvesOf(city);
     const excepted = exceptBakerId ? this.kitchens.get(exceptBakerId) : undefined;
     return {
       city,

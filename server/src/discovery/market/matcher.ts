@@ -4,6 +4,11 @@ import SearchableMap from 'minisearch/SearchableMap';
 /** By the position of each item that matches. */
 type Scores = ReadonlyMap<number, number>;
 
+interface Field {
+  text: string;
+  weight: number;
+}
+
 const MAX_WORDS = 8;
 const MAX_WORD_LETTERS = 30;
 const SHORTEST_PART = 3;
@@ -49,6 +54,19 @@ function both(first: Scores, second: Scores): Scores {
   return sums;
 }
 
+function scoresOfEachWord(fieldsByItem: Field[][]): Map<string, Scores> {
+  const byWord = new Map<string, Map<number, number>>();
+  fieldsByItem.forEach((fields, position) => {
+    for (const { text, weight } of fields) {
+      for (const word of wordsOf(text)) {
+        const scores = byWord.get(word) ?? new Map<number, number>();
+        byWord.set(word, scores.set(position, Math.max(weight, scores.get(position) ?? 0)));
+      }
+    }
+  });
+  return byWord;
+}
+
 /** Two letters that changed places count as one slip. */
 function near(index: SearchableMap<Scores>, word: string, slips: number): Scores[] {
   const found = [...index.fuzzyGet(word, slips).values()].map(([scores]) => scores);
@@ -61,17 +79,12 @@ function near(index: SearchableMap<Scores>, word: string, slips: number): Scores
  */
 export function createMatcher<Item>(
   items: readonly Item[],
-  fieldsOf: (item: Item) => { text: string; weight: number }[],
+  fieldsOf: (item: Item) => Field[],
 ): (text: string) => readonly Item[] {
-  const terms = new SearchableMap<Map<number, number>>();
-  items.forEach((item, position) => {
-    for (const { text, weight } of fieldsOf(item)) {
-      for (const form of wordsOf(text).flatMap(formsOf)) {
-        const scores = terms.fetch(form, () => new Map());
-        scores.set(position, Math.max(weight, scores.get(position) ?? 0));
-      }
-    }
-  });
+  const terms = new SearchableMap<Scores>();
+  for (const [word, scores] of scoresOfEachWord(items.map(fieldsOf))) {
+    formsOf(word).forEach(form => terms.update(form, known => (known ? either([known, scores]) : scores)));
+  }
   const startingWith = (word: string): Scores =>
     either(formsOf(word).flatMap(form => [...terms.atPrefix(form).values()]));
   const starts = new SearchableMap<Scores>();
