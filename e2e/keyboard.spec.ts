@@ -51,7 +51,9 @@ test('a newcomer places a whole order by keyboard alone', async ({ page }) => {
 
   await key(page, button(page, 'More weight'), 'Space');
   await key(page, button(page, /^Shape:/));
-  await key(page, page.getByRole('dialog').getByLabel('Square'));
+  const shapes = page.getByRole('dialog').getByRole('radiogroup', { name: 'Shape' });
+  await expect(shapes.getByRole('radio', { checked: true })).toHaveText('Round');
+  await key(page, shapes.getByRole('radio', { name: 'Square' }));
   await expect(button(page, 'Shape: Square')).toBeFocused();
   await type(page, 'Message on the cake', 'Happy 60th, Mum');
   await tick(page, page.getByRole('switch', { name: 'Eggless' }));

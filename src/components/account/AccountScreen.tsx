@@ -14,6 +14,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
+import { Columns } from '../ui/Columns';
 import { Row, Stack } from '../ui/Layout';
 import { LinkRow } from '../ui/LinkRow';
 import { Screen } from '../ui/Screen';
@@ -95,12 +96,22 @@ export default function AccountScreen() {
   const account = useAccount();
   return (
     account && (
-      <Screen title="Account">
-        <ProfileCard account={account} />
-        <Roles account={account} />
-        <Menu links={OWN_THINGS} />
-        <Menu links={SUPPORT} />
-        <SignOut />
+      <Screen split title="Account">
+        <Columns
+          first={
+            <>
+              <ProfileCard account={account} />
+              <Roles account={account} />
+              <Menu links={OWN_THINGS} />
+            </>
+          }
+          second={
+            <>
+              <Menu links={SUPPORT} />
+              <SignOut />
+            </>
+          }
+        />
       </Screen>
     )
   );

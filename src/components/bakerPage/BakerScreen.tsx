@@ -1,5 +1,6 @@
 import { plural } from '@homebaker/domain';
 import type { BakerPage } from '@homebaker/domain/contract';
+import { StyleSheet } from 'react-native';
 import { handoverWords, hoursLines } from '../../helpers/catalogueWords';
 import { dotted, formatRating } from '../../helpers/format';
 import type { ScreenProps } from '../../helpers/routes';
@@ -10,6 +11,7 @@ import { PhotoStrip } from '../photos/PhotoStrip';
 import { BakerReviews } from '../reviews/BakerReviews';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
+import { Columns } from '../ui/Columns';
 import { Fact } from '../ui/Fact';
 import { Row, Stack } from '../ui/Layout';
 import { Loaded } from '../ui/Loaded';
@@ -46,7 +48,7 @@ export default function BakerScreen({ route: { params } }: ScreenProps<'Baker'>)
         {baker => (
           <>
             <Row gap="md">
-              <Avatar name={baker.kitchenName} />
+              <Avatar large name={baker.kitchenName} />
               <Stack grow gap="none">
                 <Text variant="title">{baker.kitchenName}</Text>
                 <Text variant="small" colour="quiet">
@@ -60,21 +62,27 @@ export default function BakerScreen({ route: { params } }: ScreenProps<'Baker'>)
               </Stack>
             </Row>
             <Standing baker={baker} />
-            {baker.story ? <Text>{baker.story}</Text> : null}
+            {baker.story ? <Text style={styles.story}>{baker.story}</Text> : null}
             {baker.photos.length > 0 && <PhotoStrip photos={baker.photos} />}
             <BakerShelves baker={baker} firstCategory={params.category} />
-            <Section title="Hours">
-              <Card>
-                {hoursLines(baker.hours).map(({ days, times }) => (
-                  <Fact key={days} label={days} value={times} />
-                ))}
-                <Fact label="Notice needed" value={plural(baker.leadTimeHours, 'hour')} />
-              </Card>
-            </Section>
-            <BakerReviews bakerId={baker.id} />
+            <Columns
+              first={
+                <Section title="Hours">
+                  <Card>
+                    {hoursLines(baker.hours).map(({ days, times }) => (
+                      <Fact key={days} label={days} value={times} />
+                    ))}
+                    <Fact label="Notice needed" value={plural(baker.leadTimeHours, 'hour')} />
+                  </Card>
+                </Section>
+              }
+              second={<BakerReviews bakerId={baker.id} />}
+            />
           </>
         )}
       </Loaded>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ story: { maxWidth: 680 } });

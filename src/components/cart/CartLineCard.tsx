@@ -56,13 +56,14 @@ export function CartLineCard({ index, line, listing, formerRateMinor = listing.r
       )}
       {fault ? <Notice tone="danger">{fault}</Notice> : null}
       <Stepper
+        showsCount
         noun={name}
         value={line.quantity}
         min={1}
         max={LIMITS.quantity}
         onChange={quantity => dispatch(lineChanged({ index, line: { ...line, quantity } }))}
       >
-        <Row gap="md">
+        <Row gap="xs">
           <IconButton icon={Trash} label={`Remove ${name}`} onPress={() => dispatch(lineRemoved(index))} />
           <Button
             variant="link"

@@ -7,11 +7,13 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCheckout } from '../../hooks/useCheckout';
 import { PaymentMethods } from '../payment/PaymentMethods';
 import { PaymentWindow } from '../payment/PaymentWindow';
+import { Columns } from '../ui/Columns';
 import { EmptyState } from '../ui/EmptyState';
 import { FormField } from '../ui/FormField';
 import { Loaded, Skeleton } from '../ui/Loaded';
 import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
+import { useIsAtDesk } from '../ui/theme';
 import { BasketCard } from './BasketCard';
 import { GiftFields } from './GiftFields';
 import { HandoverSection } from './HandoverSection';
@@ -26,6 +28,7 @@ export default function CheckoutScreen({ route: { params } }: ScreenProps<'Check
   const quoteId = params?.quoteId;
   const navigation = useAppNavigation();
   const { choices, form, pay, isOver, page, showOrder, ...checkout } = useCheckout(quoteId);
+  const isAtDesk = useIsAtDesk();
   const failure = choices.query.error ? asFailure(choices.query.error) : undefined;
 
   if (isOver) {
@@ -56,46 +59,61 @@ export default function CheckoutScreen({ route: { params } }: ScreenProps<'Check
   }
   return (
     <Screen
+      split
       title="Checkout"
       footer={
         choices.query.data && <PayBar choices={choices} priceChanges={checkout.priceChanges} pay={pay} />
       }
     >
       <Loaded query={choices.query}>
-        {preview => (
-          <>
-            <BasketCard preview={preview} />
-            <HandoverSection preview={preview} choices={choices} />
-            <WhenSection preview={preview} choices={choices} />
-            <Section title="For the baker">
-              <GiftFields control={form.control} />
-              <FormField
-                control={form.control}
-                name="buyerPhone"
-                label="Your phone"
-                hint="Optional. Shared once the order is accepted."
-                inputMode="tel"
-                autoComplete="tel"
-              />
-              <FormField
-                control={form.control}
-                name="allergyNote"
-                label="Allergy note"
-                hint="Optional. The baker reads it before accepting."
-                maxCharacters={TEXT_LIMITS.note}
-                multiline
-              />
-            </Section>
-            <Section title="Payment">
-              <PaymentMethods value={checkout.paymentMethod} onChange={checkout.choosePaymentMethod} />
-            </Section>
+        {preview => {
+          const totals = (
             <OrderTotals
               preview={preview}
               fulfilment={choices.basket.fulfilment}
               isPriced={choices.query.currentData !== undefined}
             />
-          </>
-        )}
+          );
+          return (
+            <Columns
+              first={
+                <>
+                  <BasketCard preview={preview} />
+                  {isAtDesk && totals}
+                </>
+              }
+              second={
+                <>
+                  <HandoverSection preview={preview} choices={choices} />
+                  <WhenSection preview={preview} choices={choices} />
+                  <Section title="For the baker">
+                    <GiftFields control={form.control} />
+                    <FormField
+                      control={form.control}
+                      name="buyerPhone"
+                      label="Your phone"
+                      hint="Optional. Shared once the order is accepted."
+                      inputMode="tel"
+                      autoComplete="tel"
+                    />
+                    <FormField
+                      control={form.control}
+                      name="allergyNote"
+                      label="Allergy note"
+                      hint="Optional. The baker reads it before accepting."
+                      maxCharacters={TEXT_LIMITS.note}
+                      multiline
+                    />
+                  </Section>
+                  <Section title="Payment">
+                    <PaymentMethods value={checkout.paymentMethod} onChange={checkout.choosePaymentMethod} />
+                  </Section>
+                  {!isAtDesk && totals}
+                </>
+              }
+            />
+          );
+        }}
       </Loaded>
     </Screen>
   );

@@ -15,12 +15,19 @@ interface Props {
 
 export function CakeStage({ drawing, message, weightGrams, height }: Props) {
   const styles = useStyles();
+  const isWideCake = drawing.tiers < 3;
   const label = `A ${drawing.shape} cake of ${plural(drawing.tiers, 'tier')}. ${describeFinish(drawing)}`;
   return (
     <View>
-      <LiveDrawing drawing={drawing} message={message} label={label} height={height} />
+      <LiveDrawing
+        drawing={drawing}
+        message={message}
+        label={label}
+        height={height}
+        headroom={isWideCake ? space.lg : 0}
+      />
       {weightGrams !== null && (
-        <View style={[styles.size, drawing.tiers < 3 && styles.aboveWideCake]}>
+        <View style={[styles.size, isWideCake && styles.aboveWideCake]}>
           <Text variant="label" style={styles.words}>
             {formatWeight(weightGrams)}
           </Text>

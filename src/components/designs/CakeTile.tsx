@@ -37,5 +37,6 @@ const useStyles = makeStyles(theme => ({
   tile: { flexGrow: 1, flexBasis: 0, minWidth: 68, gap: space.xs / 2 },
   ring: { padding: 2, borderRadius: radius.picture + 4, borderWidth: 2, borderColor: 'transparent' },
   selected: { borderColor: theme.accent },
-  name: { fontSize: 12, lineHeight: 16 },
+  // Borrows the gaps beside it, or "Buttercream" would break in two at 320 points.
+  name: { fontSize: 12, lineHeight: 16, marginHorizontal: -space.xs, maxWidth: '120%' },
 }));

@@ -8,6 +8,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCancelDesignMutation, useDesignQuery, useReopenDesignMutation } from '../../stores/designsApi';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { Columns } from '../ui/Columns';
 import { Loaded } from '../ui/Loaded';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
@@ -46,44 +47,58 @@ function Request({ design }: { design: BuyerDesign }) {
   const payBy = design.orderId ? null : design.payBy;
   return (
     <>
-      <DesignHeader design={design} standing={buyerStanding(design, offers.length)} showsPicture />
-      {design.status === 'open' && (
-        <Notice icon={Hourglass}>
-          {design.bakers.some(baker => !baker.declined)
-            ? 'Your design is with the bakers. We will tell you as each quote comes in.'
-            : 'No baker near you can make this one. Cancel it, and try another date or design.'}
-        </Notice>
-      )}
-      {design.status === 'expired' && (
-        <Notice>It was not ordered in time. You can send it again with a later date.</Notice>
-      )}
-      {offers.length > 0 && <QuoteComparison design={design} offers={offers} />}
-      {chosen && (
-        <Section title={`You chose ${chosen.kitchenName}`}>
-          <Card highlighted>
-            <QuoteTerms quote={chosen.quote} design={design} />
-          </Card>
-          {payBy && (
-            <Notice tone="warning">{`Pay by ${formatDateTime(payBy, design.timeZone)} to keep this quote.`}</Notice>
-          )}
-          {payBy && (
-            <Button variant="secondary" label="Choose another quote" onPress={() => setAsking('reopen')} />
-          )}
-        </Section>
-      )}
-      <Section title="Bakers asked">
-        <Card>
-          {design.bakers.map(baker => (
-            <AskedBakerRow key={baker.bakerId} design={design} baker={baker} />
-          ))}
-        </Card>
-      </Section>
-      <Section title="Your design">
-        <DesignBriefView design={design} />
-      </Section>
-      {(takesQuotes(design) || payBy) && (
-        <Button variant="danger" label="Cancel request" onPress={() => setAsking('cancel')} />
-      )}
+      <Columns
+        first={
+          <>
+            <DesignHeader design={design} standing={buyerStanding(design, offers.length)} showsPicture />
+            {design.status === 'open' && (
+              <Notice icon={Hourglass}>
+                {design.bakers.some(baker => !baker.declined)
+                  ? 'Your design is with the bakers. We will tell you as each quote comes in.'
+                  : 'No baker near you can make this one. Cancel it, and try another date or design.'}
+              </Notice>
+            )}
+            {design.status === 'expired' && (
+              <Notice>It was not ordered in time. You can send it again with a later date.</Notice>
+            )}
+            {offers.length > 0 && <QuoteComparison design={design} offers={offers} />}
+            {chosen && (
+              <Section title={`You chose ${chosen.kitchenName}`}>
+                <Card highlighted>
+                  <QuoteTerms quote={chosen.quote} design={design} />
+                </Card>
+                {payBy && (
+                  <Notice tone="warning">{`Pay by ${formatDateTime(payBy, design.timeZone)} to keep this quote.`}</Notice>
+                )}
+                {payBy && (
+                  <Button
+                    variant="secondary"
+                    label="Choose another quote"
+                    onPress={() => setAsking('reopen')}
+                  />
+                )}
+              </Section>
+            )}
+          </>
+        }
+        second={
+          <>
+            <Section title="Bakers asked">
+              <Card>
+                {design.bakers.map(baker => (
+                  <AskedBakerRow key={baker.bakerId} design={design} baker={baker} />
+                ))}
+              </Card>
+            </Section>
+            <Section title="Your design">
+              <DesignBriefView design={design} />
+            </Section>
+            {(takesQuotes(design) || payBy) && (
+              <Button variant="danger" label="Cancel request" onPress={() => setAsking('cancel')} />
+            )}
+          </>
+        }
+      />
       {asking === 'cancel' && (
         <ConfirmSheet
           title="Cancel this request?"
@@ -111,6 +126,7 @@ export default function DesignRequestScreen({ route }: ScreenProps<'DesignReques
   const design = query.currentData;
   return (
     <Screen
+      split
       title="Design request"
       onRefresh={query.refetch}
       footer={design && !takesQuotes(design) && <NextStep design={design} />}

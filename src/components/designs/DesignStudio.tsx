@@ -14,7 +14,7 @@ import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Row, Stack } from '../ui/Layout';
 import { Screen } from '../ui/Screen';
-import { space } from '../ui/theme';
+import { COLUMN_GAP, space, useIsAtDesk } from '../ui/theme';
 import { CakeStage } from './CakeStage';
 import { FlavourStep } from './FlavourStep';
 import { LookStep } from './LookStep';
@@ -25,7 +25,6 @@ import { StepTabs } from './StepTabs';
 
 const STEPS = ['Shape', 'Look', 'Flavour', 'Send'];
 const NEXT_LABELS = ['Next: colours and finish', 'Next: flavours and photos', 'Next: date and budget'];
-const SIDE_BY_SIDE_FROM_WIDTH = 860;
 /** On a shorter screen the drawing scrolls with the choices, which would otherwise have no room. */
 const PINNED_FROM_HEIGHT = 660;
 
@@ -50,21 +49,21 @@ export function DesignStudio({
   const studio = useDesignStudio(place, draft);
   const { choices, step } = studio;
   const guide = useDesignGuide(choices);
-  const { width, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
   const isTyping = useKeyboardState(keyboard => keyboard.isVisible);
   const scroller = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   useEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [step]);
 
-  const isWide = width >= SIDE_BY_SIDE_FROM_WIDTH;
-  const isPinned = isWide || height >= PINNED_FROM_HEIGHT;
+  const isAtDesk = useIsAtDesk();
+  const isPinned = isAtDesk || height >= PINNED_FROM_HEIGHT;
   const phoneHeight = isTyping && isPinned ? 120 : Math.max(190, Math.min(300, height * 0.31));
   const stage = (
-    <View style={isWide && styles.half}>
+    <View style={isAtDesk && styles.half}>
       <TypedCakeStage
         drawing={drawingOf(choices)}
         control={studio.control}
         weightGrams={gramsOf(choices.weight)}
-        height={isWide ? Math.max(160, Math.min(560, height - 260)) : phoneHeight}
+        height={isAtDesk ? Math.max(160, Math.min(560, height - 260)) : phoneHeight}
       />
       <StartOver onConfirm={studio.startOver} />
     </View>
@@ -77,7 +76,7 @@ export function DesignStudio({
     <Screen
       title={title}
       scroll={false}
-      wide={isWide}
+      split
       actions={
         <Button variant="link" label="Requests" onPress={() => navigation.navigate('DesignRequests')} />
       }
@@ -105,7 +104,7 @@ export function DesignStudio({
         </Row>
       }
     >
-      <View style={[styles.fill, isWide && styles.columns]}>
+      <View style={[styles.fill, isAtDesk && styles.columns]}>
         {isPinned && stage}
         <View style={styles.fill}>
           {isPinned && tabs}
@@ -138,9 +137,9 @@ export function DesignStudio({
 
 const styles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
-  columns: { flexDirection: 'row', gap: space.xxl },
+  columns: { flexDirection: 'row', gap: COLUMN_GAP },
   half: { flex: 1 },
   bleed: { marginHorizontal: -space.lg },
-  content: { gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xl },
+  content: { gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xl },
   hidden: { display: 'none' },
 });

@@ -110,5 +110,5 @@ const useStyles = makeStyles(theme => ({
     backgroundColor: theme.card,
   },
   award: { minHeight: 28 },
-  terms: { flexGrow: 1 },
+  terms: { flexGrow: 1, paddingBottom: space.xs },
 }));

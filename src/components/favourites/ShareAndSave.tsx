@@ -4,13 +4,21 @@ import { useAction } from '../../hooks/useAction';
 import { useFavourite, type FavouriteKind } from '../../hooks/useFavourite';
 import { shareLink } from '../../services/shareLink';
 import { IconButton } from '../ui/IconButton';
-import { Row } from '../ui/Layout';
+import { Row, Stack } from '../ui/Layout';
 
-export function ShareAndSave({ kind, id, name }: { kind: FavouriteKind; id: string; name: string }) {
+interface Props {
+  kind: FavouriteKind;
+  id: string;
+  name: string;
+  stacked?: boolean;
+}
+
+export function ShareAndSave({ kind, id, name, stacked }: Props) {
   const { isFavourite, toggle } = useFavourite(kind, id);
   const share = useAction(() => shareLink(name, `/${kind}/${id}`));
+  const Frame = stacked ? Stack : Row;
   return (
-    <Row>
+    <Frame gap="sm">
       <IconButton variant="raised" icon={Share2} label="Share" onPress={share.run} />
       <IconButton
         variant="raised"
@@ -19,6 +27,6 @@ export function ShareAndSave({ kind, id, name }: { kind: FavouriteKind; id: stri
         label={isFavourite ? 'Remove from favourites' : 'Save to favourites'}
         onPress={toggle}
       />
-    </Row>
+    </Frame>
   );
 }

@@ -20,7 +20,7 @@ export function OrderAgain({ orders }: { orders: ResponseOf<'GET /home'>['again'
       <View key={id} style={styles.card}>
         <Card onPress={() => void reorder(items)}>
           <Row gap="md">
-            <PictureTile picture={first.picture} width={52} />
+            <PictureTile picture={first.picture} width={48} />
             <Stack grow gap="none">
               <Text variant="label" numberOfLines={2}>
                 {itemTitle(first) + (items.length > 1 ? ` and ${items.length - 1} more` : '')}
@@ -56,7 +56,7 @@ export function OrderAgain({ orders }: { orders: ResponseOf<'GET /home'>['again'
 }
 
 const styles = StyleSheet.create({
-  card: { width: 280 },
+  card: { width: 288 },
   bleed: { marginHorizontal: -space.lg },
   row: { gap: space.md, paddingHorizontal: space.lg },
 });

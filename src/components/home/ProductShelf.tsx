@@ -1,13 +1,14 @@
 import type { Picture } from '@homebaker/domain/contract';
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, type DimensionValue } from 'react-native';
 import { Row, Stack } from '../ui/Layout';
 import { PictureTile } from '../ui/PictureTile';
 import { Text } from '../ui/Text';
-import { space, useIsWide } from '../ui/theme';
+import { space, useIsAtDesk, useIsWide } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 
 const TILE_WIDTH = 156;
+const HALF_GAP = space.md / 2;
 
 interface Tile {
   id: string;
@@ -18,9 +19,9 @@ interface Tile {
   open(): void;
 }
 
-const tileOf = ({ id, name, picture, detail, when, open }: Tile): ReactElement => (
-  <Touchable key={id} onPress={open} style={styles.tile}>
-    <PictureTile picture={picture} width={TILE_WIDTH} aspectRatio={1.22} />
+const tileOf = ({ id, name, picture, detail, when, open }: Tile, width: DimensionValue): ReactElement => (
+  <Touchable key={id} onPress={open} style={[styles.tile, { width }]}>
+    <PictureTile picture={picture} width="100%" aspectRatio={1.22} />
     <Stack gap="none">
       <Text variant="label" numberOfLines={2}>
         {name}
@@ -39,15 +40,17 @@ const tileOf = ({ id, name, picture, detail, when, open }: Tile): ReactElement =
 
 /** A row that scrolls sideways on a phone, and a grid on a wide window. */
 export function ProductShelf({ tiles }: { tiles: Tile[] }) {
+  // Home's twelve tiles fill every line of either.
+  const columns = useIsAtDesk() ? 6 : 4;
   return useIsWide() ? (
-    <Row wrap gap="md" align="flex-start">
-      {tiles.map(tileOf)}
+    <Row wrap gap="none" align="flex-start" style={styles.grid}>
+      {tiles.map(tile => tileOf(tile, `${100 / columns}%`))}
     </Row>
   ) : (
     <FlatList
       horizontal
       data={tiles}
-      renderItem={({ item }) => tileOf(item)}
+      renderItem={({ item }) => tileOf(item, TILE_WIDTH + 2 * HALF_GAP)}
       // Pictures cost data, so those far along the row wait until it is scrolled.
       initialNumToRender={4}
       windowSize={3}
@@ -59,7 +62,8 @@ export function ProductShelf({ tiles }: { tiles: Tile[] }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { width: TILE_WIDTH, gap: space.sm },
+  tile: { gap: space.sm, paddingHorizontal: HALF_GAP },
+  grid: { rowGap: space.lg, marginHorizontal: -HALF_GAP },
   bleed: { flexGrow: 0, marginHorizontal: -space.lg },
-  row: { gap: space.md, paddingHorizontal: space.lg },
+  row: { paddingHorizontal: space.lg - HALF_GAP },
 });

@@ -14,7 +14,8 @@ import { RefundProgress } from '../payment/RefundProgress';
 import { OrderReview } from '../reviews/OrderReview';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Row, Stack } from '../ui/Layout';
+import { Columns } from '../ui/Columns';
+import { Row } from '../ui/Layout';
 import { LinkRow } from '../ui/LinkRow';
 import { Loaded } from '../ui/Loaded';
 import { Screen } from '../ui/Screen';
@@ -37,33 +38,42 @@ function Tracking({ order }: { order: BuyerOrder }) {
   const isPaid = hasReached(order, 'placed');
   const awaitsAnswer = order.proposedBy === 'baker';
   return (
-    <Stack>
-      <OrderHero order={order} />
-      <OrderNotices order={order} />
-      {awaitsAnswer && <SlotChange orderId={id} />}
-      {isLive && pickupCode && <PickupCode code={pickupCode} />}
-      <RefundProgress order={order} />
-      <DisputePanel orderId={id} side="buyer" />
-      {order.status === 'completed' && <OrderReview orderId={id} />}
-      <Timeline order={order} />
-      {isPaid && (
-        <Row wrap>
-          <MessageButton orderId={id} />
-          {order.contactPhone && <CallButton phone={order.contactPhone} />}
-          {isLive && order.fulfilment === 'pickup' && address && <RouteButton point={address} />}
-        </Row>
-      )}
-      {order.readyPhoto && <ReadyPhoto photo={order.readyPhoto} kitchenName={order.kitchenName} />}
-      <Card>
-        <OrderPrices order={order} />
-        {isPaid && <LinkRow label="Receipt" onPress={() => navigation.navigate('Receipt', { id })} />}
-      </Card>
-      <OrderDetails order={order} />
-      <OrderDesign order={order} />
-      {!awaitsAnswer && <SlotChange orderId={id} />}
-      <ReportProblem orderId={id} />
-      <CancelOrder order={order} />
-    </Stack>
+    <Columns
+      gap="md"
+      first={
+        <>
+          <OrderHero order={order} />
+          <OrderNotices order={order} />
+          {awaitsAnswer && <SlotChange orderId={id} />}
+          {isLive && pickupCode && <PickupCode code={pickupCode} />}
+          <RefundProgress order={order} />
+          <DisputePanel orderId={id} side="buyer" />
+          {order.status === 'completed' && <OrderReview orderId={id} />}
+          <Timeline order={order} />
+          {isPaid && (
+            <Row wrap>
+              <MessageButton orderId={id} />
+              {order.contactPhone && <CallButton phone={order.contactPhone} />}
+              {isLive && order.fulfilment === 'pickup' && address && <RouteButton point={address} />}
+            </Row>
+          )}
+        </>
+      }
+      second={
+        <>
+          {order.readyPhoto && <ReadyPhoto photo={order.readyPhoto} kitchenName={order.kitchenName} />}
+          <Card>
+            <OrderPrices order={order} />
+            {isPaid && <LinkRow label="Receipt" onPress={() => navigation.navigate('Receipt', { id })} />}
+          </Card>
+          <OrderDetails order={order} />
+          <OrderDesign order={order} />
+          {!awaitsAnswer && <SlotChange orderId={id} />}
+          <ReportProblem orderId={id} />
+          <CancelOrder order={order} />
+        </>
+      }
+    />
   );
 }
 
@@ -74,6 +84,7 @@ export default function OrderScreen({ route }: ScreenProps<'Order'>) {
   const again = useOrderAgain(order);
   return (
     <Screen
+      split
       title={`Order ${order?.number ?? ''}`}
       actions={<Button variant="link" label="Help" onPress={() => navigation.navigate('Help')} />}
       onRefresh={query.refetch}

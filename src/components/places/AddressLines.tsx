@@ -9,7 +9,7 @@ export function AddressLines({ address: { label, line, notes, district, city, la
     <Stack grow gap="xs">
       <Text variant="strong">{label}</Text>
       <Text variant="small" colour="quiet">
-        {dotted(line, district, notes)}
+        {dotted(line, district && !line.includes(district) && district, notes)}
       </Text>
       {!city && <Badge tone="warning" label={lat === null ? 'Needs a pin for delivery' : 'Not served yet'} />}
     </Stack>

@@ -55,7 +55,7 @@ export default function AddressesScreen() {
           ) : (
             items.map(address => (
               <Card key={address.id}>
-                <Row gap="none">
+                <Row gap="none" align="flex-start">
                   <AddressLines address={address} />
                   <IconButton
                     icon={Pencil}

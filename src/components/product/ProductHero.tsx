@@ -2,7 +2,7 @@ import type { Product } from '@homebaker/domain/contract';
 import { drawingCode, type Drawing } from '@homebaker/domain/drawing';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useGoBack } from '../../hooks/useAppNavigation';
 import { ShareAndSave } from '../favourites/ShareAndSave';
 import { IconButton } from '../ui/IconButton';
@@ -12,7 +12,7 @@ import { radius, space, useIsWide, useTheme } from '../ui/theme';
 import type { MessageControl } from './MessageField';
 import { PhotoCarousel } from './PhotoCarousel';
 
-const HEIGHT = { narrow: 216, wide: 280 };
+const HEIGHT = { phone: 216, wide: 320 };
 
 interface Props {
   product: Product;
@@ -26,7 +26,9 @@ export function ProductHero({ product, drawing, bakerPhotoIds, control }: Props)
   const goBack = useGoBack();
   const backgroundColor = useTheme().backdrops[drawing.backdrop];
   const isWide = useIsWide();
-  const height = isWide ? HEIGHT.wide : HEIGHT.narrow;
+  // Side by side, the buttons would cover the cake.
+  const isNarrow = useWindowDimensions().width < 360;
+  const height = isWide ? HEIGHT.wide : HEIGHT.phone;
   const message = useWatch({ control, name: 'message' });
   const photoIds = [...bakerPhotoIds, ...product.photoIds];
   const live = (
@@ -52,16 +54,16 @@ export function ProductHero({ product, drawing, bakerPhotoIds, control }: Props)
           drawingVersion={drawingCode(drawing) + message}
         />
       )}
-      <Row spread style={styles.buttons}>
+      <Row spread align="flex-start" style={styles.buttons}>
         <IconButton variant="raised" icon={ArrowLeft} label="Back" onPress={goBack} />
-        <ShareAndSave kind="products" id={product.id} name={product.name} />
+        <ShareAndSave kind="products" id={product.id} name={product.name} stacked={isNarrow} />
       </Row>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  framed: { marginTop: space.md, borderRadius: radius.picture, overflow: 'hidden' },
+  framed: { borderRadius: radius.picture, overflow: 'hidden' },
   bleed: { marginTop: -space.xs, marginHorizontal: -space.lg },
   stage: { paddingVertical: space.sm },
   buttons: {

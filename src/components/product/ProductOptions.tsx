@@ -26,7 +26,7 @@ export function ProductOptions({ product, choices, change, onValidChange, contro
   const { weightGrams, tiers } = choices;
   const isCake = weightGrams !== null;
   return (
-    <Stack gap="sm">
+    <Stack>
       <AmountField
         value={weightGrams ?? choices.quantity}
         unit={isCake ? null : (product.unit ?? 'piece')}

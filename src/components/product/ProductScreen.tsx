@@ -1,6 +1,7 @@
 import type { Product } from '@homebaker/domain/contract';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { containsWords } from '../../helpers/catalogueWords';
 import { dotted } from '../../helpers/format';
 import type { ScreenProps } from '../../helpers/routes';
@@ -8,17 +9,20 @@ import { useProduct } from '../../hooks/useCatalogue';
 import { useMoney } from '../../hooks/useMoney';
 import { useProductChoices, type ProductOpening } from '../../hooks/useProductChoices';
 import { Button } from '../ui/Button';
+import { Columns } from '../ui/Columns';
 import { Stack } from '../ui/Layout';
 import { Loaded } from '../ui/Loaded';
 import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+import { space, useIsWide } from '../ui/theme';
 import { BakerList } from './BakerList';
 import { ProductHero } from './ProductHero';
 import { ProductOptions } from './ProductOptions';
 
 function ProductDetail({ product, opening }: { product: Product; opening: ProductOpening }) {
   const money = useMoney();
+  const isWide = useIsWide();
   const picker = useProductChoices(product, opening);
   const { chosen, choices, edited } = picker;
   const [isAmountValid, setAmountValid] = useState(true);
@@ -43,34 +47,46 @@ function ProductDetail({ product, opening }: { product: Product; opening: Produc
     return needsQuote && <Button label="Request quote" disabled={!isAmountValid} onPress={design} />;
   }
   return (
-    <Screen footer={mainAction()} onRefresh={picker.offers.data && picker.offers.refetch}>
-      <ProductHero
-        product={product}
-        drawing={picker.drawing}
-        bakerPhotoIds={chosen?.photoIds ?? []}
-        control={control}
-      />
-      <Stack gap="none">
-        <Text variant="title">{product.name}</Text>
-        <Text variant="small" colour="quiet">
-          {dotted(
-            containsWords((chosen ?? product).allergens, choices.eggless),
-            product.egglessPossible && !choices.eggless && 'eggless on request',
-          )}
-        </Text>
+    <Screen split footer={mainAction()} onRefresh={picker.offers.data && picker.offers.refetch}>
+      <Stack style={isWide && styles.top}>
+        <Columns
+          first={
+            <>
+              <ProductHero
+                product={product}
+                drawing={picker.drawing}
+                bakerPhotoIds={chosen?.photoIds ?? []}
+                control={control}
+              />
+              <Stack gap="none">
+                <Text variant="title">{product.name}</Text>
+                <Text variant="small" colour="quiet">
+                  {dotted(
+                    containsWords((chosen ?? product).allergens, choices.eggless),
+                    product.egglessPossible && !choices.eggless && 'eggless on request',
+                  )}
+                </Text>
+              </Stack>
+              <ProductOptions
+                product={product}
+                choices={choices}
+                change={picker.change}
+                onValidChange={setAmountValid}
+                control={control}
+              />
+            </>
+          }
+          second={
+            <>
+              <BakerList picker={picker} onDesign={design} />
+              <Section title={isCake ? 'About this cake' : 'About it'}>
+                <Text>{product.description}</Text>
+                {isCake && <Button variant="secondary" label="Customise further" onPress={design} />}
+              </Section>
+            </>
+          }
+        />
       </Stack>
-      <ProductOptions
-        product={product}
-        choices={choices}
-        change={picker.change}
-        onValidChange={setAmountValid}
-        control={control}
-      />
-      <BakerList picker={picker} onDesign={design} />
-      <Section title={isCake ? 'About this cake' : 'About it'}>
-        <Text>{product.description}</Text>
-        {isCake && <Button variant="secondary" label="Customise further" onPress={design} />}
-      </Section>
     </Screen>
   );
 }
@@ -85,3 +101,5 @@ export default function ProductScreen({ route: { params } }: ScreenProps<'Produc
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ top: { paddingTop: space.md } });

@@ -6,7 +6,8 @@ import type { SlideProps } from './slideProps';
 export function Slides({ items, renderItem, index, onIndexChange }: SlideProps) {
   const carousel = useRef<CarouselRef>(null);
   const data = useMemo(() => items.map(photoId => ({ photoId })), [items]);
-  useEffect(() => carousel.current?.scrollTo({ index }), [index]);
+  // Not animated: the library ignores a move to the slide that is still nearest, so Previous just after Next would be lost.
+  useEffect(() => carousel.current?.scrollTo({ index, animated: false }), [index]);
   return (
     <Carousel
       ref={carousel}

@@ -2,7 +2,7 @@ import type { SearchSort } from '@homebaker/domain';
 import SearchX from 'lucide-react-native/icons/search-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
-import { FlatList, Platform, useWindowDimensions } from 'react-native';
+import { FlatList, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDestination } from '../../hooks/useDestination';
@@ -16,7 +16,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { Row, Stack } from '../ui/Layout';
 import { Loaded } from '../ui/Loaded';
 import { Select } from '../ui/Select';
-import { useIsWide } from '../ui/theme';
+import { space, useIsWide } from '../ui/theme';
 import { Toggle } from '../ui/Toggle';
 import { FilterSheet } from './FilterSheet';
 import { ResultRow } from './ResultRow';
@@ -41,7 +41,8 @@ export function Finder({ filters, onFilter, autoFocus = false }: Props) {
   const navigation = useAppNavigation();
   const hasDestination = useDestination() !== null;
   const { width } = useWindowDimensions();
-  const columns = useIsWide() ? Math.min(5, Math.floor(width / COLUMN_WIDTH)) : 1;
+  const isWide = useIsWide();
+  const columns = isWide ? Math.min(5, Math.floor(width / COLUMN_WIDTH)) : 1;
   const [text, setText] = useState('');
   const [sort, setSort] = useState<SearchSort>('match');
   const [isFiltering, setFiltering] = useState(false);
@@ -73,22 +74,28 @@ export function Finder({ filters, onFilter, autoFocus = false }: Props) {
     <>
       <Stack gap="sm">
         <SearchBox onSearch={setText} busy={search.isSearching} autoFocus={autoFocus} />
-        <Row wrap>
-          <Button
-            compact
-            variant="secondary"
-            icon={SlidersHorizontal}
-            label={filterCount > 0 ? `Filters (${filterCount})` : 'Filters'}
-            onPress={() => setFiltering(true)}
-          />
-          <Select hideLabel label="Sort by" options={SORTS} value={sort} onChange={setSort} />
-        </Row>
-        <Toggle
-          label="Quick order"
-          hint="Soonest baker, straight to checkout"
-          value={search.isQuick}
-          onChange={search.switchQuick}
-        />
+        <Stack gap="sm" style={isWide && styles.controls}>
+          <Row wrap>
+            <Button
+              compact
+              pill
+              variant="secondary"
+              icon={SlidersHorizontal}
+              label={filterCount > 0 ? `Filters (${filterCount})` : 'Filters'}
+              onPress={() => setFiltering(true)}
+            />
+            <Select hideLabel label="Sort by" options={SORTS} value={sort} onChange={setSort} />
+          </Row>
+          <View style={isWide && styles.quick}>
+            {' '}
+            <Toggle
+              label="Quick order"
+              hint="Soonest baker, straight to checkout"
+              value={search.isQuick}
+              onChange={search.switchQuick}
+            />
+          </View>
+        </Stack>
       </Stack>
       <Loaded query={search.results}>
         {items => (
@@ -98,6 +105,7 @@ export function Finder({ filters, onFilter, autoFocus = false }: Props) {
             key={JSON.stringify([text, filters, sort, columns])}
             data={items}
             numColumns={columns}
+            style={isWide && styles.grid}
             keyExtractor={item => item.id}
             renderItem={({ item }) => (
               <ResultRow
@@ -131,3 +139,10 @@ export function Finder({ filters, onFilter, autoFocus = false }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  quick: { width: 300 },
+  // Takes back the gap after each line's last tile.
+  grid: { marginRight: -space.lg },
+});

@@ -49,7 +49,9 @@ export function ResultRow({ found, columns, when, fulfilment, onPress }: Props) 
       <Frame gap={isTile ? 'sm' : 'md'}>
         <PictureTile picture={picture} width={isTile ? '100%' : 104} aspectRatio={isTile ? 1.3 : 1.1} />
         <Stack grow={!isTile} gap="none">
-          <Text variant="strong">{name}</Text>
+          <Text variant="strong" numberOfLines={2}>
+            {name}
+          </Text>
           <Text variant="small">{price}</Text>
           <Text variant="small" colour="quiet">
             {bakers}

@@ -1,13 +1,16 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { PROVIDER_NAMES } from '../../helpers/socialProviders';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSignIn } from '../../hooks/useSignIn';
 import { useAppSelector } from '../../hooks/useStore';
 import { Button } from '../ui/Button';
+import { Columns } from '../ui/Columns';
 import { Row, Stack } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
+import { useIsAtDesk } from '../ui/theme';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { SocialButtons } from './SocialButtons';
@@ -33,21 +36,15 @@ function SmallPrint() {
 export default function SignInScreen({ onLookAround }: { onLookAround?(): void }) {
   const { challenge, setChallenge, finish, offered, isAsking, continueWith } = useSignIn();
   const hasLapsed = useAppSelector(state => state.session.setAside !== undefined);
+  const isAtDesk = useIsAtDesk();
   const [lastEmail, setLastEmail] = useState('');
 
   function codeSent(email: string): void {
     setLastEmail(email);
     setChallenge({ ...challenge, email });
   }
-  return (
-    <Screen
-      title={onLookAround ? undefined : 'Sign in'}
-      footer={
-        onLookAround &&
-        !challenge.email && <Button variant="link" label="Look around first" onPress={onLookAround} />
-      }
-    >
-      {onLookAround && <Welcome isBrief={challenge.email !== null} />}
+  const form = (
+    <>
       {challenge.email ? (
         <CodeStep
           {...challenge}
@@ -72,6 +69,26 @@ export default function SignInScreen({ onLookAround }: { onLookAround?(): void }
         </Stack>
       )}
       <SmallPrint />
+    </>
+  );
+  return (
+    <Screen
+      split={onLookAround !== undefined}
+      title={onLookAround ? undefined : 'Sign in'}
+      footer={
+        onLookAround &&
+        !challenge.email && <Button variant="link" label="Look around first" onPress={onLookAround} />
+      }
+    >
+      {onLookAround ? (
+        <Stack style={isAtDesk && styles.middle}>
+          <Columns centred first={<Welcome isBrief={challenge.email !== null} />} second={form} />
+        </Stack>
+      ) : (
+        form
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ middle: { marginVertical: 'auto' } });

@@ -37,8 +37,13 @@ function Banner({ alert, onGone }: { alert: Alert; onGone(): void }) {
       onDismissPanResponder={onGone}
     >
       <Stack aria-live="polite" style={[styles.banner, { marginTop: insets.top + space.sm }]}>
-        <Notice tone={tone} onDismiss={onGone} action={action && { label: action.label, run: act }}>
-          {message ? `${title}\n${message}` : title}
+        <Notice
+          title={title}
+          tone={tone}
+          onDismiss={onGone}
+          action={action && { label: action.label, run: act }}
+        >
+          {message}
         </Notice>
       </Stack>
     </DropdownAlert>

@@ -17,6 +17,8 @@ interface Props {
   busy?: boolean;
   disabled?: boolean;
   compact?: boolean;
+  /** Rounded like the chips that it stands beside. */
+  pill?: boolean;
   grow?: boolean;
 }
 
@@ -29,6 +31,7 @@ export function Button({
   busy,
   disabled,
   compact,
+  pill,
   grow,
 }: Props) {
   const styles = useStyles();
@@ -40,7 +43,13 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      style={[styles.button, small && styles.compact, styles[variant], grow && styles.grow]}
+      style={[
+        styles.button,
+        small && styles.compact,
+        styles[variant],
+        pill && styles.pill,
+        grow && styles.grow,
+      ]}
     >
       {busy ? <ActivityIndicator aria-hidden color={ink} /> : Icon && <Icon size={18} color={ink} />}
       <Text variant={small ? 'label' : 'strong'} colour={INK[variant]} centred>
@@ -63,6 +72,7 @@ const useStyles = makeStyles(theme => ({
     borderRadius: radius.control,
   },
   compact: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, paddingHorizontal: space.md },
+  pill: { paddingHorizontal: space.lg, borderRadius: radius.pill },
   grow: { flexGrow: 1, flexShrink: 1 },
   primary: { backgroundColor: theme.accent },
   secondary: { backgroundColor: theme.card, borderWidth: 1, borderColor: theme.line },

@@ -1,9 +1,8 @@
 import { fromWallClock, inZone, type Instant } from '@homebaker/domain';
 import { useState, type CSSProperties } from 'react';
-import { useColorScheme } from 'react-native';
 import type { DateTimeFieldProps } from './dateTimeFieldProps';
 import { Field } from './Field';
-import { radius, space, useTheme } from './theme';
+import { radius, space, useIsDark, useTheme } from './theme';
 
 export function DateTimeField({
   value,
@@ -15,7 +14,7 @@ export function DateTimeField({
   ...field
 }: DateTimeFieldProps) {
   const theme = useTheme();
-  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = useIsDark() ? 'dark' : 'light';
   // What was typed stays as typed: a year passes through 0002 and 0020 on its way to 2027.
   const [typed, setTyped] = useState<{ text: string; value: string | null }>();
   const onClocks = (instant: Instant | null | undefined): string =>
@@ -33,7 +32,8 @@ export function DateTimeField({
     width: '100%',
     minHeight: 50,
     paddingInline: space.lg,
-    font: '16px system-ui, sans-serif',
+    // What react-native-web gives every other field.
+    font: '16px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
     color: theme.text,
     background: theme.card,
     borderRadius: radius.control,

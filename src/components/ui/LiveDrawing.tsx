@@ -10,14 +10,21 @@ interface Props {
   /** What it shows, for screen readers. */
   label: string;
   height: number;
+  /** Kept clear above the cake, for what is laid over the frame. */
+  headroom?: number;
 }
 
 /** Drawn on the device, so that it follows each choice at once. Lists use `PictureTile`. */
-export function LiveDrawing({ drawing, message, label, height }: Props) {
+export function LiveDrawing({ drawing, message, label, height, headroom }: Props) {
   const id = `drawing${useId().replace(/\W/g, '')}`;
   const backgroundColor = useTheme().backdrops[drawing.backdrop];
   return (
-    <View accessible role="img" aria-label={label} style={[styles.frame, { height, backgroundColor }]}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[styles.frame, { height, paddingTop: headroom, backgroundColor }]}
+    >
       <SvgXml xml={drawSvg(drawing, { message, id })} width="100%" height="100%" />
     </View>
   );

@@ -11,29 +11,43 @@ import { Text } from './Text';
 import { radius, space, toneColours, useTheme, type Tone } from './theme';
 
 interface Props {
-  children: ReactNode;
+  title?: string;
+  children?: ReactNode;
   tone?: Tone;
   icon?: LucideIcon;
   action?: { label: string; run(): void };
   onDismiss?(): void;
 }
 
-export function Notice({ children, tone = 'neutral', icon, action, onDismiss }: Props) {
+export function Notice({ title, children, tone = 'neutral', icon, action, onDismiss }: Props) {
   const { ink, ground } = toneColours(useTheme(), tone);
   const Icon = icon ?? (tone === 'warning' || tone === 'danger' ? TriangleAlert : Info);
+  const button = action && <Button variant="secondary" compact label={action.label} onPress={action.run} />;
+  // Between two buttons, a phone would leave several lines of words a third of its width.
+  const isTall = Boolean(title && children && action && onDismiss);
   return (
     <Row
       gap="md"
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.notice, onDismiss && styles.dismissable, { backgroundColor: ground }]}
     >
-      <Icon size={18} color={ink} />
-      <Stack grow>
-        <Text variant="small" style={{ color: ink }}>
-          {children}
-        </Text>
-      </Stack>
-      {action && <Button variant="secondary" compact label={action.label} onPress={action.run} />}
+      <Row grow gap="md" align="flex-start">
+        <Icon size={18} color={ink} />
+        <Stack grow gap="none">
+          {title ? (
+            <Text variant="label" style={{ color: ink }}>
+              {title}
+            </Text>
+          ) : null}
+          {children ? (
+            <Text variant="small" style={{ color: ink }}>
+              {children}
+            </Text>
+          ) : null}
+          {isTall && <Row style={styles.under}>{button}</Row>}
+        </Stack>
+      </Row>
+      {!isTall && button}
       {onDismiss && <IconButton icon={X} label="Dismiss" onPress={onDismiss} />}
     </Row>
   );
@@ -41,5 +55,6 @@ export function Notice({ children, tone = 'neutral', icon, action, onDismiss }: 
 
 const styles = StyleSheet.create({
   notice: { padding: space.md, borderRadius: radius.control },
+  under: { marginTop: space.sm },
   dismissable: { gap: space.sm, paddingVertical: space.sm, paddingRight: space.xs },
 });

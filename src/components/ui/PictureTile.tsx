@@ -1,7 +1,8 @@
 import type { Picture } from '@homebaker/domain/contract';
 import { drawingFromCode } from '@homebaker/domain/drawing';
-import { useState } from 'react';
-import { Image, StyleSheet, type DimensionValue } from 'react-native';
+import CakeSlice from 'lucide-react-native/icons/cake-slice';
+import { useCallback, useState } from 'react';
+import { Image, StyleSheet, View, type DimensionValue } from 'react-native';
 import { pictureUrl } from '../../services/images';
 import { radius, useTheme } from './theme';
 
@@ -11,21 +12,31 @@ interface Props {
   aspectRatio?: number;
 }
 
-/** A cached image, for cards and lists. The words beside it say what it shows. */
+/** A cached image, for cards and lists, with a faint slice until it arrives. The words beside it say what it shows. */
 export function PictureTile({ picture, width, aspectRatio = 1 }: Props) {
-  const backgroundColor = useTheme().backdrops[drawingFromCode(picture.drawingCode).backdrop];
+  const theme = useTheme();
+  const backgroundColor = theme.backdrops[drawingFromCode(picture.drawingCode).backdrop];
   // An order or a cart can outlive the photo that its listing had.
   const [missingId, setMissingId] = useState<string | null>(null);
+  const [hasLoaded, setLoaded] = useState(false);
   const photoId = picture.photoId === missingId ? null : picture.photoId;
+  // react-native-web loads the image again whenever a handler changes.
+  const onLoad = useCallback(() => setLoaded(true), []);
+  const onError = useCallback(() => setMissingId(picture.photoId), [picture.photoId]);
   return (
-    <Image
-      aria-hidden
-      source={{ uri: pictureUrl({ ...picture, photoId }) }}
-      onError={() => setMissingId(picture.photoId)}
-      resizeMode={photoId ? 'cover' : 'contain'}
-      style={[styles.tile, { width, aspectRatio, backgroundColor }]}
-    />
+    <View aria-hidden style={[styles.tile, { width, aspectRatio, backgroundColor }]}>
+      {!hasLoaded && <CakeSlice size={32} strokeWidth={1.25} color={theme.fieldLine} />}
+      <Image
+        source={{ uri: pictureUrl({ ...picture, photoId }) }}
+        onLoad={onLoad}
+        onError={onError}
+        resizeMode={photoId ? 'cover' : 'contain'}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ tile: { borderRadius: radius.card } });
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.card, overflow: 'hidden' },
+});

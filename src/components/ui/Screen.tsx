@@ -9,7 +9,7 @@ import { useGoBack } from '../../hooks/useAppNavigation';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
-import { makeStyles, SCROLLS_BY_KEYS, space } from './theme';
+import { COLUMN_GAP, makeStyles, SCROLLS_BY_KEYS, space, useIsAtDesk, useIsWide } from './theme';
 
 interface Props {
   /** Large on a tab; beside a back arrow anywhere else. Without it the screen draws its own top. */
@@ -22,22 +22,36 @@ interface Props {
   scroll?: boolean;
   /** For grids and tables. */
   wide?: boolean;
+  /** For two columns at a desk, with the footer under the second. */
+  split?: boolean;
   /** Leaves out the back arrow on a screen that is not a tab but has nothing behind it. */
   isRoot?: boolean;
   onRefresh?(): unknown;
   children: ReactNode;
 }
 
-export function Screen({ title, actions, footer, scroll = true, wide, isRoot, onRefresh, children }: Props) {
+export function Screen({
+  title,
+  actions,
+  footer,
+  scroll = true,
+  wide,
+  split,
+  isRoot,
+  onRefresh,
+  children,
+}: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const isTab = tabBarHeight !== undefined;
   const refresh = useAction(async () => onRefresh?.());
-  const column = [styles.column, wide && styles.wide];
+  const isSplit = useIsAtDesk() && split;
+  const column = [styles.column, wide && styles.wide, isSplit && styles.split];
   const homeBar = isTab ? 0 : insets.bottom;
   const largeTitle = useWindowDimensions().width < 360 ? 'title' : 'display';
+  const smallTitle = useIsWide() ? 'title' : 'strong';
   const hasBack = !isTab && !isRoot;
   return (
     <View
@@ -54,9 +68,9 @@ export function Screen({ title, actions, footer, scroll = true, wide, isRoot, on
       {title !== undefined && (
         <Row gap="xs" style={[column, styles.header, hasBack && styles.besideArrow]}>
           {hasBack && <IconButton icon={ArrowLeft} label="Back" onPress={goBack} />}
-          <Stack grow>
+          <Stack grow style={styles.title}>
             {title !== '' && (
-              <Text role="heading" variant={hasBack ? 'strong' : largeTitle} numberOfLines={2}>
+              <Text role="heading" variant={hasBack ? smallTitle : largeTitle} numberOfLines={2}>
                 {title}
               </Text>
             )}
@@ -79,9 +93,12 @@ export function Screen({ title, actions, footer, scroll = true, wide, isRoot, on
       )}
       {footer ? (
         <KeyboardStickyView offset={{ opened: tabBarHeight ?? homeBar }} style={styles.footer}>
-          <Stack gap="sm" style={styles.column}>
-            {footer}
-          </Stack>
+          <Row style={[styles.column, isSplit && [styles.split, styles.halves]]}>
+            {isSplit && <Stack grow />}
+            <Stack grow gap="sm">
+              {footer}
+            </Stack>
+          </Row>
         </KeyboardStickyView>
       ) : null}
     </View>
@@ -92,6 +109,9 @@ const useStyles = makeStyles(theme => ({
   page: { flex: 1, backgroundColor: theme.page },
   column: { alignSelf: 'center', width: '100%', maxWidth: 680, paddingHorizontal: space.lg },
   wide: { maxWidth: 1200 },
+  split: { maxWidth: 1120 },
+  halves: { gap: COLUMN_GAP },
+  title: { marginRight: space.xs },
   header: { minHeight: 60, paddingVertical: space.sm },
   besideArrow: { paddingLeft: space.xs },
   content: { flexGrow: 1, gap: space.lg, paddingTop: space.xs, paddingBottom: space.xl },

@@ -1,11 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useContext, useRef, useState, type ComponentRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import type { Option } from './Chips';
 import { Field, type FieldProps } from './Field';
-import { Row } from './Layout';
+import { SelectChoice, SelectOption } from './SelectOption';
 import { CoverSheet } from './Sheet';
 import { Text } from './Text';
 import { makeStyles, OUT_OF_SIGHT, radius, space, TOUCH_TARGET, useTheme } from './theme';
@@ -51,49 +50,64 @@ export function Select<Value extends string | number>({
       dropdown.current?.open();
     });
   }
+
+  function choose(next: Value): void {
+    dropdown.current?.close();
+    onChange(next);
+  }
   return (
     <Field {...field}>
       <View ref={frame} collapsable={false}>
         {/* The library's own trigger has no role on the web, so it only anchors the list, under ours. */}
         <View aria-hidden style={[styles.anchor, OUT_OF_SIGHT]}>
-          <Dropdown
-            ref={dropdown}
-            // Copied, because the library writes to each option.
-            data={options.map(option => ({ ...option }))}
-            value={chosen}
-            labelField="label"
-            valueField="value"
-            onChange={(option: Option<Value>) => onChange(option.value)}
-            search={searchable}
-            searchPlaceholder="Search"
-            autoScroll={false}
-            mode="auto"
-            inverted={false}
-            // With a search box the library places the list, since only it makes room for the keyboard.
-            dropdownPosition={place.isAbove ? 'top' : searchable ? 'auto' : 'bottom'}
-            maxHeight={Math.min(place.room, LIST.maxHeight)}
-            onFocus={() => coverSheet?.(true)}
-            onBlur={() => coverSheet?.(false)}
-            activeColor={theme.accentSoft}
-            style={styles.fill}
-            accessibilityLabel={field.label}
-            containerStyle={[styles.list, { marginLeft: place.shift }]}
-            inputSearchStyle={styles.search}
-            renderRightIcon={() => null}
-            renderItem={(option: Option<Value>) => (
-              <Row spread style={styles.option}>
-                <Text>{option.label}</Text>
-                {option.value === value && <Check size={18} color={theme.accent} />}
-              </Row>
-            )}
-          />
+          <SelectChoice value={{ value, choose }}>
+            <Dropdown
+              ref={dropdown}
+              // Copied, because the library writes to each option.
+              data={options.map(option => ({ ...option }))}
+              value={chosen}
+              labelField="label"
+              valueField="value"
+              onChange={(option: Option<Value>) => choose(option.value)}
+              search={searchable}
+              searchPlaceholder="Search"
+              searchPlaceholderTextColor={theme.quiet}
+              autoScroll={false}
+              mode="auto"
+              inverted={false}
+              // With a search box the library places the list, since only it makes room for the keyboard.
+              dropdownPosition={place.isAbove ? 'top' : searchable ? 'auto' : 'bottom'}
+              maxHeight={Math.min(place.room, LIST.maxHeight)}
+              onFocus={() => coverSheet?.(true)}
+              onBlur={() => coverSheet?.(false)}
+              style={styles.fill}
+              accessibilityLabel={field.label}
+              containerStyle={[styles.list, { marginLeft: place.shift }]}
+              inputSearchStyle={styles.search}
+              renderRightIcon={() => null}
+              flatListProps={{
+                role: 'radiogroup',
+                'aria-label': field.label,
+                CellRendererComponent: SelectOption,
+              }}
+            />
+          </SelectChoice>
         </View>
         <Touchable
           aria-label={`${field.label}: ${chosen?.label ?? placeholder}`}
           onPress={open}
-          style={[styles.trigger, compact && styles.compact]}
+          style={[
+            styles.trigger,
+            !field.hideLabel && styles.field,
+            compact && styles.compact,
+            Boolean(field.error) && styles.invalid,
+          ]}
         >
-          <Text variant="label" colour={chosen ? 'text' : 'quiet'} numberOfLines={1}>
+          <Text
+            variant={field.hideLabel ? 'label' : 'body'}
+            colour={chosen ? 'text' : 'quiet'}
+            numberOfLines={1}
+          >
             {chosen?.label ?? placeholder}
           </Text>
           <ChevronDown size={16} color={theme.text} />
@@ -118,6 +132,9 @@ const useStyles = makeStyles(theme => ({
     borderColor: theme.line,
     backgroundColor: theme.card,
   },
+  // Under a label it is one of a form's fields, and looks like the rest.
+  field: { minHeight: 50, borderRadius: radius.control, borderColor: theme.fieldLine },
+  invalid: { borderColor: theme.danger },
   compact: { gap: space.xs, paddingLeft: space.md, paddingRight: space.sm },
   list: {
     minWidth: LIST.minWidth,
@@ -127,5 +144,4 @@ const useStyles = makeStyles(theme => ({
     overflow: 'hidden',
   },
   search: { color: theme.text, borderColor: theme.line, borderRadius: radius.control },
-  option: { paddingHorizontal: space.lg, paddingVertical: space.md },
 }));

@@ -64,10 +64,13 @@ const useStyles = makeStyles(theme => ({
     flexShrink: 1,
     borderTopLeftRadius: radius.picture,
     borderTopRightRadius: radius.picture,
+    // In dark mode only its edge parts it from the scrim.
+    borderTopWidth: 1,
+    borderColor: theme.line,
     backgroundColor: theme.page,
   },
   centred: { justifyContent: 'center' },
-  floating: { marginBottom: space.xl, borderRadius: radius.picture },
+  floating: { marginBottom: space.xl, borderWidth: 1, borderRadius: radius.picture },
   top: { paddingLeft: space.lg, padding: space.sm },
   content: { gap: space.md, paddingHorizontal: space.lg },
 }));

@@ -1,8 +1,10 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Layout';
+import { Text } from './Text';
 
 interface Props {
   /** What is counted, as in "More weight". */
@@ -12,11 +14,12 @@ interface Props {
   max: number;
   step?: number;
   onChange(value: number): void;
-  /** Shows the value. */
+  /** Puts the number between the buttons. Otherwise the children show the value. */
+  showsCount?: boolean;
   children: ReactNode;
 }
 
-export function Stepper({ noun, value, min, max, step = 1, onChange, children }: Props) {
+export function Stepper({ noun, value, min, max, step = 1, onChange, showsCount, children }: Props) {
   return (
     <Row>
       <Stack grow gap="none" aria-live="polite">
@@ -29,6 +32,11 @@ export function Stepper({ noun, value, min, max, step = 1, onChange, children }:
         disabled={value <= min}
         onPress={() => onChange(value - step)}
       />
+      {showsCount && (
+        <Text variant="strong" centred aria-live="polite" style={styles.count}>
+          {value}
+        </Text>
+      )}
       <IconButton
         variant="soft"
         icon={Plus}
@@ -39,3 +47,5 @@ export function Stepper({ noun, value, min, max, step = 1, onChange, children }:
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ count: { minWidth: 20 } });

@@ -1,3 +1,4 @@
+import { Children } from 'react';
 import { Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
 import { HEADING_FONT, useTheme } from './theme';
 
@@ -40,7 +41,7 @@ export function Text({ variant = 'body', colour = 'text', centred, style, childr
       style={[styles.base, variants[variant], { color: theme[colour] }, centred && styles.centred, style]}
       {...rest}
     >
-      {typeof children === 'string' ? keepUnits(children) : children}
+      {Children.map(children, child => (typeof child === 'string' ? keepUnits(child) : child))}
     </NativeText>
   );
 }

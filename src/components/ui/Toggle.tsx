@@ -6,6 +6,8 @@ import { Touchable } from './Touchable';
 
 interface Props {
   label: string;
+  /** For screen readers, where the label alone does not say what it switches. */
+  spokenLabel?: string;
   hint?: string;
   value: boolean;
   onChange(value: boolean): void;
@@ -13,11 +15,12 @@ interface Props {
 }
 
 /** A switch whose whole row can be pressed. */
-export function Toggle({ label, hint, value, onChange, disabled }: Props) {
+export function Toggle({ label, spokenLabel, hint, value, onChange, disabled }: Props) {
   const styles = useStyles();
   return (
     <Touchable
       role="switch"
+      aria-label={spokenLabel}
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}

@@ -1,4 +1,5 @@
-import { Platform, StyleSheet, useColorScheme, useWindowDimensions, type ViewStyle } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, Platform, StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
 
 const light = {
   page: '#FFF9F2',
@@ -49,6 +50,7 @@ export type Space = keyof typeof space;
 
 export const radius = { control: 14, card: 18, picture: 20, pill: 999 } as const;
 export const TOUCH_TARGET = 44;
+export const COLUMN_GAP = space.xxl;
 export const HEADING_FONT = 'Fraunces-SemiBold';
 
 /** On the web, hides a view from eyes and the keyboard, and keeps its size and scroll position. */
@@ -64,10 +66,27 @@ export const toneColours = (theme: Theme, tone: Tone): { ink: string; ground: st
   ground: theme[`${tone}Soft`],
 });
 
-export const useTheme = (): Theme => (useColorScheme() === 'dark' ? dark : light);
+// Not `useColorScheme`, which asks the browser at every render: asked just after a change, Chromium never announces it.
+let scheme = Appearance.getColorScheme();
+Appearance.addChangeListener(({ colorScheme }) => (scheme = colorScheme));
 
-/** A tablet or a desktop window, with room for grids and columns. */
+function followScheme(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
+export const useIsDark = (): boolean => useSyncExternalStore(followScheme, () => scheme === 'dark');
+
+export const useTheme = (): Theme => (useIsDark() ? dark : light);
+
+/** A tablet or a desktop window, with room for grids. */
 export const useIsWide = (): boolean => useWindowDimensions().width >= 760;
+
+/** Whether there is room for two columns, or for a sidebar and tables. */
+export function useIsAtDesk(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale >= 960;
+}
 
 /** Gives a hook for styles that follow light and dark mode. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
