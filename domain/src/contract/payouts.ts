@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { PAYOUT_STATUSES } from '../kitchens';
 import { instant, listOf, pageQuery } from './fields';
+import { kitchenDate } from './kitchens';
 import { orderItem } from './orders';
 import type { Routes } from './route';
 
@@ -65,6 +66,9 @@ export const payoutRoutes = {
   'GET /kitchen/statement': {
     summary: 'Every change to her balance, oldest first',
     access: 'baker',
+    query: z.object({
+      from: kitchenDate.optional().describe('The first day to list. By default, her first'),
+    }),
     produces: 'text/csv',
   },
 } as const satisfies Routes;

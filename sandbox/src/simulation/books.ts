@@ -1,6 +1,7 @@
 import type { Db } from '@homebaker/server';
 import { CompiledQuery } from 'kysely';
 import type { Sandbox } from '../sandbox';
+import { DRIFTED_TOTALS } from './recounts';
 
 export interface Order {
   id: string;
@@ -45,6 +46,8 @@ interface Tables {
   /** Debits less credits. */
   ledger: { kind: string; account: string; orderId: string | null; bakerId: string | null; minor: number }[];
   unbalanced: string[];
+  /** Tables of running totals. */
+  drifted: string[];
   jobs: { queue: string; name: string }[];
 }
 
@@ -54,7 +57,7 @@ export type Books = Tables & ReturnType<typeof readPaystack>;
 const ms = (column: string): string => `extract(epoch from ${column}) * 1000`;
 
 // Ids are random and some rows are made side by side, so lists are sorted by what a seed decides.
-const QUERIES: Record<Exclude<keyof Tables, 'unbalanced'>, string> = {
+const QUERIES: Record<Exclude<keyof Tables, 'unbalanced' | 'drifted'>, string> = {
   bakers: `select id, kitchen_name as name, status, daily_cap as "dailyCap" from bakers order by kitchen_name`,
   orders: `
     select id, 'order ' || row_number() over (order by position) as name, buyer_id as "buyerId",
@@ -101,6 +104,7 @@ const QUERIES: Record<Exclude<keyof Tables, 'unbalanced'>, string> = {
 const EVERYTHING = `
   select json_build_object(
     ${Object.entries(QUERIES).map(([name, query]) => `'${name}', (select coalesce(json_agg(t), '[]') from (${query}) t)`)},
+    'drifted', array(${DRIFTED_TOTALS}),
     'unbalanced', array(select kind from ledger_entries group by kind, reference having sum(amount_minor) <> $1)
   )::text as tables`.replace(/\s+/g, ' ');
 

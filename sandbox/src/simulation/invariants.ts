@@ -99,6 +99,8 @@ export const ALWAYS: Record<string, Invariant> = {
       .map(({ name }) => `${name} was sent money`),
 
   'the ledger balances': ({ unbalanced }) => unbalanced.map(kind => `a ${kind} posting is not zero`),
+
+  'running totals equal a recount': ({ drifted }) => drifted.map(table => `${table} has drifted`),
 };
 
 export const breachesOf = (invariants: Record<string, Invariant>, books: Books, before: Books): string[] =>

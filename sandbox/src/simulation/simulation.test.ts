@@ -79,6 +79,7 @@ const PLANTED = {
     alter: (_books, before) => before.transfers.pop(),
   },
   'the ledger balances': { sql: entry('charge', { commission: 1 }) },
+  'running totals equal a recount': { sql: `update kitchen_totals set amount_minor = amount_minor + 1` },
   'the ledger equals Paystack': { alter: books => (paid(books).fee_charged += 1) },
   'buyers get back what they are owed': { alter: books => (processed(books).amount += 1) },
   'bakers get what they earned': {

@@ -1,23 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { lagosTime, YABA } from '@homebaker/sandbox/testing';
+import { WEDDING_CAKE } from '@homebaker/sandbox/testing/samples';
 import { expect } from 'vitest';
 
 /** The body of `POST /designs` for a 6 kg wedding cake, needed on Saturday 20 February at 14:00. */
 export const designRequest = (changes = {}) => ({
   idempotencyKey: randomUUID(),
-  occasion: 'wedding',
-  weightGrams: 6000,
-  shape: 'round',
-  tiers: 3,
-  tierFlavours: ['Vanilla', 'Red velvet', 'Lemon'],
-  frosting: 'fondant',
-  colours: ['blush', 'ivory', 'gold'],
-  decorations: ['beads', 'flowers'],
-  message: 'Tolu & Kemi',
-  notes: 'Garden theme',
+  ...WEDDING_CAKE,
   destination: YABA,
   requiredAt: lagosTime('2027-02-20 14:00').toISOString(),
-  budgetMinor: 16_000_000,
   ...changes,
 });
 

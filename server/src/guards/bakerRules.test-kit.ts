@@ -1,22 +1,8 @@
-import { ALL_DAY, everyDay } from '@homebaker/domain';
 import { lagosTime, YABA } from '@homebaker/sandbox/testing';
+import { BANK, KITCHEN } from '@homebaker/sandbox/testing/samples';
 import { ALLOWED, anyBaker, anyUser, itsBaker, on } from './rule.test-kit';
-import { ACCOUNT_NUMBER } from './secrets.test-kit';
 
-const BANK = { bankCode: '044', accountNumber: ACCOUNT_NUMBER };
-const DETAILS = {
-  kitchenName: 'New Oven',
-  photoIds: [],
-  phone: '0802 000 1111',
-  pin: YABA,
-  addressLine: '1 Open Road',
-  pickupArea: 'Yaba',
-  radiusKm: 8,
-  offersDelivery: true,
-  offersPickup: true,
-  hours: everyDay(ALL_DAY),
-  leadTimeHours: 6,
-};
+const DETAILS = { ...KITCHEN, pin: YABA };
 const DAY = { params: { date: '2027-02-12' } };
 
 const otherKitchens = status => ({ otherBaker: status, pendingBaker: status, suspendedBaker: status });

@@ -1,31 +1,8 @@
-import { drawingFromCode } from '@homebaker/domain/drawing';
+import { CITY, PRODUCT } from '@homebaker/sandbox/testing/samples';
 import { on, operatorOnly } from './rule.test-kit';
 
 const WEEK = { from: '2027-02-06', to: '2027-02-12' };
 const DAY = { day: '2027-02-07' };
-const CITY = {
-  name: 'Ibadan',
-  lat: 7.38,
-  lng: 3.95,
-  radiusKm: 20,
-  timeZone: 'Africa/Lagos',
-  baseFeeMinor: 50_000,
-  perKmFeeMinor: 10_000,
-};
-const PRODUCT = {
-  category: 'cake',
-  name: 'Lemon drizzle',
-  description: 'Sharp and sweet.',
-  occasions: ['birthday'],
-  flavours: ['Lemon'],
-  shapes: ['round'],
-  egglessPossible: false,
-  unit: null,
-  allergens: ['eggs'],
-  drawing: drawingFromCode('cake_round_1_drip_chocolate'),
-  photoIds: [],
-  active: true,
-};
 const reason = 'Checked';
 const note = 'Checked';
 

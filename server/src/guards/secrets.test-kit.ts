@@ -1,3 +1,5 @@
+import { BANK } from '@homebaker/sandbox/testing/samples';
+
 export const BUYER = {
   email: 'adaeze.private@example.com',
   name: 'Adaeze Nwachukwu',
@@ -11,7 +13,7 @@ export const HOME = {
   lng: 3.36219,
 };
 export const RECIPIENT = { recipientName: 'Folake Ogunleye', recipientPhone: '+2348055556666' };
-export const ACCOUNT_NUMBER = '0123456789';
+export const ACCOUNT_NUMBER = BANK.accountNumber;
 
 /** Phones without their prefix, so that any way of writing them is found. */
 export const BUYER_CONTACT = [

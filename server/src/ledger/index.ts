@@ -33,7 +33,7 @@ export async function owedMinor(
   about: { orderId: string } | { bakerId: string },
 ): Promise<number> {
   const { sum } = await db
-    .selectFrom('ledgerEntries')
+    .selectFrom('bakerId' in about ? 'kitchenTotals' : 'ledgerEntries')
     .select(eb => eb.fn.sum<number | null>('amountMinor').as('sum'))
     .where(eb => eb.and({ account, ...about }))
     .executeTakeFirstOrThrow();

@@ -45,8 +45,12 @@ interface LedgerEntryTable {
   at: Date;
 }
 
+/** A kitchen's entries of one kind and account, added up by a trigger. There may be several rows for each. */
+type KitchenTotalTable = Pick<LedgerEntryTable, 'kind' | 'account' | 'amountMinor'> & { bakerId: string };
+
 declare module '../platform/database' {
   interface Tables {
     ledgerEntries: LedgerEntryTable;
+    kitchenTotals: KitchenTotalTable;
   }
 }

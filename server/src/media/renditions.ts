@@ -1,9 +1,12 @@
 import { LIMITS } from '@homebaker/domain';
 import type { PhotoSize } from '@homebaker/domain/contract';
+import type { WebpOptions } from 'sharp';
 import { ApiError } from '../platform/errors';
 
 const SIGNATURES = ['ffd8ff', '89504e470d0a1a0a'];
 const FULL_SIDE = 1600;
+/** The default effort takes twice as long, for a file 5 % smaller. */
+const FULL_WEBP = { quality: 78, effort: 2 };
 const CARD_BYTES = 25_000;
 /** Tried in turn until the card fits. At the last, even noise does. */
 const CARD_STEPS = [
@@ -40,18 +43,22 @@ export async function renditionsOf(upload: Buffer): Promise<Record<PhotoSize, Bu
     .raw()
     .toBuffer({ resolveWithObject: true })
     .catch(refuseDamaged);
-  const encode = (side: number, quality: number): Promise<Buffer> =>
+  const encode = (side: number, options: WebpOptions): Promise<Buffer> =>
     sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } })
       .resize(within(side))
-      .webp({ quality })
+      .webp(options)
       .toBuffer();
 
-  let card: Buffer = Buffer.alloc(0);
-  for (const { side, quality } of CARD_STEPS) {
-    card = await encode(side, quality);
-    if (card.length <= CARD_BYTES) {
-      break;
+  async function encodeCard(): Promise<Buffer> {
+    let card: Buffer = Buffer.alloc(0);
+    for (const { side, quality } of CARD_STEPS) {
+      card = await encode(side, { quality });
+      if (card.length <= CARD_BYTES) {
+        break;
+      }
     }
+    return card;
   }
-  return { card, full: await encode(FULL_SIDE, 78) };
+  const [card, full] = await Promise.all([encodeCard(), encode(FULL_SIDE, FULL_WEBP)]);
+  return { card, full };
 }

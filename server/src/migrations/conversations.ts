@@ -49,6 +49,7 @@ alter table reviews
   add column replied_at timestamptz,
   add column hidden_at timestamptz;
 create index on reviews (buyer_id);
+create index on reviews (baker_id, created_at, position) include (stars, hidden_at);
 
 create table reminders (
   id uuid primary key default gen_random_uuid(),

@@ -13,6 +13,7 @@ import { operator } from './operator';
 import { market } from './market';
 import { orders } from './orders';
 import { people } from './people';
+import { totals } from './totals';
 import { traffic } from './traffic';
 
 /** Applied in the order of their names, forward only. A released migration is never edited. */
@@ -29,6 +30,7 @@ const MIGRATIONS: Record<string, string> = {
   '010_discovery': discovery,
   '011_operator': operator,
   '012_traffic': traffic,
+  '013_totals': totals,
 };
 
 const asMigration = (statements: string): Migration => ({

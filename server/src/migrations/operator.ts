@@ -27,15 +27,14 @@ create table queue_alerts (key text primary key);
 create index on users (created_at, id);
 create index on users (phone) where phone is not null;
 create index on users (id) where is_operator;
+create index on bakers (created_at, id);
 create index on bakers (created_at) where status = 'pending';
 
-create index on orders (created_at, position) include (total_minor, payment_id);
+create index on orders (created_at, position);
 create index on orders (status, created_at, position);
 create index on orders (baker_id, created_at);
 create index on orders (buyer_phone) where buyer_phone is not null;
 create index on orders (recipient_phone) where recipient_phone is not null;
-create index on order_events (at) include (status, action, order_id)
-  where status in ('accepted', 'declined', 'ready', 'completed');
 
 create index on payments (created_at) where paid_minor > 0;
 create index on refunds (sent_at);
@@ -43,6 +42,4 @@ create unique index on refunds (provider_ref);
 create index on refunds (created_at) where status in ('failed', 'needs_attention');
 create index on payouts (created_at);
 create index on ledger_entries (at, id);
-create index on ledger_entries (at) include (kind, account, amount_minor)
-  where account in ('commission', 'refunds_due');
 `;

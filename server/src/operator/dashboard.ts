@@ -1,6 +1,6 @@
 import { DAY_MS } from '@homebaker/domain';
 import type { Dashboard } from '@homebaker/domain/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
@@ -8,25 +8,26 @@ import { addDays, marketZone, spanOf, within, type Span } from './days';
 
 const TOP_SEARCHES = 20;
 
-/** One short index scan a day, whatever the tables hold outside it. */
+/** From the running totals that triggers keep, so that the time depends on the days and not on the orders. */
+const ofMeasure = (measure: string, column: 'count' | 'total' = 'total'): RawBuilder<number | null> =>
+  sql`sum(${sql.ref(column)}) filter (where measure = ${sql.lit(measure)})`;
+
 async function tradeByDay(db: Db, from: string, to: string, timeZone: string): Promise<Dashboard['days']> {
   const days = Array.from({ length: (Date.parse(to) - Date.parse(from)) / DAY_MS + 1 }, (_, index) =>
     addDays(from, index),
   );
   const spans = days.map(day => spanOf(day, day, timeZone));
   const { rows } = await sql<Dashboard['days'][number]>`
-    select day, paid.*, booked.*
+    select day, totals.*
     from unnest(${days}::text[], ${spans.map(span => span.start)}::timestamptz[], ${spans.map(span => span.end)}::timestamptz[])
       as days (day, starts_at, ends_at),
     lateral (
-      select count(*) as orders, coalesce(sum(total_minor), 0) as takings_minor
-      from orders where created_at >= starts_at and created_at < ends_at and payment_id is not null
-    ) paid,
-    lateral (
-      select coalesce(-sum(amount_minor) filter (where account = 'commission'), 0) as commission_minor,
-        coalesce(-sum(amount_minor) filter (where account = 'refunds_due' and kind = 'refund'), 0) as refunds_minor
-      from ledger_entries where at >= starts_at and at < ends_at and account in ('commission', 'refunds_due')
-    ) booked
+      select coalesce(${ofMeasure('takings', 'count')}, 0) as orders,
+        coalesce(${ofMeasure('takings')}, 0) as takings_minor,
+        coalesce(${ofMeasure('commission')}, 0) as commission_minor,
+        coalesce(${ofMeasure('refunds_due')}, 0) as refunds_minor
+      from trade_totals where quarter >= starts_at and quarter < ends_at
+    ) totals
     order by day`.execute(db);
   return rows;
 }
@@ -34,16 +35,10 @@ async function tradeByDay(db: Db, from: string, to: string, timeZone: string): P
 type Rates = Pick<Dashboard, 'acceptanceRate' | 'onTimeRate'>;
 
 async function serviceRates(db: Db, span: Span): Promise<Rates | undefined> {
+  const rateOf = (measure: string) => sql`${ofMeasure(measure)} / ${ofMeasure(measure, 'count')}`;
   const { rows } = await sql<Rates>`
-    select (
-      select avg((action = 'accept')::int) from order_events
-      where ${within('at', span)} and status in ('accepted', 'declined')
-    ) as acceptance_rate, (
-      select avg((at <= case action when 'deliver' then slot_end else slot_start end)::int)
-      from order_events e join orders o on o.id = e.order_id
-      where ${within('at', span)} and e.status in ('ready', 'completed')
-        and (action = 'deliver' or action = 'mark_ready' and fulfilment = 'pickup')
-    ) as on_time_rate`.execute(db);
+    select ${rateOf('accepted')} as acceptance_rate, ${rateOf('on_time')} as on_time_rate
+    from trade_totals where ${within('quarter', span)}`.execute(db);
   return rows[0];
 }
 

@@ -18,7 +18,7 @@ const credited = (condition: RawBuilder<unknown>): RawBuilder<number> =>
 
 export const balancesOf = (db: Db, bakerId: string) =>
   db
-    .selectFrom('ledgerEntries')
+    .selectFrom('kitchenTotals')
     .select([
       credited(sql`account = 'baker_held'`).as('heldMinor'),
       credited(sql`account = 'baker_payable'`).as('payableMinor'),
@@ -46,6 +46,7 @@ async function weeksOf(
       credited(isHers).as('earnedMinor'),
     ])
     .where('bakerId', '=', kitchen.id)
+    .where(isHers)
     .where('orderId', 'is not', null)
     .where('at', '>=', mondayOf(CHART_WEEKS - 1).toDate())
     .groupBy('monday')

@@ -48,13 +48,12 @@ export async function runPayouts(ctx: Context): Promise<{ count: number; totalMi
     .execute();
   const unheldIds = kitchens.filter(kitchen => !holdOn(kitchen, ctx.clock.now())).map(({ id }) => id);
   const owed = await ctx.db
-    .selectFrom('ledgerEntries')
+    .selectFrom('kitchenTotals')
     .select('bakerId')
     .where('account', '=', 'baker_payable')
     .where(sql<boolean>`baker_id = any(${unheldIds}::uuid[])`)
     .groupBy('bakerId')
     .having(eb => eb.fn.sum('amountMinor'), '<=', -MIN_PAYOUT_MINOR)
-    .$narrowType<{ bakerId: string }>()
     .execute();
   const run = { count: 0, totalMinor: 0 };
   for (const { bakerId } of owed) {

@@ -1,10 +1,11 @@
-import { inZone } from '@homebaker/domain';
+import { fromWallClock, inZone } from '@homebaker/domain';
 import { sql } from 'kysely';
 import { loadKitchen, type Kitchen } from '../kitchens';
 import type { LedgerKind } from '../ledger';
 import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
 import { csvDownload, inBatches, type CsvCell } from '../platform/csv';
+import type { Db } from '../platform/database';
 import { isHers } from './earnings';
 
 const COLUMNS = ['Date', 'Entry', 'Order', 'Items', 'Reference', 'Amount', 'Balance', 'Currency'];
@@ -25,8 +26,20 @@ const movesBetweenHerAccounts = sql`exists (
       (ledger_entries.kind, ledger_entries.reference, ledger_entries.amount_minor)
     and ${isHers})`;
 
+/** Worked back from today's balance, so that earlier entries are never read. */
+async function balanceBefore(db: Db, bakerId: string, start: Date): Promise<number> {
+  const { rows } = await sql<{ minor: number }>`
+    select coalesce(sum(minor), 0) as minor from (
+      select -amount_minor as minor from kitchen_totals where baker_id = ${bakerId} and ${isHers}
+      union all
+      select amount_minor from ledger_entries where baker_id = ${bakerId} and ${isHers} and at >= ${start}
+    ) amounts`.execute(db);
+  return rows[0]?.minor ?? 0;
+}
+
 /** The balance is held and payable together, so a move from one to the other is no entry. */
-async function* linesOf(ctx: Context, kitchen: Kitchen): AsyncGenerator<CsvCell[]> {
+async function* linesOf(ctx: Context, kitchen: Kitchen, from?: string): AsyncGenerator<CsvCell[]> {
+  const start = from ? fromWallClock(from, kitchen.timeZone) : new Date(0);
   const entries = (afterId: number, limit: number) =>
     ctx.db
       .selectFrom('ledgerEntries')
@@ -34,6 +47,7 @@ async function* linesOf(ctx: Context, kitchen: Kitchen): AsyncGenerator<CsvCell[
       .select(['ledgerEntries.id', 'kind', 'reference', 'amountMinor', 'at', 'number', 'items'])
       .where('ledgerEntries.bakerId', '=', kitchen.id)
       .where(isHers)
+      .where('at', '>=', start)
       .where(sql<boolean>`not ${movesBetweenHerAccounts}`)
       .where('ledgerEntries.id', '>', afterId)
       .orderBy('ledgerEntries.id')
@@ -41,7 +55,7 @@ async function* linesOf(ctx: Context, kitchen: Kitchen): AsyncGenerator<CsvCell[
       .execute();
   type Entry = Awaited<ReturnType<typeof entries>>[number];
 
-  let balanceMinor = 0;
+  let balanceMinor = from ? await balanceBefore(ctx.db, kitchen.id, start) : 0;
   for await (const entry of inBatches<Entry>((last, limit) => entries(last?.id ?? 0, limit))) {
     balanceMinor -= entry.amountMinor;
     yield [
@@ -58,8 +72,8 @@ async function* linesOf(ctx: Context, kitchen: Kitchen): AsyncGenerator<CsvCell[
 }
 
 export function statementRoutes(api: Api, ctx: Context): void {
-  api.route('GET /kitchen/statement', async ({ viewer, reply }) => {
+  api.route('GET /kitchen/statement', async ({ viewer, query, reply }) => {
     const kitchen = await loadKitchen(ctx.db, viewer.kitchenId);
-    return csvDownload(reply, 'homebaker-statement.csv', COLUMNS, linesOf(ctx, kitchen));
+    return csvDownload(reply, 'homebaker-statement.csv', COLUMNS, linesOf(ctx, kitchen, query.from));
   });
 }

@@ -1,0 +1,54 @@
+interface Recount {
+  keys: string;
+  sums: string[];
+  /** Gives those columns for each thing that is counted. */
+  from: string;
+}
+
+const quarterOf = (column: string): string => `date_bin('15 minutes', ${column}, timestamptz 'epoch')`;
+
+/** What each table of running totals must hold, worked out afresh from what it counts. */
+const RECOUNTS: Record<string, Recount> = {
+  kitchen_totals: {
+    keys: 'baker_id, account, kind',
+    sums: ['amount_minor'],
+    from: 'select baker_id, account, kind, amount_minor from ledger_entries where baker_id is not null',
+  },
+  trade_totals: {
+    keys: 'quarter, measure',
+    sums: ['count', 'total'],
+    from: `
+      select ${quarterOf('created_at')} as quarter, 'takings' as measure, 1 as count, total_minor as total
+      from orders where payment_id is not null
+      union all
+      select ${quarterOf('at')}, account, 1, -amount_minor from ledger_entries
+      where account = 'commission' or (account, kind) = ('refunds_due', 'refund')
+      union all
+      select ${quarterOf('at')}, 'accepted', 1, (action = 'accept')::int from order_events
+      where status in ('accepted', 'declined') and action is not null
+      union all
+      select ${quarterOf('at')}, 'on_time', 1, (at <= case action when 'deliver' then slot_end else slot_start end)::int
+      from order_events join orders on orders.id = order_id
+      where action = 'deliver' or (action, fulfilment) = ('mark_ready', 'pickup')`,
+  },
+};
+
+const summed = ({ keys, sums }: Recount, rows: string): string =>
+  `select ${keys}, ${sums.map(column => `sum(${column})`)} from (${rows}) counted group by ${keys}`;
+
+/** For rows that were loaded without triggers. */
+export const FILL_TOTALS = Object.entries(RECOUNTS)
+  .map(
+    ([table, recount]) =>
+      `insert into ${table} (${recount.keys}, ${recount.sums}) ${summed(recount, recount.from)} order by ${recount.keys}`,
+  )
+  .join(';');
+
+/** Names each table that differs from its recount. */
+export const DRIFTED_TOTALS = Object.entries(RECOUNTS)
+  .map(([table, { keys, sums, from }]) => {
+    const both = `${from} union all select ${keys}, ${sums.map(column => `-${column}`)} from ${table}`;
+    const differs = sums.map(column => `sum(${column}) <> 0`).join(' or ');
+    return `select '${table}' where exists (select from (${both}) counted group by ${keys} having ${differs})`;
+  })
+  .join(' union all ');
