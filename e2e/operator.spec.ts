@@ -46,7 +46,6 @@ fromEmpty(
     await expect(words(page, '0 of 5 done')).toBeVisible();
     await expectAccessible(page, 'operator-checklist');
     await button(page, 'Add a city').click();
-    await field(page, 'Name').fill('Lagos');
     await field(page, 'Find its centre').fill('Lagos');
     await button(page, /^Lagos/).click();
     await field(page, 'Base delivery fee').fill('1.500');
@@ -120,13 +119,19 @@ fromEmpty(
     await page.getByRole('radio', { name: 'Part' }).click();
     await field(page, 'Amount').fill('30,000');
     await field(page, 'Note to both sides').fill('A quarter back for the damage.');
-    await button(page, 'Send refund').click();
+    await button(page, 'Send ₦30,000.00 back').click();
     await expect(words(page, 'Only ₦24,000.00 is left to refund.')).toBeVisible();
     await snap(page, 'operator-resolve');
     await field(page, 'Amount').fill('6,000');
-    await button(page, 'Send refund').dblclick();
+    await button(page, 'Send ₦6,000.00 back').dblclick();
     await expect(words(page, 'Settled with a refund')).toBeVisible();
     await expect(words(page, '₦15,000.00')).toBeVisible();
+
+    await button(page, 'Hide this message').click();
+    await field(page, 'Reason, for the audit log').fill('By mistake.');
+    await button(page, 'Hide message').click();
+    await button(page, 'Show again: this message').click();
+    await expect(button(page, 'Hide this message')).toBeVisible();
 
     await buyer.goto(`/orders/${order.id}`);
     await expect(words(buyer, 'A quarter back for the damage.')).toBeVisible();
@@ -214,6 +219,30 @@ test('two operators edit one product, and the books show a planted difference', 
   await expectAccessible(page, 'operator-queue');
 });
 
+test('a further city starts from the first, and says what it lacks', async ({ openAs }) => {
+  const page = await openAs(OPERATOR, '/operator/cities');
+  await button(page, 'Add a city').click();
+  await field(page, 'Find its centre').fill('Enugu');
+  await button(page, /^Enugu/).click();
+  await expect(field(page, 'Fee for each km')).toHaveValue('₦250');
+  await button(page, 'Save city').click();
+  await expect(words(page, 'Before Enugu opens')).toBeVisible();
+  await expectAccessible(page, 'operator-launch');
+  await button(page, 'Go live: Enugu').click();
+  await expect(words(page, /buyers will find nothing to order/)).toBeVisible();
+
+  await page.goto('/sandbox');
+  await page.setViewportSize({ width: 390, height: 640 });
+  await Promise.all([page.waitForEvent('load'), button(page, 'Go through').click()]);
+  await expect(button(page, 'Go through')).toBeInViewport();
+  await page.getByLabel('Someone new').fill('Ngozi@Example.com');
+  const [applicant] = await Promise.all([
+    page.context().waitForEvent('page'),
+    button(page, 'Apply as a baker').click(),
+  ]);
+  await expect(field(applicant, 'Kitchen name')).toBeVisible();
+});
+
 test('the demo’s queue is worked on a small phone, and others are kept out', async ({ openAs, request }) => {
   const page = await openAs(OPERATOR, '/operator/queue');
   await button(page, /^Open Order/).click();
@@ -225,7 +254,7 @@ test('the demo’s queue is worked on a small phone, and others are kept out', a
   await button(page, 'Resolve').click();
   await page.getByRole('radio', { name: 'No refund' }).click();
   await field(page, 'Note to both sides').fill('It left the kitchen whole.');
-  await button(page, 'Confirm').click();
+  await button(page, 'Settle without a refund').click();
   await expect(words(page, 'Our note')).toBeVisible();
   await snap(page, 'operator-phone-order');
   await button(page, /^Menu/).click();
@@ -246,7 +275,7 @@ test('the demo’s queue is worked on a small phone, and others are kept out', a
     ['Orders', 'Buyer'],
     ['Bakers', 'Applied'],
     ['Cities', 'Commission'],
-    ['Accounts', 'Role'],
+    ['Accounts', 'Everyone'],
   ]) {
     await button(page, /^Menu/).click();
     await go(page, section);

@@ -18,7 +18,10 @@ export function addClockControl(host: Host, advance: (ms: number) => void): Cloc
     advance,
     panel: () =>
       html`<h2>Clock</h2>
-        <p>It is ${formatDateTime(host.clock.now(), 'Africa/Lagos')} in Lagos. Move it ahead by:</p>
+        <p>
+          It is ${formatDateTime(host.clock.now(), 'Africa/Lagos')} in Lagos. It cannot be turned back. Move
+          it ahead by:
+        </p>
         <form method="post" action="/sandbox/clock">
           ${Object.entries(JUMPS).map(([label, minutes]) => html`<button name="minutes" value="${minutes}">${label}</button>`)}
         </form>`,

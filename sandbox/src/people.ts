@@ -1,3 +1,4 @@
+import { readEmail } from '@homebaker/domain';
 import { html, type Html } from '@homebaker/server';
 import { startSession, userIdFor } from '@homebaker/server/accounts/index';
 import { DEMO_BUYER } from './demo/people';
@@ -11,11 +12,19 @@ const openAs = (email: string | null, label: string, path: string): Html =>
   >`;
 
 export function addPeople(host: Host): StandIn {
-  host.app.get<{ Querystring: { email: string; path?: string } }>(
+  host.app.get<{ Querystring: { email?: string; path?: string } }>(
     '/sandbox/open',
     async ({ query }, reply) => {
+      const email = readEmail(String(query.email ?? ''));
+      if (!email.ok) {
+        return sendPage(
+          reply.code(400),
+          'Who is that?',
+          html`<p>${email.message} <a href="/sandbox">Back to the sandbox</a></p>`,
+        );
+      }
       const { ctx } = host.server();
-      const { token } = await startSession(ctx, await userIdFor(ctx.db, query.email, ctx.clock.now()));
+      const { token } = await startSession(ctx, await userIdFor(ctx.db, email.value, ctx.clock.now()));
       const path = new URL(query.path ?? '/', host.publicUrl).pathname.replace(/^\/+/, '/');
       // prettier-ignore
       return sendPage(reply, 'Opening the app', html`<script data-token="${token}" data-path="${path}">
@@ -58,7 +67,13 @@ export function addPeople(host: Host): StandIn {
           <nav aria-label="Kitchens">
             ${all.map(baker => openAs(baker.email, baker.kitchenName, '/kitchen'))}
           </nav>
-        </details>`;
+        </details>
+        <form action="/sandbox/open" target="_blank">
+          <label for="email">Someone new, by any e-mail address</label>
+          <input id="email" name="email" type="email" required value="baker${all.length + 1}@example.com" />
+          <button name="path" value="/kitchen/apply">Apply as a baker</button>
+          <button name="path" value="/">Shop</button>
+        </form>`;
     },
   };
 }

@@ -8,6 +8,14 @@ import { sendPage } from './page';
 import { savedIn } from './saved';
 import { startStandIns } from './standIns';
 
+/** Each button reloads the page, which would otherwise jump to its top. */
+// prettier-ignore
+const KEEP_PLACE = html`<script>
+  scrollTo(0, sessionStorage.getItem('sandbox.scroll'));
+  sessionStorage.removeItem('sandbox.scroll');
+  addEventListener('submit', ({ target: form }) => form.target || sessionStorage.setItem('sandbox.scroll', scrollY));
+</script>`;
+
 interface SandboxOptions {
   publicUrl: string;
   /** Where the stand-ins keep their state. Without it they keep it in memory. */
@@ -58,12 +66,18 @@ export async function startSandbox({ publicUrl, folder, baseClock }: SandboxOpti
   const all: StandIn[] = Object.values(standIns);
 
   app.get('/sandbox', async (_request, reply) => {
-    const panels = await Promise.all(all.map(standIn => standIn.panel?.()));
+    const panels = await Promise.all(
+      Object.entries<StandIn>(standIns).map(
+        async ([name, standIn]) =>
+          standIn.panel && html`<section id="${name}">${await standIn.panel()}</section>`,
+      ),
+    );
     return sendPage(
       reply,
       'Homebaker sandbox',
       html`<p>Everything here is demo data, and no money moves. <a href="/">Back to the app</a></p>
-        ${panels.map(panel => panel && html`<section>${panel}</section>`)}`,
+        <div class="panels">${panels}</div>
+        ${KEEP_PLACE}`,
     );
   });
   await app.listen({ host: '127.0.0.1', port: 0 });

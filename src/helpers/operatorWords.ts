@@ -23,8 +23,22 @@ export const formatMarketDay = (day: string, format = 'ddd D MMM YYYY'): string 
 
 export const formatCommission = (basisPoints: number): string => `${basisPoints / 100} %`;
 
+/** Puts a value that is a day into words, and leaves any other as it is. */
+export const daysInWords = (text: string): string =>
+  /^\d{4}-\d\d-\d\d$/.test(text) ? formatMarketDay(text) : text;
+
+const FIELD_NAMES: Partial<Record<string, string>> = {
+  lat: 'Latitude',
+  lng: 'Longitude',
+  radiusKm: 'Radius in km',
+  perKmFeeMinor: 'Fee for each km',
+  helpEmail: 'Help e-mail',
+  active: 'Shown to buyers',
+};
+
 /** "Base fee" from `baseFeeMinor`, and "City added" from `city_added`. */
 export const inWords = (name: string): string =>
+  FIELD_NAMES[name] ??
   capitalise(
     name
       .replace(/(Minor|BasisPoints)$/, '')
@@ -53,7 +67,7 @@ export function formatAuditValue(name: string, value: unknown, currency: Currenc
   }
   const text =
     value && typeof value === 'object' ? Object.values(value).flat().join(', ') : String(value ?? '');
-  const words = name === 'status' ? text.replace(/_/g, ' ') : text;
+  const words = name === 'status' ? text.replace(/_/g, ' ') : daysInWords(text);
   return words.length > LONGEST_AUDIT_VALUE ? `${words.slice(0, LONGEST_AUDIT_VALUE)}…` : words || 'none';
 }
 

@@ -1,4 +1,11 @@
-import { formatPrice, readMoney, readWholeNumber, TEXT_LIMITS, type Currency } from '@homebaker/domain';
+import {
+  formatPrice,
+  readMoney,
+  readWholeNumber,
+  TEXT_LIMITS,
+  type Currency,
+  type Point,
+} from '@homebaker/domain';
 import type { ManagedCity } from '@homebaker/domain/contract';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
@@ -29,23 +36,28 @@ const schema = object({
 type City = InferType<typeof schema>;
 type Typed = Record<keyof City, string>;
 
-const typedOf = (city: ManagedCity | undefined, currency: Currency): Typed => ({
+const typedOf = (
+  city: ManagedCity | undefined,
+  terms: ManagedCity | undefined,
+  currency: Currency,
+): Typed => ({
   name: city?.name ?? '',
   centre: city ? formatCoordinates(city) : '',
   radiusKm: String(city?.radiusKm ?? 30),
-  timeZone: city?.timeZone ?? ZONES[currency],
-  baseFeeMinor: city ? formatPrice(city.baseFeeMinor, currency) : '',
-  perKmFeeMinor: city ? formatPrice(city.perKmFeeMinor, currency) : '',
-  commissionBasisPoints: String((city?.commissionBasisPoints ?? 1000) / 100),
+  timeZone: terms?.timeZone ?? ZONES[currency],
+  baseFeeMinor: terms ? formatPrice(terms.baseFeeMinor, currency) : '',
+  perKmFeeMinor: terms ? formatPrice(terms.perKmFeeMinor, currency) : '',
+  commissionBasisPoints: String((terms?.commissionBasisPoints ?? 1000) / 100),
 });
 
-export function useCityForm(city: ManagedCity | undefined) {
+/** A new city starts with the time zone, fees and commission of `model`. */
+export function useCityForm(city: ManagedCity | undefined, model: ManagedCity | undefined) {
   const { currency } = useMoney();
   const [add, added] = operatorMarketApi.useAddCityMutation();
   const [edit, edited] = operatorMarketApi.useEditCityMutation();
   const form = useForm<Typed, unknown, City>({
     resolver: yupResolver(schema) as never,
-    defaultValues: typedOf(city, currency),
+    defaultValues: typedOf(city, city ?? model, currency),
   });
   const save = useAction(
     async ({ centre, ...rest }: City) => {
@@ -55,8 +67,17 @@ export function useCityForm(city: ManagedCity | undefined) {
     },
     failure => showFieldErrors(form, failure),
   );
+  /** A place found by name also names a city that has none: "Lagos" from "Yaba, Lagos". */
+  function place({ label, ...point }: Point & { label?: string }): void {
+    const asTyped = { shouldDirty: true, shouldValidate: true };
+    form.setValue('centre', formatCoordinates(point), asTyped);
+    if (label && !form.getValues('name').trim()) {
+      form.setValue('name', label.replace(/^.*, /, ''), asTyped);
+    }
+  }
   return {
     form,
+    place,
     busy: save.busy,
     isSaved: added.isSuccess || edited.isSuccess,
     submit: form.handleSubmit(values => save.run(values)),

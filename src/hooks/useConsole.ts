@@ -1,7 +1,9 @@
 import { DAY_MS, inZone, localDate, type Instant } from '@homebaker/domain';
 import { useWindowDimensions } from 'react-native';
+import { api } from '../stores/api';
 import { operatorMarketApi } from '../stores/operatorMarketApi';
 import { useNow } from './useNow';
+import { useAppDispatch } from './useStore';
 
 const DESK_WIDTH = 960;
 
@@ -9,6 +11,15 @@ const DESK_WIDTH = 960;
 export function useIsAtDesk(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale >= DESK_WIDTH;
+}
+
+/** Gives a function that fetches everything on the console again, and ends when it has arrived. */
+export function useConsoleRefresh(): () => Promise<unknown> {
+  const dispatch = useAppDispatch();
+  return () => {
+    dispatch(api.util.invalidateTags(['Operator']));
+    return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+  };
 }
 
 interface MarketTime {

@@ -19,6 +19,8 @@ export const operatorOrdersApi = api.injectEndpoints({
     retryDeadJobs: mutation(build, 'POST /operator/dead-jobs/retry', ['Operator']),
     discardDeadJobs: mutation(build, 'POST /operator/dead-jobs/discard', ['Operator']),
     hideReview: mutation(build, 'POST /operator/reviews/:id/hide', ['Operator', 'Review']),
+    showReview: mutation(build, 'POST /operator/reviews/:id/show', ['Operator', 'Review']),
+    showMessage: mutation(build, 'POST /operator/messages/:id/show', ['Operator']),
     hideMessage: mutation(build, 'POST /operator/messages/:id/hide', ['Operator']),
   }),
 });

@@ -44,7 +44,11 @@ const managedCity = point.extend({
   perKmFeeMinor: z.number(),
   commissionBasisPoints: z.number(),
   isLive: z.boolean(),
+  /** Approved. */
   bakerCount: z.number(),
+  /** Approved, not paused, and with a listing on. */
+  sellerCount: z.number(),
+  applicantCount: z.number(),
 });
 export type ManagedCity = z.output<typeof managedCity>;
 

@@ -107,7 +107,15 @@ export const operatorOrderRoutes = {
     }),
     response: listOf(
       orderSummary
-        .pick({ id: true, number: true, status: true, kitchenName: true, totalMinor: true, createdAt: true })
+        .pick({
+          id: true,
+          number: true,
+          status: true,
+          kitchenName: true,
+          totalMinor: true,
+          slotStart: true,
+          createdAt: true,
+        })
         .extend({ buyerEmail: z.string().nullable(), isDisputed: z.boolean() }),
     ),
   },
@@ -172,6 +180,11 @@ export const operatorOrderRoutes = {
     summary: 'Hides a review and takes it out of the rating',
     body: z.object({ reason: note }),
   },
+  'POST /operator/reviews/:id/show': {
+    ...onId,
+    summary: 'Shows a hidden review again, and counts it in the rating',
+  },
+  'POST /operator/messages/:id/show': { ...onId, summary: 'Shows a hidden message again' },
   'POST /operator/messages/:id/hide': {
     ...onId,
     summary: 'Hides a message from both sides',

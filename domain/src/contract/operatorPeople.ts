@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { BAKER_STATUSES } from '../eligibility';
 import { WEEKDAYS } from '../hours';
+import { PAYOUT_STATUSES } from '../kitchens';
 import { TEXT_LIMITS } from '../limits';
 import { byId, email, instant, listOf, photo, requiredText, text } from './fields';
 import { searchPage } from './operatorMarket';
@@ -45,6 +46,17 @@ const managedBaker = managedBakerRow.extend({
     .nullable(),
   heldMinor: z.number(),
   payableMinor: z.number(),
+  /** Why nothing is sent to her now. */
+  payoutHold: z.string().nullable(),
+  /** The latest five. */
+  payouts: z.array(
+    z.object({
+      id: z.string(),
+      amountMinor: z.number(),
+      status: z.enum(PAYOUT_STATUSES),
+      createdAt: instant,
+    }),
+  ),
 });
 export type ManagedBaker = z.output<typeof managedBaker>;
 

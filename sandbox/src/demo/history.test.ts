@@ -1,3 +1,4 @@
+import { appointOperator } from '@homebaker/server/operator/index';
 import { findDifferences } from '@homebaker/server/operator/differences';
 import { expect, test } from 'vitest';
 import { openBakery } from '../testing/bakery.test-kit';
@@ -6,9 +7,17 @@ import { DEMO_BUYER } from './people';
 
 const total = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);
 
-test('the demo’s history agrees with Paystack and sets nothing off', async () => {
+test('a database that an operator has begun to set up is left alone', async () => {
+  const bakery = await openBakery();
+  await (await bakery.operator()).patch('/operator/settings', { terms: 'Our own terms' });
+  await seedDemo(bakery.ctx, bakery.sandbox);
+  expect(await bakery.rows('users')).toHaveLength(1);
+});
+
+test('the demo’s history is seeded after create-operator, agrees with Paystack and sets nothing off', async () => {
   const bakery = await openBakery();
   await bakery.db.deleteFrom('cities').execute();
+  await appointOperator(bakery.db, 'owner@example.com', bakery.ctx.clock.now());
   await seedDemo(bakery.ctx, bakery.sandbox);
 
   const charges = Object.values(bakery.paystack.charges.byReference);

@@ -7,9 +7,22 @@ import { seedKitchens } from './kitchens';
 import { seedOperator } from './operator';
 import { DEMO_BUYER } from './people';
 
+/** An operator who was made at the command line and has changed nothing does not count. */
+async function isInUse({ db }: Context): Promise<boolean> {
+  const person = await db
+    .selectFrom('users')
+    .select('id')
+    .where(eb =>
+      eb('isOperator', '=', false).or('id', 'in', eb.selectFrom('auditEntries').select('operatorId')),
+    )
+    .limit(1)
+    .executeTakeFirst();
+  return person !== undefined;
+}
+
 /** Fills an empty database, and leaves one that is in use alone. */
 export async function seedDemo(ctx: Context, sandbox: Sandbox): Promise<void> {
-  if (await ctx.db.selectFrom('users').select('id').limit(1).executeTakeFirst()) {
+  if (await isInUse(ctx)) {
     return;
   }
   await ctx.db.transaction().execute(async db => {

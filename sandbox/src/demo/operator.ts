@@ -63,6 +63,11 @@ async function seedDispute(ctx: Context): Promise<void> {
     .executeTakeFirstOrThrow();
   await updateOrder(ctx.db, order, { isDisputed: true });
   await ctx.db
+    .updateTable('reviews')
+    .set({ text: 'Demo review: The stars are for the taste.' })
+    .where('orderId', '=', order.id)
+    .execute();
+  await ctx.db
     .insertInto('disputes')
     .values({
       orderId: order.id,

@@ -7,8 +7,9 @@ interface Entry extends Point {
   names: string[];
 }
 
-/** Towns that the demo does not serve, for trying "Not in your city yet". */
-const OTHER_TOWNS = [
+/** Towns that the demo does not serve, for trying "Not in your city yet" and for launching one. */
+export const OTHER_TOWNS = [
+  { name: 'Enugu', lat: 6.4584, lng: 7.5464 },
   { name: 'Ibadan', lat: 7.3775, lng: 3.947 },
   { name: 'Kano', lat: 12.0022, lng: 8.592 },
   { name: 'Port Harcourt', lat: 4.8156, lng: 7.0498 },

@@ -1,7 +1,8 @@
 import { distanceKm, type Point } from '@homebaker/domain';
+import { html } from '@homebaker/server';
 import type { FastifyInstance } from 'fastify';
 import type { Host, StandIn } from '../host';
-import { featuresAround, featuresNamed } from './gazetteer';
+import { featuresAround, featuresNamed, OTHER_TOWNS } from './gazetteer';
 import { drawTile } from './tiles';
 
 const SECRET_TOKEN = 'sk.demo';
@@ -58,6 +59,12 @@ export async function startMapbox(host: Host): Promise<MapboxStandIn> {
   void host.app.register(async app => addRoutes(app, roads), { prefix: '/sandbox/mapbox' });
   return {
     roads,
+    panel: () =>
+      html`<h2>Map</h2>
+        <p>
+          The demo’s map knows the main districts of Lagos and Abuja, but no streets. To launch a city, search
+          for one of these: ${OTHER_TOWNS.map(town => town.name).join(', ')}.
+        </p>`,
     env: () => ({
       MAPBOX_URL: `${host.url()}/mapbox`,
       MAPBOX_TILES_URL: `${host.publicUrl}/sandbox/mapbox`,

@@ -36,7 +36,13 @@ const buttons = (name: string, labels: Record<string, string>, chosen?: string, 
     <input type="hidden" name="id" value="${id}" />
     ${Object.entries(labels).map(
       ([value, label]) =>
-        html`<button name="${name}" value="${value}" class="${value === chosen && 'main'}">${label}</button>`,
+        html`<button
+          name="${name}"
+          value="${value}"
+          ${chosen && html`aria-pressed="${String(value === chosen)}"`}
+        >
+          ${label}
+        </button>`,
     )}
   </form>`;
 
@@ -83,6 +89,7 @@ export function addPanel(host: Host, { charges, refunds, chargebacks, ...account
 
   return () =>
     html`<h2>Payments</h2>
+      <small>Open one to charge it back, or to let an unpaid one arrive.</small>
       ${Object.values(charges.byReference)
         .slice(-SHOWN)
         .reverse()
@@ -96,7 +103,7 @@ export function addPanel(host: Host, { charges, refunds, chargebacks, ...account
               ${controlsFor(charge)}
             </details>`,
         )}
-      <p>Webhooks are sent:</p>
+      <p>Paystack tells the server of each payment:</p>
       ${buttons('webhooks', WEBHOOKS, account.webhooks.mode)}
       <h2>Refunds</h2>
       ${refunds.all.length === 0 && html`<small>Refunds appear here.</small>`}

@@ -163,12 +163,9 @@ export async function startTransfers(host: Host, account: PaystackAccount): Prom
     },
     panel: () =>
       html`<h2>Payouts</h2>
-        <p>
-          Any ten digits that do not start with 000 make a bank account. Transfers now:
-          ${MODES[behaviour.mode]}.
-        </p>
+        <p>Any ten digits that do not start with 000 make a bank account. The next payouts:</p>
         <form method="post" action="/sandbox/transfers">
-          ${Object.entries(MODES).map(([mode, label]) => html`<button name="mode" value="${mode}">${label}</button>`)}
+          ${Object.entries(MODES).map(([mode, label]) => html`<button name="mode" value="${mode}" aria-pressed="${String(mode === behaviour.mode)}">${label}</button>`)}
         </form>`,
   };
 }

@@ -54,6 +54,8 @@ function samples(world) {
     'POST /operator/dead-jobs/retry': { body: { name: 'check the books' } },
     'POST /operator/dead-jobs/discard': { body: { name: 'check the books', reason } },
     'POST /operator/reviews/:id/hide': on(world.review, { reason }),
+    'POST /operator/reviews/:id/show': on(world.review),
+    'POST /operator/messages/:id/show': on(world.message),
     'POST /operator/messages/:id/hide': on(world.message, { reason }),
     'GET /operator/bakers': {},
     'GET /operator/bakers/:id': on(kitchenOf('baker')),

@@ -2,7 +2,7 @@ import type { Feature, PersonalData } from '../platform/feature';
 import { linkTo } from './conversation';
 import { routes } from './routes';
 
-export { hideMessage } from './writing';
+export { setMessageHidden } from './writing';
 
 const personalData: PersonalData = {
   download: async ({ db }, userId) => ({

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { openBakery } from '@homebaker/sandbox/testing';
 import { expect, test } from 'vitest';
-import { hideMessage } from '.';
+import { setMessageHidden } from '.';
 import { fetchPhoto, uploadPhoto } from '../media/photos.test-kit';
 
 const write = (user, order, body) => user.post(`/orders/${order.id}/messages`, body);
@@ -108,7 +108,7 @@ test('a hidden message loses its words and photos everywhere', async () => {
   const order = await bakery.paidOrder();
   const photo = await uploadPhoto(bakery, order.baker);
   const { id } = (await write(order.baker, order, { text: 'Pay me in cash', photoIds: [photo.id] })).body;
-  await hideMessage(bakery.ctx, bakery.db, id);
+  await setMessageHidden(bakery.ctx, bakery.db, id, true);
   expect(await threadOf(order.buyer, order)).toMatchObject([{ isHidden: true, text: '', photos: [] }]);
   expect([await noticesOf(order.buyer), (await stateOf(order.buyer, order)).unreadCount]).toEqual([[], 0]);
   expect((await order.buyer.get('/me/data')).body.messages).toEqual([]);

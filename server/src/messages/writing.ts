@@ -69,14 +69,21 @@ export async function writeMessage(
   return message;
 }
 
-/** For operators. Both sides then see that a message was removed, and the row stays as evidence. */
-export async function hideMessage(ctx: Context, trx: Db, messageId: string): Promise<void> {
+/** For operators. While it is hidden both sides see that a message was removed, and the row stays as evidence. */
+export async function setMessageHidden(
+  ctx: Context,
+  trx: Db,
+  messageId: string,
+  hidden: boolean,
+): Promise<void> {
   const message = await trx
     .updateTable('messages')
-    .set({ hiddenAt: ctx.clock.now() })
+    .set({ hiddenAt: hidden ? ctx.clock.now() : null })
     .where('id', '=', messageId)
     .returningAll()
     .executeTakeFirstOrThrow(() => notFound('message'));
-  await withdrawNotices(trx, message.recipientId, linkTo(message.orderId));
+  if (hidden) {
+    await withdrawNotices(trx, message.recipientId, linkTo(message.orderId));
+  }
   await announce(trx, [message.senderId, message.recipientId], ['Message']);
 }

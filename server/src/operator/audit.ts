@@ -45,7 +45,10 @@ export async function record(trx: Db, operatorId: string | null, at: Date, deed:
   await announce(trx, await operatorIds(trx), ['Operator']);
 }
 
-/** Every operator's change runs in here, so that it commits with its audit entry or not at all. Null means nothing changed. */
+/**
+ * Every operator's change runs in here, so that it commits with its audit entry or not at all. Null means nothing
+ * changed. What cannot share a transaction, such as a call to Paystack or a download, starts after its entry commits.
+ */
 export const audited = <Done extends Deed | null>(
   ctx: Context,
   operator: Viewer,

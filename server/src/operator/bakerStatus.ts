@@ -5,9 +5,10 @@ import { notify } from '../notifications';
 import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
-import { conflict, forbidden, invalid } from '../platform/errors';
+import { conflict, invalid } from '../platform/errors';
 import { announce } from '../platform/live';
 import { audited, type Deed } from './audit';
+import { refuseOwnKitchen } from './subjects';
 
 interface Decision {
   from: BakerStatus[];
@@ -61,9 +62,7 @@ export function bakerStatusRoutes(api: Api, ctx: Context): void {
   api.route('POST /operator/bakers/:id/status', async ({ viewer, params, body: { status, reason } }) => {
     await audited(ctx, viewer, async trx => {
       const kitchen = await loadKitchen(trx, params.id, { lock: true });
-      if (kitchen.userId === viewer.id) {
-        throw forbidden('Another operator must decide about your own kitchen.');
-      }
+      refuseOwnKitchen(viewer, kitchen.userId);
       const owner = await trx
         .selectFrom('users')
         .selectAll()

@@ -1,7 +1,7 @@
 import { loadKitchen } from '../kitchens';
 import { owedMinor } from '../ledger';
 import { photosOf } from '../media';
-import { runPayouts, settleBalance } from '../payouts';
+import { holdOn, runPayouts, settleBalance } from '../payouts';
 import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
@@ -9,6 +9,9 @@ import { conflict, notFound } from '../platform/errors';
 import { pageOf } from '../platform/pages';
 import { audited } from './audit';
 import { containing, pastCursor, phoneIn } from './lists';
+import { refuseOwnKitchen } from './subjects';
+
+const LATEST_PAYOUTS = 5;
 
 const selectBakers = (db: Db) =>
   db
@@ -16,7 +19,7 @@ const selectBakers = (db: Db) =>
     .innerJoin('users', 'users.id', 'bakers.userId')
     .innerJoin('cities', 'cities.id', 'bakers.cityId')
     .selectAll('bakers')
-    .select(['email', 'users.name', 'cities.name as cityName']);
+    .select(['email', 'users.name', 'cities.name as cityName', 'timeZone']);
 
 export function bakerRoutes(api: Api, ctx: Context): void {
   const { db } = ctx;
@@ -28,7 +31,11 @@ export function bakerRoutes(api: Api, ctx: Context): void {
       .where(eb =>
         phone
           ? eb('bakers.phone', '=', phone)
-          : eb('kitchenName', 'ilike', containing(q)).or('email', 'ilike', containing(q)),
+          : eb.or(
+              (['kitchenName', 'email', 'pickupArea', 'cities.name'] as const).map(column =>
+                eb(column, 'ilike', containing(q)),
+              ),
+            ),
       )
       .where(pastCursor('bakers', ['createdAt', 'id'], '<', cursor))
       .orderBy('bakers.createdAt', 'desc')
@@ -53,6 +60,14 @@ export function bakerRoutes(api: Api, ctx: Context): void {
       photos: photosOf(ctx, baker.photoIds),
       heldMinor: await owedMinor(db, 'baker_held', { bakerId }),
       payableMinor: await owedMinor(db, 'baker_payable', { bakerId }),
+      payoutHold: holdOn(baker, ctx.clock.now()),
+      payouts: await db
+        .selectFrom('payouts')
+        .selectAll()
+        .where('bakerId', '=', bakerId)
+        .orderBy('position', 'desc')
+        .limit(LATEST_PAYOUTS)
+        .execute(),
     };
   });
 
@@ -65,6 +80,7 @@ export function bakerRoutes(api: Api, ctx: Context): void {
       await audited(ctx, viewer, async trx => {
         await settleBalance(ctx, trx, id, expectedMinor);
         const { kitchenName, userId } = await loadKitchen(trx, id);
+        refuseOwnKitchen(viewer, userId);
         return {
           action: 'balance_settled',
           subject: kitchenName,

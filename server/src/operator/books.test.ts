@@ -1,4 +1,5 @@
 import { openBakery } from '@homebaker/sandbox/testing';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
 const DAY = '2027-02-12';
@@ -138,6 +139,16 @@ test('differences planted at Paystack are each listed, even past the first page'
   charges[short.reference].amount -= 100;
   await check(bakery, operator);
   expect(await queued()).toEqual(['books']);
+});
+
+test('a check of the books may run for an hour before it counts as lost', async () => {
+  const bakery = await openBakery();
+  await (await bakery.operator()).post(`/operator/reconciliations/${DAY}`);
+  const { rows } =
+    await sql`select expire_in::text from pgboss.job where data->>'job' = 'check the books'`.execute(
+      bakery.db,
+    );
+  expect(rows).toEqual([{ expireIn: '01:00:00' }]);
 });
 
 test('exports keep names as text, and the ledger’s sides agree', async () => {

@@ -30,9 +30,22 @@ export function cityRoutes(api: Api, ctx: Context): void {
   api.route('GET /operator/cities', async () => ({
     items: await ctx.db
       .selectFrom('cities')
-      .leftJoin('bakers', join => join.onRef('cityId', '=', 'cities.id').on('status', '=', 'approved'))
+      .leftJoin('bakers', 'cityId', 'cities.id')
       .selectAll('cities')
-      .select(eb => eb.fn.count<number>('bakers.id').as('bakerCount'))
+      .select(eb => {
+        const bakers = eb.fn.count<number>('bakers.id');
+        const approved = bakers.filterWhere('status', '=', 'approved');
+        const listed = eb
+          .selectFrom('listings')
+          .select('listings.id')
+          .whereRef('bakerId', '=', 'bakers.id')
+          .where('active', '=', true);
+        return [
+          approved.as('bakerCount'),
+          approved.filterWhere('paused', '=', false).filterWhere(eb.exists(listed)).as('sellerCount'),
+          bakers.filterWhere('status', '=', 'pending').as('applicantCount'),
+        ];
+      })
       .groupBy('cities.id')
       .orderBy('name')
       .execute(),

@@ -65,6 +65,22 @@ test('a city’s approved bakers are told when it pauses and opens', async () =>
   expect(await told(applicant)).toEqual([]);
 });
 
+test('a city counts who has applied and who sells, and its name finds its bakers', async () => {
+  const bakery = await openBakery();
+  const operator = await bakery.operator();
+  await operator.post('/operator/cities', IBADAN);
+  await bakery.paidOrder();
+  await bakery.baker({ status: 'pending' });
+  const unlisted = await bakery.baker();
+  await bakery.db.deleteFrom('listings').where('bakerId', '=', unlisted.kitchenId).execute();
+  expect((await operator.get('/operator/cities')).body.items).toMatchObject([
+    { name: 'Ibadan', applicantCount: 0, bakerCount: 0, sellerCount: 0 },
+    { name: 'Lagos', applicantCount: 1, bakerCount: 2, sellerCount: 1 },
+  ]);
+  const found = async q => (await operator.get(`/operator/bakers?q=${q}`)).body.items.length;
+  expect([await found('lagos'), await found('ibadan')]).toEqual([3, 0]);
+});
+
 test('the checklist follows the help contact and the starter catalogue', async () => {
   const bakery = await openBakery();
   const operator = await bakery.operator();

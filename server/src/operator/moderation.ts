@@ -1,47 +1,48 @@
-import { hideMessage } from '../messages';
+import { setMessageHidden } from '../messages';
 import { findOrder } from '../orders';
 import type { Api, Viewer } from '../platform/api';
 import type { Context } from '../platform/context';
 import { notFound } from '../platform/errors';
-import { hideReview } from '../reviews';
+import { setReviewHidden } from '../reviews';
 import { audited } from './audit';
-import { aboutOrder } from './orderActions';
+import { aboutOthersOrder } from './subjects';
 
 const HIDEABLE = {
-  review: { table: 'reviews', hide: hideReview },
-  message: { table: 'messages', hide: hideMessage },
+  review: { table: 'reviews', setHidden: setReviewHidden },
+  message: { table: 'messages', setHidden: setMessageHidden },
 } as const;
 
 export function moderationRoutes(api: Api, ctx: Context): void {
-  async function hide(
+  async function moderate(
     operator: Viewer,
     what: keyof typeof HIDEABLE,
     id: string,
-    reason: string,
+    after: { hidden: boolean; reason?: string },
   ): Promise<void> {
+    const { table, setHidden } = HIDEABLE[what];
     await audited(ctx, operator, async trx => {
       const { orderId, hiddenAt } = await trx
-        .selectFrom(HIDEABLE[what].table)
+        .selectFrom(table)
         .select(['orderId', 'hiddenAt'])
         .where('id', '=', id)
+        .forNoKeyUpdate()
         .executeTakeFirstOrThrow(() => notFound(what));
-      if (hiddenAt) {
+      const before = { hidden: hiddenAt !== null };
+      if (before.hidden === after.hidden) {
         return null;
       }
-      await HIDEABLE[what].hide(ctx, trx, id);
-      return {
-        ...(await aboutOrder(trx, await findOrder(trx, { id: orderId }))),
-        action: `${what}_hidden`,
-        before: { hidden: false },
-        after: { hidden: true, reason },
-      };
+      const about = await aboutOthersOrder(trx, operator, await findOrder(trx, { id: orderId }));
+      await setHidden(ctx, trx, id, after.hidden);
+      return { ...about, action: `${what}_${after.hidden ? 'hidden' : 'shown_again'}`, before, after };
     });
   }
 
-  api.route('POST /operator/reviews/:id/hide', ({ viewer, params, body }) =>
-    hide(viewer, 'review', params.id, body.reason),
-  );
-  api.route('POST /operator/messages/:id/hide', ({ viewer, params, body }) =>
-    hide(viewer, 'message', params.id, body.reason),
-  );
+  for (const what of ['review', 'message'] as const) {
+    api.route(`POST /operator/${what}s/:id/hide`, ({ viewer, params, body }) =>
+      moderate(viewer, what, params.id, { hidden: true, reason: body.reason }),
+    );
+    api.route(`POST /operator/${what}s/:id/show`, ({ viewer, params }) =>
+      moderate(viewer, what, params.id, { hidden: false }),
+    );
+  }
 }

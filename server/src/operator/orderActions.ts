@@ -1,24 +1,11 @@
 import { formatMoney } from '@homebaker/domain';
 import { resolveDispute } from '../disputes';
-import {
-  bakerUserIdOf,
-  findOrder,
-  leftToRefundMinor,
-  lockOrder,
-  refundByOperator,
-  transition,
-  type OrderRow,
-} from '../orders';
+import { findOrder, leftToRefundMinor, lockOrder, refundByOperator, transition } from '../orders';
 import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
-import type { Db } from '../platform/database';
 import { conflict } from '../platform/errors';
-import { audited, type Deed } from './audit';
-
-export const aboutOrder = async (trx: Db, order: OrderRow): Promise<Pick<Deed, 'subject' | 'about'>> => ({
-  subject: `Order ${order.number}`,
-  about: [order.buyerId, await bakerUserIdOf(trx, order)],
-});
+import { audited } from './audit';
+import { aboutOthersOrder } from './subjects';
 
 export function orderActionRoutes(api: Api, ctx: Context): void {
   api.route('POST /operator/orders/:id/steps', async ({ viewer, params, body: { action, reason } }) => {
@@ -26,7 +13,7 @@ export function orderActionRoutes(api: Api, ctx: Context): void {
       const order = await lockOrder(trx, params);
       const { status } = await transition(ctx, trx, order, { action, actor: 'operator', reason });
       return {
-        ...(await aboutOrder(trx, order)),
+        ...(await aboutOthersOrder(trx, viewer, order)),
         action: action === 'call_off' ? 'order_cancelled' : 'order_completed',
         before: { status: order.status },
         after: { status, reason },
@@ -49,7 +36,7 @@ export function orderActionRoutes(api: Api, ctx: Context): void {
         }
         const { status } = await refundByOperator(ctx, trx, order, { ...refund, reason: note });
         return {
-          ...(await aboutOrder(trx, order)),
+          ...(await aboutOthersOrder(trx, viewer, order)),
           action: 'order_refunded',
           before: { status: order.status, leftToRefundMinor: leftMinor },
           after: { status, leftToRefundMinor: leftMinor - refund.amountMinor, ...refund, note },
@@ -66,7 +53,7 @@ export function orderActionRoutes(api: Api, ctx: Context): void {
       });
       const { note, refund, chargeback } = body;
       return {
-        ...(await aboutOrder(trx, await findOrder(trx, { id: orderId }))),
+        ...(await aboutOthersOrder(trx, viewer, await findOrder(trx, { id: orderId }))),
         action: 'dispute_resolved',
         before: { status: 'open' },
         after: { status: chargeback ?? 'resolved', refundedMinor, borneBy: refund?.borneBy, note },

@@ -48,6 +48,7 @@ export function orderSearchRoutes(api: Api, ctx: Context): void {
         'kitchenName',
         'totalMinor',
         'isDisputed',
+        'slotStart',
         'orders.createdAt',
         'email as buyerEmail',
       ])

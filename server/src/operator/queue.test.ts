@@ -1,5 +1,6 @@
 import { openBakery } from '@homebaker/sandbox/testing';
 import { expect, test } from 'vitest';
+import { uploadPhoto } from '../media/photos.test-kit';
 
 async function atDesk() {
   const bakery = await openBakery();
@@ -156,6 +157,10 @@ test('a refused payout is retried, and then released with Paystack’s code', as
   await operator.post(`/operator/payouts/${item.id}/otp`, { otp: '123 456' });
   await bakery.settle();
   expect([await queue(), (await bakery.rows('payouts'))[0].status]).toEqual([[], 'paid']);
+  expect((await operator.get(`/operator/bakers/${item.target}`)).body).toMatchObject({
+    payoutHold: null,
+    payouts: [{ status: 'paid', amountMinor: 2_160_000 }],
+  });
 });
 
 test('work that gave up can be retried or discarded', async () => {
@@ -192,11 +197,13 @@ test('a balance is settled once, at the figure that was shown', async () => {
   expect((await operator.get(`/operator/bakers/${baker.kitchenId}`)).body.payableMinor).toBe(0);
 });
 
-test('hidden words leave the app and stay before the operator', async () => {
+test('hidden words leave the app, stay before the operator, and can be shown again', async () => {
   const { bakery, operator, file } = await atDesk();
   const order = await bakery.completedOrder();
   const message = (await order.buyer.post(`/orders/${order.id}/messages`, { text: 'Abuse' })).body;
-  const review = (await order.buyer.post(`/orders/${order.id}/review`, { stars: 1, text: 'Abuse' })).body;
+  const photoIds = [(await uploadPhoto(bakery, order.buyer)).photoId];
+  const review = (await order.buyer.post(`/orders/${order.id}/review`, { stars: 1, text: 'Abuse', photoIds }))
+    .body;
   await operator.post(`/operator/messages/${message.id}/hide`, { reason: 'Abusive' });
   await operator.post(`/operator/reviews/${review.id}/hide`, { reason: 'Abusive' });
   expect((await order.baker.get(`/orders/${order.id}/messages`)).body.items).toMatchObject([
@@ -206,6 +213,24 @@ test('hidden words leave the app and stay before the operator', async () => {
   const hidden = { text: 'Abuse', hiddenAt: expect.any(String) };
   expect((await operator.get(`/operator/orders/${order.id}/messages`)).body.items).toMatchObject([hidden]);
   expect((await file(order)).review).toMatchObject(hidden);
+  expect(await bakery.rows('photos')).toMatchObject([{ isPublic: false }]);
+
+  await operator.post(`/operator/messages/${message.id}/show`);
+  await Promise.all([1, 2].map(() => operator.post(`/operator/reviews/${review.id}/show`)));
+  expect((await order.baker.get(`/orders/${order.id}/messages`)).body.items).toMatchObject([
+    { text: 'Abuse', isHidden: false },
+  ]);
+  expect((await bakery.guest.get(`/bakers/${order.baker.kitchenId}/rating`)).body).toMatchObject({
+    ratingCount: 1,
+    ratingAvg: 1,
+  });
+  expect(await bakery.rows('photos')).toMatchObject([{ isPublic: true }]);
+  expect((await operator.get('/operator/audit')).body.items.map(entry => entry.action)).toEqual([
+    'review_shown_again',
+    'message_shown_again',
+    'review_hidden',
+    'message_hidden',
+  ]);
 });
 
 test('orders are found by number, e-mail, phone, kitchen, status and date', async () => {

@@ -40,8 +40,10 @@ const QUEUE = sql`queue (id, kind, target, subject, detail, amount_minor, due_at
   select p.id::text, 'payout_' || p.status, b.id::text, b.kitchen_name, p.problem, p.amount_minor, null, p.created_at
   from payouts p join bakers b on b.id = p.baker_id where p.status in ('needs_otp', 'needs_attention')
   union all
-  select b.id::text, 'application', b.id::text, b.kitchen_name, b.pickup_area, null, null, b.created_at
-  from bakers b join users u on u.id = b.user_id where b.status = 'pending' and u.deleted_at is null
+  select b.id::text, 'application', b.id::text, b.kitchen_name, b.pickup_area || ', ' || c.name,
+    null, null, b.created_at
+  from bakers b join users u on u.id = b.user_id join cities c on c.id = b.city_id
+  where b.status = 'pending' and u.deleted_at is null
   union all
   select id::text, 'books', day::text, to_char(day, 'FMDD Mon YYYY'), difference_count || ' to look at', null, null, checked_at
   from reconciliations where difference_count > 0 and explanation = '' and checked_at is not null

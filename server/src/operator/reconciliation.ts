@@ -18,6 +18,8 @@ const DAYS_CAUGHT_UP = 7;
 
 export const reconcileDay: Job<{ day: string }> = {
   name: 'check the books',
+  // Paystack lists a hundred records a call, so a busy day takes many minutes.
+  limitSeconds: 3600,
   async run(ctx, { day }) {
     const found = await findDifferences(ctx, spanOf(day, day, await marketZone(ctx.db)));
     const differences = JSON.stringify(found.differences);

@@ -1,15 +1,15 @@
 import { sql } from 'kysely';
 import { loadKitchen } from '../kitchens';
 import { findOrder } from '../orders';
-import { matchRefund, retryRefund, type RefundRow } from '../payments';
-import { finalizePayout, retryPayout } from '../payouts';
+import { applyRefundNews, findRefundMadeByHand, retryRefund, type RefundRow } from '../payments';
+import { finalizePayout, findWaitingPayout, retryPayout } from '../payouts';
 import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import { conflict, notFound } from '../platform/errors';
 import { DEAD_QUEUE } from '../platform/jobs';
 import { audited, type Deed } from './audit';
-import { aboutOrder } from './orderActions';
+import { aboutOrder } from './subjects';
 
 const DEAD_JOBS_AT_ONCE = 500;
 
@@ -59,16 +59,18 @@ export function retryRoutes(api: Api, ctx: Context): void {
 
   api.route('POST /operator/refunds/:id/match', async ({ viewer, params: { id } }) => {
     const refund = await loadRefund(ctx.db, id);
-    if (refund.status !== 'failed') {
-      throw conflict('refund_changed', 'This refund is no longer waiting for you.');
-    }
-    await matchRefund(ctx, refund);
-    await audited(ctx, viewer, async trx => ({
-      ...(await aboutOrder(trx, await findOrder(trx, { id: refund.orderId }))),
-      action: 'refund_matched',
-      before: { status: refund.status },
-      after: { status: (await loadRefund(trx, id)).status, amountMinor: refund.amountMinor },
-    }));
+    const twin = refund.status === 'failed' && (await findRefundMadeByHand(ctx, refund));
+    await audited(ctx, viewer, async trx => {
+      if (!twin || !(await applyRefundNews(ctx, trx, refund, twin))) {
+        throw conflict('refund_changed', 'This refund is no longer waiting for you.');
+      }
+      return {
+        ...(await aboutOrder(trx, await findOrder(trx, { id: refund.orderId }))),
+        action: 'refund_matched',
+        before: { status: refund.status },
+        after: { status: (await loadRefund(trx, id)).status, amountMinor: refund.amountMinor },
+      };
+    });
   });
 
   api.route('POST /operator/payouts/:id/retry', async ({ viewer, params: { id } }) => {
@@ -79,12 +81,12 @@ export function retryRoutes(api: Api, ctx: Context): void {
   });
 
   api.route('POST /operator/payouts/:id/otp', async ({ viewer, params: { id }, body }) => {
-    // The change is Paystack's, so its entry follows the call instead of sharing a transaction with it.
+    // The change is Paystack's and may outlive a lost reply, so the entry is written first, for a wrong code too.
+    await audited(ctx, viewer, async trx => {
+      await findWaitingPayout(ctx, trx, id, 'needs_otp');
+      return { action: 'payout_code_entered', ...(await aboutPayout(trx, id)) };
+    });
     await finalizePayout(ctx, id, body.otp);
-    await audited(ctx, viewer, async trx => ({
-      action: 'payout_confirmed',
-      ...(await aboutPayout(trx, id)),
-    }));
   });
 
   api.route('POST /operator/dead-jobs/retry', async ({ viewer, body: { name } }) => {

@@ -6,7 +6,8 @@ import { routes } from './routes';
 
 export { coverRefunds } from './coveredRefunds';
 export { refundableMinor } from './refundable';
-export { matchRefund } from './refundDelivery';
+export { findRefundMadeByHand } from './refundDelivery';
+export { applyRefundNews } from './refundNews';
 export { retryRefund, startRefund } from './refunds';
 export { askTogether, AT_ONCE } from './sweeping';
 export type { PaymentRow, RefundRow } from './tables';

@@ -38,13 +38,13 @@ async function syncRefunds(ctx: Context, paymentId: string): Promise<ProviderRef
 }
 
 /** For a failed refund that someone has since made on Paystack's dashboard. Paystack is asked, so the books still agree. */
-export async function matchRefund(ctx: Context, refund: RefundRow): Promise<void> {
+export async function findRefundMadeByHand(ctx: Context, refund: RefundRow): Promise<ProviderRefund> {
   const strangers = await syncRefunds(ctx, refund.paymentId);
   const twin = strangers.find(news => news.amount === refund.amountMinor);
   if (!twin) {
     throw conflict('no_such_refund', 'Paystack shows no other refund of this amount on this payment.');
   }
-  await recordRefundNews(ctx, refund, twin);
+  return twin;
 }
 
 /** Takes the right to send, which one process gets. The payment's lock keeps a chargeback from slipping between. */

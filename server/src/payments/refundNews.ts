@@ -50,41 +50,53 @@ export async function tellOfRefund(ctx: Context, trx: Db, refund: RefundRow): Pr
   await announce(trx, [buyerId], ['Order']);
 }
 
-/** Changes the refund only if it is still as it was seen, so that old news never overwrites newer. */
+/** Changes the refund only if it is still as it was seen, so that old news never overwrites newer. Gives whether it was. */
 async function change(
   ctx: Context,
+  trx: Db,
   seen: RefundRow,
   changes: Updateable<Tables['refunds']> & { status: RefundStatus },
-): Promise<void> {
+): Promise<boolean> {
   const now = ctx.clock.now();
   const isOver = changes.status === 'processed' || changes.status === 'failed';
-  await ctx.db.transaction().execute(async trx => {
-    const refund = await trx
-      .updateTable('refunds')
-      .set({ ...changes, nextCheckAt: isOver ? null : after(now, POLL_EVERY_MS), updatedAt: now })
-      .where(eb => eb.and({ id: seen.id, status: seen.status, sends: seen.sends }))
-      .returningAll()
-      .executeTakeFirst();
-    if (!refund || refund.status === seen.status) {
-      return;
-    }
+  const refund = await trx
+    .updateTable('refunds')
+    .set({ ...changes, nextCheckAt: isOver ? null : after(now, POLL_EVERY_MS), updatedAt: now })
+    .where(eb => eb.and({ id: seen.id, status: seen.status, sends: seen.sends }))
+    .returningAll()
+    .executeTakeFirst();
+  if (refund && refund.status !== seen.status) {
     if (refund.status === 'processed') {
       const lines = { refunds_due: refund.amountMinor, paystack: -refund.amountMinor };
       await post(trx, { kind: 'refund_paid', reference: refund.id, at: now, orderId: refund.orderId, lines });
     }
     await tellOfRefund(ctx, trx, refund);
-  });
+  }
+  return refund !== undefined;
 }
 
-export function recordRefundNews(ctx: Context, seen: RefundRow, news: ProviderRefund): Promise<void> {
+export function applyRefundNews(
+  ctx: Context,
+  trx: Db,
+  seen: RefundRow,
+  news: ProviderRefund,
+): Promise<boolean> {
   const status = STATUS_BY_PAYSTACK[news.status] ?? 'pending';
   const failureReason = status === 'failed' ? 'Paystack could not pay it out.' : '';
-  return change(ctx, seen, { status, failureReason, providerRef: news.id });
+  return change(ctx, trx, seen, { status, failureReason, providerRef: news.id });
 }
 
-export const failRefund = (
+export async function recordRefundNews(ctx: Context, seen: RefundRow, news: ProviderRefund): Promise<void> {
+  await ctx.db.transaction().execute(trx => applyRefundNews(ctx, trx, seen, news));
+}
+
+export async function failRefund(
   ctx: Context,
   seen: RefundRow,
   failureReason: string,
   ignoredRefs: string[] = seen.ignoredRefs,
-): Promise<void> => change(ctx, seen, { status: 'failed', failureReason, ignoredRefs });
+): Promise<void> {
+  await ctx.db
+    .transaction()
+    .execute(trx => change(ctx, trx, seen, { status: 'failed', failureReason, ignoredRefs }));
+}

@@ -5,7 +5,8 @@ import { personalData } from './personalData';
 import { payEveryone, startDailyRun } from './runs';
 import { statementRoutes } from './statement';
 
-export { finalizePayout, retryPayout, settleBalance } from './interventions';
+export { finalizePayout, findWaitingPayout, retryPayout, settleBalance } from './interventions';
+export { holdOn } from './holds';
 export { recordOutcome } from './outcomes';
 export { runPayouts, startPayout } from './runs';
 export type { PayoutRow } from './tables';

@@ -12,7 +12,13 @@ import { sendPayout, syncPayout } from './delivery';
 import { holdOn } from './holds';
 import type { PayoutRow } from './tables';
 
-async function findWaiting(ctx: Context, db: Db, payoutId: string, status: PayoutStatus): Promise<PayoutRow> {
+/** Refuses a payout that has moved on, or whose kitchen may not be paid now. */
+export async function findWaitingPayout(
+  ctx: Context,
+  db: Db,
+  payoutId: string,
+  status: PayoutStatus,
+): Promise<PayoutRow> {
   const payout = await db
     .selectFrom('payouts')
     .selectAll()
@@ -30,7 +36,7 @@ async function findWaiting(ctx: Context, db: Db, payoutId: string, status: Payou
 
 /** Queues a payout that Paystack refused again, under the same reference. */
 export async function retryPayout(ctx: Context, trx: Db, payoutId: string): Promise<void> {
-  await findWaiting(ctx, trx, payoutId, 'needs_attention');
+  await findWaitingPayout(ctx, trx, payoutId, 'needs_attention');
   await trx
     .updateTable('payouts')
     .set({ status: 'pending', problem: '', updatedAt: ctx.clock.now() })
@@ -41,7 +47,7 @@ export async function retryPayout(ctx: Context, trx: Db, payoutId: string): Prom
 
 /** Gives Paystack the one-time code that it sent to the business. Call it outside a transaction. */
 export async function finalizePayout(ctx: Context, payoutId: string, otp: string): Promise<void> {
-  const { transferCode } = await findWaiting(ctx, ctx.db, payoutId, 'needs_otp');
+  const { transferCode } = await findWaitingPayout(ctx, ctx.db, payoutId, 'needs_otp');
   await finalizeTransfer(ctx, transferCode ?? '', otp).catch((error: unknown) => {
     throw error instanceof PaystackRefusal ? invalid('otp', error.message) : error;
   });

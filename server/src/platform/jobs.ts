@@ -15,6 +15,8 @@ export interface Job<Payload> {
   name: string;
   on?: Event<Payload>;
   when?(payload: Payload): boolean;
+  /** For a job that may need more than two minutes before it counts as lost. */
+  limitSeconds?: number;
   run(ctx: Context, payload: Payload): Promise<void>;
 }
 
@@ -85,7 +87,13 @@ export async function startJobs(
 
   const enqueue: Jobs['enqueue'] = async (trx, job, payload, delaySeconds = 0) => {
     const data: JobData = { job: job.name, payload };
-    await boss.send(WORK_QUEUE, data, { ...POLICY, startAfter: delaySeconds, db: through(trx) });
+    const expireInSeconds = job.limitSeconds ?? POLICY.expireInSeconds;
+    await boss.send(WORK_QUEUE, data, {
+      ...POLICY,
+      expireInSeconds,
+      startAfter: delaySeconds,
+      db: through(trx),
+    });
   };
 
   return {

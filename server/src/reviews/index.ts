@@ -2,7 +2,7 @@ import type { Db } from '../platform/database';
 import type { Feature, PersonalData } from '../platform/feature';
 import { routes } from './routes';
 
-export { hideReview } from './writing';
+export { setReviewHidden } from './writing';
 
 const kitchenOf = (db: Db, userId: string) =>
   db.selectFrom('bakers').select('id').where('userId', '=', userId);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { openBakery } from '@homebaker/sandbox/testing';
 import { expect, test } from 'vitest';
-import { hideReview } from '.';
+import { setReviewHidden } from '.';
 import { fetchPhoto, uploadPhoto } from '../media/photos.test-kit';
 
 const review = (order, body = { stars: 5 }) => order.buyer.post(`/orders/${order.id}/review`, body);
@@ -99,7 +99,7 @@ test('hiding takes a review out of the list, the rating and public view, once', 
   const { id, photos } = (await review(order, { stars: 1, photoIds: [photo.id] })).body;
   expect((await fetchPhoto(bakery, photos[0].cardUrl)).status).toBe(200);
   await Promise.all(
-    [1, 2].map(() => bakery.db.transaction().execute(trx => hideReview(bakery.ctx, trx, id))),
+    [1, 2].map(() => bakery.db.transaction().execute(trx => setReviewHidden(bakery.ctx, trx, id, true))),
   );
   expect(await ratingOf(bakery, order.baker)).toEqual({ ratingAvg: 5, ratingCount: 1, byStars: [] });
   expect((await listOf(bakery, order.baker)).items).toEqual([]);

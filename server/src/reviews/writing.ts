@@ -87,19 +87,25 @@ export async function replyToReview(
   await announce(trx, [review.buyerId, baker.id], ['Review']);
 }
 
-/** For operators. Takes the review, its reply and its photos out of public view, and its stars out of the rating. */
-export async function hideReview(ctx: Context, trx: Db, reviewId: string): Promise<void> {
+/** For operators. Takes the review, its reply and its photos out of public view and its stars out of the rating, or puts them back. */
+export async function setReviewHidden(
+  ctx: Context,
+  trx: Db,
+  reviewId: string,
+  hidden: boolean,
+): Promise<void> {
   const review = await trx
-    .selectFrom('reviews')
-    .selectAll()
+    .updateTable('reviews')
+    .set({ hiddenAt: hidden ? ctx.clock.now() : null })
     .where('id', '=', reviewId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => notFound('review'));
-  if (review.hiddenAt) {
+    .where('hiddenAt', hidden ? 'is' : 'is not', null)
+    .returningAll()
+    .executeTakeFirst();
+  if (!review) {
     return;
   }
-  await trx.updateTable('reviews').set({ hiddenAt: ctx.clock.now() }).where('id', '=', reviewId).execute();
-  const bakerUserId = await changeRating(trx, review.bakerId, review.stars, -1);
-  await unpublishPhotos(trx, review.buyerId, review.photoIds);
-  await announce(trx, [review.buyerId, bakerUserId], ['Review', 'Catalogue', 'Kitchen']);
+  const { bakerId, buyerId, stars, photoIds } = review;
+  const bakerUserId = await changeRating(trx, bakerId, stars, hidden ? -1 : 1);
+  await (hidden ? unpublishPhotos(trx, buyerId, photoIds) : claimPhotos(trx, buyerId, photoIds, 'public'));
+  await announce(trx, [buyerId, bakerUserId], ['Review', 'Catalogue', 'Kitchen']);
 }

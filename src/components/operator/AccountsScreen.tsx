@@ -12,8 +12,9 @@ import { EmptyState } from '../ui/EmptyState';
 import { Row } from '../ui/Layout';
 import { ConsoleScreen } from './ConsoleScreen';
 import { Decision, reasonField } from './Decision';
+import { PagedTable } from './PagedTable';
 import { SearchBox } from './SearchBox';
-import { PagedTable, TwoLines } from './Table';
+import { TwoLines } from './Table';
 
 const FILTERS = [
   { value: '', label: 'Everyone' },
@@ -32,8 +33,8 @@ function AccountDecision({
     return (
       <Decision
         compact
-        label="Remove"
-        spokenLabel={`Remove ${email} as an operator`}
+        label="Remove operator"
+        spokenLabel={`Remove operator ${email}`}
         question="Remove this operator?"
         effect={`${email} loses the console at once, and keeps an ordinary account.`}
         confirm="Remove operator"
@@ -72,6 +73,22 @@ function Role({ account: { blockedAt, isOperator, kitchenName } }: { account: Ma
   );
 }
 
+function AddOperator() {
+  const [addOperator] = operatorPeopleApi.useAddOperatorMutation();
+  return (
+    <Decision
+      compact
+      label="Add an operator"
+      question="Add an operator"
+      effect="An operator can refund orders, see people’s details and add other operators. She signs in with this address."
+      field={{ label: 'E-mail address', inputMode: 'email', autoCapitalize: 'none', autoCorrect: false }}
+      confirm="Add operator"
+      done="Operator added"
+      act={email => addOperator({ body: { email } }).unwrap()}
+    />
+  );
+}
+
 export default function AccountsScreen({ route }: ScreenProps<'OperatorAccounts'>) {
   const { push } = useAppNavigation();
   const [q, setQ] = useState(route.params?.q ?? '');
@@ -79,24 +96,16 @@ export default function AccountsScreen({ route }: ScreenProps<'OperatorAccounts'
   const accounts = operatorPeopleApi.useManagedAccountsInfiniteQuery({
     query: { q, only: only || undefined },
   });
-  const [addOperator] = operatorPeopleApi.useAddOperatorMutation();
   return (
-    <ConsoleScreen section="OperatorAccounts" title="Accounts" isRoot={!route.params?.q}>
-      <Row>
-        <Decision
-          compact
-          variant="primary"
-          label="Add an operator"
-          question="Add an operator"
-          effect="Operators can refund orders, see people’s details and add other operators. She signs in with this address."
-          field={{ label: 'E-mail address', inputMode: 'email', autoCapitalize: 'none', autoCorrect: false }}
-          confirm="Add operator"
-          done="Operator added"
-          act={email => addOperator({ body: { email } }).unwrap()}
-        />
-      </Row>
-      <SearchBox label="Name, e-mail or phone" initial={q} onSearch={setQ} />
-      <Chips label="Show" options={FILTERS} selected={only} onPress={setOnly} />
+    <ConsoleScreen
+      section="OperatorAccounts"
+      title="Accounts"
+      isRoot={!route.params?.q}
+      tools={<AddOperator />}
+    >
+      <SearchBox label="Name, e-mail or phone" initial={q} onSearch={setQ}>
+        <Chips scroll label="Show" options={FILTERS} selected={only} onPress={setOnly} />
+      </SearchBox>
       <PagedTable
         query={accounts}
         columns={[
@@ -107,11 +116,11 @@ export default function AccountsScreen({ route }: ScreenProps<'OperatorAccounts'
               <TwoLines main={account.email} detail={dotted(account.name, account.kitchenName)} />
             ),
           },
-          { title: 'Role', render: account => <Role account={account} /> },
+          { title: 'Role', onPhone: 'corner', render: account => <Role account={account} /> },
           { title: 'Phone', share: 1.3, render: account => account.phone ?? '' },
           {
             title: '',
-            share: 1.5,
+            share: 2,
             numeric: true,
             render: account => (
               <Row wrap>

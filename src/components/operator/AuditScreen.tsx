@@ -1,7 +1,7 @@
 import type { AuditEntry } from '@homebaker/domain/contract';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
-import { formatAuditValue, inWords } from '../../helpers/operatorWords';
+import { daysInWords, formatAuditValue, inWords } from '../../helpers/operatorWords';
 import { useMarketTime } from '../../hooks/useConsole';
 import { useMoney } from '../../hooks/useMoney';
 import { operatorBooksApi } from '../../stores/operatorBooksApi';
@@ -9,8 +9,9 @@ import { EmptyState } from '../ui/EmptyState';
 import { Stack } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { ConsoleScreen } from './ConsoleScreen';
+import { PagedTable } from './PagedTable';
 import { SearchBox } from './SearchBox';
-import { PagedTable, TwoLines } from './Table';
+import { TwoLines } from './Table';
 
 function Changes({ entry: { before, after } }: { entry: AuditEntry }) {
   const { currency } = useMoney();
@@ -21,7 +22,10 @@ function Changes({ entry: { before, after } }: { entry: AuditEntry }) {
   return (
     <Stack gap="none">
       {Object.keys({ ...before, ...after }).map(name => (
-        <Text key={name} variant="small">{`${inWords(name)}: ${valuesOf(name)}`}</Text>
+        <Text key={name} variant="small">
+          <Text variant="small" colour="quiet">{`${inWords(name)}: `}</Text>
+          {valuesOf(name)}
+        </Text>
       ))}
     </Stack>
   );
@@ -40,20 +44,22 @@ export default function AuditScreen() {
           {
             title: 'What',
             share: 1.4,
-            render: entry => <TwoLines main={inWords(entry.action)} detail={entry.subject} />,
+            render: entry => <TwoLines main={inWords(entry.action)} detail={daysInWords(entry.subject)} />,
           },
           { title: 'Who', share: 1.3, render: entry => entry.operator },
           { title: 'When', render: entry => stamp(entry.at) },
           {
             title: 'Change',
             share: 2,
-            render: entry => (entry.before || entry.after) && <Changes entry={entry} />,
+            onPhone: 'below',
+            render: entry =>
+              Object.keys({ ...entry.before, ...entry.after }).length > 0 && <Changes entry={entry} />,
           },
         ]}
         empty={
           <EmptyState
             icon={ScrollText}
-            title="Nothing matches"
+            title={q ? 'Nothing matches' : 'Nothing has been changed yet'}
             body="Everything that an operator changes is listed here."
           />
         }

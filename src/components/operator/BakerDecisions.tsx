@@ -41,7 +41,13 @@ const OPEN: Record<BakerStatus, (keyof typeof DECISIONS)[]> = {
   suspended: ['Reinstate'],
 };
 
-export function BakerDecisions({ baker: { id, kitchenName, status: current } }: { baker: ManagedBaker }) {
+export function BakerDecisions({
+  baker: { id, kitchenName, status: current },
+  compact,
+}: {
+  baker: ManagedBaker;
+  compact?: boolean;
+}) {
   const [setStatus] = operatorPeopleApi.useSetBakerStatusMutation();
   return (
     <Row wrap>
@@ -51,7 +57,8 @@ export function BakerDecisions({ baker: { id, kitchenName, status: current } }: 
         return (
           <Decision
             key={verb}
-            grow
+            grow={!compact}
+            compact={compact}
             variant={isYes ? 'primary' : 'danger'}
             label={verb}
             question={`${verb} ${kitchenName}?`}

@@ -1,10 +1,10 @@
-import { plural, WEEKDAYS } from '@homebaker/domain';
+import { plural } from '@homebaker/domain';
 import type { ManagedBaker } from '@homebaker/domain/contract';
-import { capitalise, dotted, formatRating } from '../../helpers/format';
+import { handoverWords, hoursLines } from '../../helpers/catalogueWords';
+import { dotted, formatRating } from '../../helpers/format';
 import type { ScreenProps } from '../../helpers/routes';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMarketTime } from '../../hooks/useConsole';
-import { useMoney } from '../../hooks/useMoney';
 import { operatorPeopleApi } from '../../stores/operatorPeopleApi';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { PinMap } from '../places/PinMap';
@@ -17,9 +17,10 @@ import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { BakerDecisions, BakerStatusBadge } from './BakerDecisions';
+import { BakerBalance, BakerPayouts } from './BakerMoney';
+import { CallButton } from './CallButton';
 import { Columns } from './Columns';
 import { ConsoleScreen } from './ConsoleScreen';
-import { Decision, reasonField } from './Decision';
 
 function Application({ baker }: { baker: ManagedBaker }) {
   const { stamp } = useMarketTime();
@@ -42,14 +43,7 @@ function Application({ baker }: { baker: ManagedBaker }) {
         <Card>
           {exactAddress && <Fact label="Address" value={dotted(exactAddress.line, exactAddress.notes)} />}
           <Fact label="Buyers see" value={`${baker.pickupArea}, ${baker.cityName}`} />
-          <Fact
-            label="Offers"
-            value={dotted(
-              baker.offersDelivery && 'Delivery',
-              baker.offersPickup && 'Pick-up',
-              `within ${baker.radiusKm} km`,
-            )}
-          />
+          <Fact label="Offers" value={`${handoverWords(baker)}, within ${baker.radiusKm} km`} />
           {exactAddress && <PinMap value={exactAddress} radiusKm={baker.radiusKm} />}
         </Card>
       </Section>
@@ -61,48 +55,11 @@ function Hours({ baker }: { baker: ManagedBaker }) {
   return (
     <Section title="When">
       <Card>
-        {WEEKDAYS.map(day => (
-          <Fact
-            key={day}
-            label={capitalise(day)}
-            value={baker.hours[day].map(({ open, close }) => `${open}–${close}`).join(', ') || 'Closed'}
-          />
+        {hoursLines(baker.hours).map(({ days, times }) => (
+          <Fact key={days} label={days} value={times} />
         ))}
         <Fact label="Notice needed" value={plural(baker.leadTimeHours, 'hour')} />
         {baker.dailyCap !== null && <Fact label="Orders a day" value={`At most ${baker.dailyCap}`} />}
-      </Card>
-    </Section>
-  );
-}
-
-function Balance({ baker: { id, bankAccount: bank, heldMinor, payableMinor } }: { baker: ManagedBaker }) {
-  const money = useMoney();
-  const [settle] = operatorPeopleApi.useSettleBakerBalanceMutation();
-  const amount = money.exact(Math.abs(payableMinor));
-  return (
-    <Section title="Money">
-      <Card>
-        <Fact label="Bank account" value={bank ? `${bank.bankName} ••${bank.lastDigits}` : 'Not given'} />
-        {bank && (
-          <Fact
-            label={bank.isConfirmed ? 'Holder, says her bank' : 'Holder, as she typed it'}
-            value={bank.holderName}
-          />
-        )}
-        <Fact label="Held until orders close" value={money.exact(heldMinor)} />
-        <Fact strong label={payableMinor < 0 ? 'She owes' : 'Payable to her'} value={amount} />
-        {payableMinor !== 0 && (
-          <Decision
-            compact
-            label="Settle this balance"
-            question={`Settle ${amount}?`}
-            effect={`This sets her balance to zero and sends no money. Use it once ${payableMinor < 0 ? 'she has paid you, or to write the debt off' : 'you have paid her some other way'}.`}
-            field={reasonField('How it was settled')}
-            confirm="Record as settled"
-            done="Balance settled"
-            act={note => settle({ params: { id }, body: { expectedMinor: payableMinor, note } }).unwrap()}
-          />
-        )}
       </Card>
     </Section>
   );
@@ -115,26 +72,36 @@ export default function BakerScreen({ route: { params } }: ScreenProps<'Operator
     <ConsoleScreen
       section="OperatorBakers"
       title={query.data?.kitchenName ?? 'Baker'}
-      footer={query.data && <BakerDecisions baker={query.data} />}
+      footer={query.data && query.data.status !== 'approved' && <BakerDecisions baker={query.data} />}
     >
       <Loaded query={query}>
         {baker => (
           <>
             <Row wrap spread>
               <BakerStatusBadge status={baker.status} />
-              <Button
-                variant="link"
-                label="See her orders"
-                onPress={() => push('OperatorOrders', { q: baker.email ?? baker.kitchenName })}
-              />
+              <Row wrap>
+                <CallButton name={baker.kitchenName} phone={baker.phone} />
+                <Button
+                  compact
+                  variant="secondary"
+                  label="Orders"
+                  spokenLabel={`Orders of ${baker.kitchenName}`}
+                  onPress={() => push('OperatorOrders', { q: baker.email ?? baker.kitchenName })}
+                />
+                {baker.status === 'approved' && <BakerDecisions compact baker={baker} />}
+              </Row>
             </Row>
             {baker.statusReason ? <Notice tone="warning">{baker.statusReason}</Notice> : null}
+            {baker.status === 'approved' && baker.listingCount === 0 && (
+              <Notice>She has no listing on, so buyers do not see her in the catalogue yet.</Notice>
+            )}
             {baker.paused && <Notice>She has paused new orders.</Notice>}
             <Columns
               first={<Application baker={baker} />}
               second={
                 <>
-                  <Balance baker={baker} />
+                  <BakerBalance baker={baker} />
+                  {baker.payouts.length > 0 && <BakerPayouts payouts={baker.payouts} />}
                   <Hours baker={baker} />
                 </>
               }

@@ -3,6 +3,7 @@ import ChefHat from 'lucide-react-native/icons/chef-hat';
 import { useState } from 'react';
 import { formatRating } from '../../helpers/format';
 import { BAKER_STATUS_LABELS } from '../../helpers/operatorWords';
+import type { ScreenProps } from '../../helpers/routes';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMarketTime } from '../../hooks/useConsole';
 import { useMoney } from '../../hooks/useMoney';
@@ -12,8 +13,9 @@ import { EmptyState } from '../ui/EmptyState';
 import { BakerStatusBadge } from './BakerDecisions';
 import { ConsoleScreen } from './ConsoleScreen';
 import { Decision } from './Decision';
+import { PagedTable } from './PagedTable';
 import { SearchBox } from './SearchBox';
-import { PagedTable, TwoLines } from './Table';
+import { TwoLines } from './Table';
 
 const FILTERS: Option<BakerStatus | ''>[] = [
   { value: '', label: 'All' },
@@ -26,8 +28,7 @@ function PayNow() {
   return (
     <Decision
       compact
-      label="Pay now"
-      spokenLabel="Pay now: every baker"
+      label="Pay bakers now"
       question="Pay bakers now?"
       effect="Every payable balance goes out by Paystack, as it does once a day. Balances on hold stay where they are."
       confirm="Send payouts"
@@ -41,18 +42,19 @@ function PayNow() {
   );
 }
 
-export default function BakersScreen() {
+export default function BakersScreen({ route }: ScreenProps<'OperatorBakers'>) {
   const { navigate } = useAppNavigation();
   const { stamp } = useMarketTime();
-  const [q, setQ] = useState('');
+  const [q, setQ] = useState(route.params?.q ?? '');
   const [status, setStatus] = useState<BakerStatus | ''>('');
   const bakers = operatorPeopleApi.useManagedBakersInfiniteQuery({
     query: { q, status: status || undefined },
   });
   return (
-    <ConsoleScreen section="OperatorBakers" title="Bakers" isRoot actions={<PayNow />}>
-      <SearchBox label="Kitchen, e-mail or phone" onSearch={setQ} />
-      <Chips scroll label="Status" options={FILTERS} selected={status} onPress={setStatus} />
+    <ConsoleScreen section="OperatorBakers" title="Bakers" isRoot={!route.params?.q} tools={<PayNow />}>
+      <SearchBox label="Kitchen, city, e-mail or phone" initial={q} onSearch={setQ}>
+        <Chips scroll label="Status" options={FILTERS} selected={status} onPress={setStatus} />
+      </SearchBox>
       <PagedTable
         query={bakers}
         onOpen={({ id }) => navigate('OperatorBaker', { id })}
@@ -62,7 +64,12 @@ export default function BakersScreen() {
             share: 2,
             render: baker => <TwoLines main={baker.kitchenName} detail={baker.email} />,
           },
-          { title: 'Status', share: 1.3, render: baker => <BakerStatusBadge status={baker.status} /> },
+          {
+            title: 'Status',
+            onPhone: 'corner',
+            share: 1.3,
+            render: baker => <BakerStatusBadge status={baker.status} />,
+          },
           { title: 'Area', share: 1.4, render: baker => `${baker.pickupArea}, ${baker.cityName}` },
           { title: 'Rating', render: baker => formatRating(baker.ratingAvg, baker.ratingCount) },
           { title: 'Applied', share: 1.3, render: baker => stamp(baker.createdAt) },

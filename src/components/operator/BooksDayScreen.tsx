@@ -1,5 +1,7 @@
 import { plural } from '@homebaker/domain';
-import type { BookDifference } from '@homebaker/domain/contract';
+import type { BookDifference, Reconciliation } from '@homebaker/domain/contract';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Scale from 'lucide-react-native/icons/scale';
 import { formatMarketDay } from '../../helpers/operatorWords';
 import type { ScreenProps } from '../../helpers/routes';
 import { useAction } from '../../hooks/useAction';
@@ -8,6 +10,7 @@ import { useMarketTime } from '../../hooks/useConsole';
 import { useMoney } from '../../hooks/useMoney';
 import { operatorBooksApi } from '../../stores/operatorBooksApi';
 import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
 import { Row } from '../ui/Layout';
 import { Loaded } from '../ui/Loaded';
 import { Notice } from '../ui/Notice';
@@ -59,8 +62,29 @@ function Differences({ differences }: { differences: BookDifference[] }) {
   );
 }
 
-export default function BooksDayScreen({ route: { params } }: ScreenProps<'OperatorBooksDay'>) {
+function Result({ check }: { check: Reconciliation }) {
   const { stamp } = useMarketTime();
+  if (!check.checkedAt) {
+    return (
+      <EmptyState
+        icon={Scale}
+        title="Checking"
+        body="Reading Paystack’s lists. The result appears here by itself."
+      />
+    );
+  }
+  const read = `${plural(check.checkedCount, 'record')} read from Paystack on ${stamp(check.checkedAt)}.`;
+  return check.differenceCount === 0 ? (
+    <EmptyState icon={CircleCheck} title="Matches Paystack" body={read} />
+  ) : (
+    <>
+      <ReconciliationBadge check={check} />
+      <Text colour="quiet">{read}</Text>
+    </>
+  );
+}
+
+export default function BooksDayScreen({ route: { params } }: ScreenProps<'OperatorBooksDay'>) {
   const query = operatorBooksApi.useReconciliationQuery({ params });
   const [reconcile] = operatorBooksApi.useReconcileMutation();
   const [explain] = operatorBooksApi.useExplainDifferencesMutation();
@@ -69,27 +93,24 @@ export default function BooksDayScreen({ route: { params } }: ScreenProps<'Opera
     <ConsoleScreen
       section="OperatorBooks"
       title={query.data ? `Books for ${formatMarketDay(query.data.day)}` : 'Books'}
+      tools={
+        <Button
+          compact
+          variant="secondary"
+          label={query.data ? 'Check again' : 'Check now'}
+          busy={checkAgain.busy}
+          onPress={checkAgain.run}
+        />
+      }
     >
       <Loaded query={query}>
         {check => (
           <>
-            <ReconciliationBadge check={check} />
-            <Text colour="quiet">
-              {check.checkedAt
-                ? `${plural(check.checkedCount, 'record')} read from Paystack on ${stamp(check.checkedAt)}.`
-                : 'Reading Paystack’s lists. The result appears here by itself.'}
-            </Text>
+            <Result check={check} />
             {check.explanation ? <Notice>{check.explanation}</Notice> : null}
             {check.differenceCount > 0 && <Differences differences={check.differences} />}
-            <Row wrap>
-              <Button
-                compact
-                variant="secondary"
-                label="Check again"
-                busy={checkAgain.busy}
-                onPress={checkAgain.run}
-              />
-              {check.differenceCount > 0 && !check.explanation && (
+            {check.differenceCount > 0 && !check.explanation && (
+              <Row>
                 <Decision
                   compact
                   variant="primary"
@@ -101,8 +122,8 @@ export default function BooksDayScreen({ route: { params } }: ScreenProps<'Opera
                   done="Explanation saved"
                   act={explanation => explain({ params, body: { explanation } }).unwrap()}
                 />
-              )}
-            </Row>
+              </Row>
+            )}
           </>
         )}
       </Loaded>

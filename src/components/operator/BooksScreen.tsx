@@ -20,8 +20,8 @@ import { Text } from '../ui/Text';
 import { Columns } from './Columns';
 import { ConsoleScreen } from './ConsoleScreen';
 import { DayField } from './DayField';
+import { PagedTable } from './PagedTable';
 import { ReconciliationBadge } from './ReconciliationBadge';
-import { PagedTable } from './Table';
 
 function Exports() {
   const { daysAgo } = useMarketTime();
@@ -104,7 +104,7 @@ export default function BooksScreen() {
         onOpen={({ day }) => navigate('OperatorBooksDay', { day })}
         columns={[
           { title: 'Day', render: ({ day }) => formatMarketDay(day) },
-          { title: 'Result', render: check => <ReconciliationBadge check={check} /> },
+          { title: 'Result', onPhone: 'corner', render: check => <ReconciliationBadge check={check} /> },
           { title: 'Records at Paystack', render: check => String(check.checkedCount) },
           { title: 'Checked', render: ({ checkedAt }) => (checkedAt ? stamp(checkedAt) : '') },
         ]}

@@ -10,8 +10,9 @@ import { EmptyState } from '../ui/EmptyState';
 import { Row, Stack } from '../ui/Layout';
 import { PictureTile } from '../ui/PictureTile';
 import { ConsoleScreen } from './ConsoleScreen';
+import { PagedTable } from './PagedTable';
 import { SearchBox } from './SearchBox';
-import { PagedTable, TwoLines } from './Table';
+import { TwoLines } from './Table';
 
 export default function CatalogueScreen() {
   const { navigate } = useAppNavigation();
@@ -23,16 +24,22 @@ export default function CatalogueScreen() {
   });
   const starter = useStarterCatalogue();
   return (
-    <ConsoleScreen section="OperatorCatalogue" title="Catalogue" isRoot>
-      <Row wrap>
-        <Button compact label="Add a product" onPress={() => navigate('OperatorProduct')} />
-        <Button
-          compact
-          variant="secondary"
-          label="Edit categories"
-          onPress={() => navigate('OperatorCategories')}
-        />
-      </Row>
+    <ConsoleScreen
+      section="OperatorCatalogue"
+      title="Catalogue"
+      isRoot
+      tools={
+        <>
+          <Button compact label="Add a product" onPress={() => navigate('OperatorProduct')} />
+          <Button
+            compact
+            variant="secondary"
+            label="Edit categories"
+            onPress={() => navigate('OperatorCategories')}
+          />
+        </>
+      }
+    >
       <SearchBox label="Find a product" onSearch={setQ} />
       <Chips
         scroll
@@ -55,17 +62,21 @@ export default function CatalogueScreen() {
               <Row gap="md">
                 <PictureTile picture={product.picture} width={48} />
                 <Stack grow>
-                  <TwoLines main={product.name} detail={product.unit ?? 'By weight'} />
+                  <TwoLines
+                    main={product.name}
+                    detail={product.unit ? `By the ${product.unit}` : 'By weight'}
+                  />
                 </Stack>
               </Row>
             ),
           },
-          { title: 'Category', render: product => product.categoryName },
-          { title: 'Bakers listing it', render: product => String(product.listingCount) },
+          { title: 'Category', onPhone: 'hidden', render: product => product.categoryName },
+          { title: 'Bakers listing it', onPhone: 'hidden', render: product => String(product.listingCount) },
           {
             title: 'Status',
+            onPhone: 'corner',
             render: ({ active }) => (
-              <Badge label={active ? 'On' : 'Off'} tone={active ? 'good' : 'neutral'} />
+              <Badge label={active ? 'Shown' : 'Hidden'} tone={active ? 'good' : 'neutral'} />
             ),
           },
         ]}

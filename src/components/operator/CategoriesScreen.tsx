@@ -64,7 +64,7 @@ function AddCategory({ soldBy, example }: { soldBy: SoldBy; example: string }) {
   return (
     <Decision
       compact
-      label={`Add one sold by ${soldBy}`}
+      label={`Add a category sold by ${soldBy}`}
       question={`A new category, sold by ${soldBy}`}
       effect={`Bakers will price its products ${example}. That cannot be changed later.`}
       field={{ label: 'Name' }}

@@ -1,4 +1,3 @@
-import { plural } from '@homebaker/domain';
 import type { ManagedCity } from '@homebaker/domain/contract';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { formatCommission } from '../../helpers/operatorWords';
@@ -10,46 +9,22 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Row } from '../ui/Layout';
 import { Loaded } from '../ui/Loaded';
+import { CityLaunch, CitySwitch } from './CityLaunch';
 import { ConsoleScreen } from './ConsoleScreen';
-import { Decision } from './Decision';
 import { Table, TwoLines } from './Table';
 
-function CityButtons({ city: { id, name, isLive, bakerCount } }: { city: ManagedCity }) {
+function CityButtons({ city }: { city: ManagedCity }) {
   const { navigate } = useAppNavigation();
-  const [setLive] = operatorMarketApi.useSetCityLiveMutation();
-  const words = isLive
-    ? {
-        label: 'Pause',
-        question: `Pause ${name}?`,
-        effect: 'Buyers there can no longer browse or order. Orders already placed go ahead.',
-        confirm: `Pause ${name}`,
-        done: `${name} is paused`,
-      }
-    : {
-        label: 'Go live',
-        question: `Open ${name} to buyers?`,
-        effect:
-          bakerCount === 0
-            ? 'No baker is approved there yet, so buyers will find nothing to order.'
-            : `Buyers can order from ${plural(bakerCount, 'approved baker')} at once.`,
-        confirm: `Open ${name}`,
-        done: `${name} is live`,
-      };
   return (
     <Row wrap>
       <Button
         compact
         variant="secondary"
         label="Edit"
-        spokenLabel={`Edit ${name}`}
-        onPress={() => navigate('OperatorCity', { id })}
+        spokenLabel={`Edit ${city.name}`}
+        onPress={() => navigate('OperatorCity', { id: city.id })}
       />
-      <Decision
-        compact
-        {...words}
-        spokenLabel={`${words.label}: ${name}`}
-        act={() => setLive({ params: { id }, body: { isLive: !isLive } }).unwrap()}
-      />
+      <CitySwitch city={city} />
     </Row>
   );
 }
@@ -82,6 +57,7 @@ export default function CitiesScreen() {
                 },
                 {
                   title: 'Status',
+                  onPhone: 'corner',
                   render: city => (
                     <Badge
                       label={city.isLive ? 'Live' : 'Not live'}
@@ -96,13 +72,18 @@ export default function CitiesScreen() {
                     `${money.price(city.baseFeeMinor)} + ${money.price(city.perKmFeeMinor)} a km`,
                 },
                 { title: 'Commission', render: city => formatCommission(city.commissionBasisPoints) },
-                { title: 'Bakers', share: 0.6, render: city => String(city.bakerCount) },
+                { title: 'Bakers selling', render: city => `${city.sellerCount} of ${city.bakerCount}` },
                 { title: '', share: 1.3, numeric: true, render: city => <CityButtons city={city} /> },
               ]}
             />
           )
         }
       </Loaded>
+      {cities.data?.items
+        .filter(city => !city.isLive || city.sellerCount === 0)
+        .map(city => (
+          <CityLaunch key={city.id} city={city} />
+        ))}
     </ConsoleScreen>
   );
 }

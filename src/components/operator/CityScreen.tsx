@@ -1,7 +1,7 @@
 import type { ManagedCity } from '@homebaker/domain/contract';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useWatch } from 'react-hook-form';
-import { formatCoordinates, readCoordinates } from '../../helpers/operatorForms';
+import { readCoordinates } from '../../helpers/operatorForms';
 import type { ScreenProps } from '../../helpers/routes';
 import { useCityForm } from '../../hooks/useCityForm';
 import { operatorMarketApi } from '../../stores/operatorMarketApi';
@@ -11,18 +11,17 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { FormField } from '../ui/FormField';
 import { Loaded } from '../ui/Loaded';
+import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { Columns } from './Columns';
 import { ConsoleScreen } from './ConsoleScreen';
 import { EditorExit } from './EditorExit';
 
-function CityEditor({ city }: { city?: ManagedCity }) {
-  const { form, busy, isSaved, submit } = useCityForm(city);
+function CityEditor({ city, model }: { city?: ManagedCity; model?: ManagedCity }) {
+  const { form, busy, isSaved, submit, place } = useCityForm(city, model);
   const { control } = form;
   const [typedCentre, typedRadius] = useWatch({ control, name: ['centre', 'radiusKm'] });
   const centre = readCoordinates(typedCentre);
-  const place: Parameters<typeof PinMap>[0]['onChange'] = point =>
-    form.setValue('centre', formatCoordinates(point), { shouldDirty: true, shouldValidate: true });
   return (
     <ConsoleScreen
       section="OperatorCities"
@@ -32,8 +31,8 @@ function CityEditor({ city }: { city?: ManagedCity }) {
       <Columns
         first={
           <Section title="Where">
-            <FormField control={control} name="name" label="Name" />
             <PlaceSearch label="Find its centre" onChoose={place} />
+            <FormField control={control} name="name" label="Name" />
             <FormField control={control} name="centre" label="Latitude and longitude" autoCorrect={false} />
             <FormField
               control={control}
@@ -53,6 +52,7 @@ function CityEditor({ city }: { city?: ManagedCity }) {
         }
         second={
           <Section title="Time and money">
+            {!city && model && <Notice>{`These start as they are in ${model.name}.`}</Notice>}
             <FormField
               control={control}
               name="timeZone"
@@ -88,8 +88,9 @@ export default function CityScreen({ route }: ScreenProps<'OperatorCity'>) {
   const id = route.params?.id;
   const cities = operatorMarketApi.useManagedCitiesQuery();
   const city = cities.data?.items.find(candidate => candidate.id === id);
-  return city || !id ? (
-    <CityEditor key={id} city={city} />
+  const [busiest] = [...(cities.data?.items ?? [])].sort((a, b) => b.bakerCount - a.bakerCount);
+  return city || (!id && cities.data) ? (
+    <CityEditor key={id} city={city} model={busiest} />
   ) : (
     <ConsoleScreen section="OperatorCities" title="City">
       <Loaded query={cities}>

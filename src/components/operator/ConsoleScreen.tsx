@@ -1,26 +1,29 @@
 import Menu from 'lucide-react-native/icons/menu';
-import { useState, type ComponentProps } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsAtDesk } from '../../hooks/useConsole';
+import { useConsoleRefresh, useIsAtDesk } from '../../hooks/useConsole';
 import { operatorMarketApi } from '../../stores/operatorMarketApi';
 import { IconButton } from '../ui/IconButton';
-import { Stack } from '../ui/Layout';
+import { Row, Stack } from '../ui/Layout';
 import { Screen } from '../ui/Screen';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { makeStyles, space } from '../ui/theme';
 import { ConsoleMenu, type ConsoleSection } from './ConsoleMenu';
 
-interface Props extends ComponentProps<typeof Screen> {
+interface Props extends Omit<ComponentProps<typeof Screen>, 'onRefresh' | 'wide'> {
   section: ConsoleSection;
+  /** Buttons that stand across from the title at a desk, and under it on a phone. */
+  tools?: ReactNode;
 }
 
 /** A screen beside the sidebar. On a phone the sidebar folds into a menu. */
-export function ConsoleScreen({ section, actions, wide = true, ...screen }: Props) {
+export function ConsoleScreen({ section, actions, tools, children, ...screen }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isAtDesk = useIsAtDesk();
+  const refresh = useConsoleRefresh();
   const [menuIsOpen, setMenuIsOpen] = useState(false);
   const queueCount = operatorMarketApi.useConsoleOverviewQuery().data?.queueCount ?? 0;
   const closeMenu = (): void => setMenuIsOpen(false);
@@ -46,16 +49,22 @@ export function ConsoleScreen({ section, actions, wide = true, ...screen }: Prop
       <Stack grow gap="none" style={isAtDesk && styles.page}>
         <Screen
           {...screen}
-          wide={wide}
+          wide
+          onRefresh={refresh}
           actions={
             <>
               {actions}
-              {!isAtDesk && (
+              {isAtDesk ? (
+                <Row>{tools}</Row>
+              ) : (
                 <IconButton icon={Menu} label="Menu" count={queueCount} onPress={() => setMenuIsOpen(true)} />
               )}
             </>
           }
-        />
+        >
+          {!isAtDesk && tools && <Row wrap>{tools}</Row>}
+          {children}
+        </Screen>
       </Stack>
       {menuIsOpen && (
         <Sheet title="Operator console" onClose={closeMenu}>

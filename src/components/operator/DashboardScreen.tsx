@@ -32,9 +32,9 @@ function Figures({ dashboard: { days, acceptanceRate, onTimeRate } }: { dashboar
   const total = (figure: Exclude<keyof Dashboard['days'][number], 'day'>): number =>
     days.reduce((sum, day) => sum + day[figure], 0);
   const figures = {
-    Takings: money.price(total('takingsMinor')),
-    Commission: money.price(total('commissionMinor')),
-    Refunded: money.price(total('refundsMinor')),
+    Takings: money.exact(total('takingsMinor')),
+    Commission: money.exact(total('commissionMinor')),
+    Refunded: money.exact(total('refundsMinor')),
     'Paid orders': String(total('orders')),
     'Accepted by bakers': formatRate(acceptanceRate),
     'On time': formatRate(onTimeRate),

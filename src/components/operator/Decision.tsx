@@ -55,6 +55,8 @@ export function Decision<Result>({ question, effect, confirm, done, field, act, 
           <Text colour="quiet">{effect}</Text>
           {field && (
             <TextField
+              autoFocus
+              onSubmitEditing={field.multiline ? undefined : () => action.run(typed)}
               {...field}
               defaultValue={undefined}
               value={typed}

@@ -1,16 +1,13 @@
 import type { ResponseOf } from '@homebaker/domain/contract';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStarterCatalogue } from '../../hooks/useStarterCatalogue';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Row, Stack } from '../ui/Layout';
+import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
-import { useTheme } from '../ui/theme';
+import { ChecklistStep } from './ChecklistStep';
 
 export function LaunchChecklist({ overview }: { overview: ResponseOf<'GET /operator/overview'> }) {
-  const theme = useTheme();
   const { navigate } = useAppNavigation();
   const starter = useStarterCatalogue();
   // prettier-ignore
@@ -35,32 +32,15 @@ export function LaunchChecklist({ overview }: { overview: ResponseOf<'GET /opera
         >{`${steps.filter(step => step.isDone).length} of ${steps.length} done`}</Text>
       </Row>
       {steps.map(step => (
-        <Row key={step.title} gap="md" align="flex-start">
-          {step.isDone ? (
-            <CircleCheck size={22} color={theme.good} />
-          ) : (
-            <Circle size={22} color={theme.fieldLine} />
-          )}
-          <Stack grow gap="xs" align="flex-start">
-            <Text variant="strong" colour={step.isDone ? 'quiet' : 'text'}>
-              {step.isDone ? `${step.title}: done` : step.title}
-            </Text>
-            {!step.isDone && (
-              <>
-                <Text variant="small" colour="quiet">
-                  {step.detail}
-                </Text>
-                <Button
-                  compact
-                  variant={step === next ? 'primary' : 'secondary'}
-                  label={step.label}
-                  busy={'busy' in step && step.busy}
-                  onPress={step.run}
-                />
-              </>
-            )}
-          </Stack>
-        </Row>
+        <ChecklistStep key={step.title} isDone={step.isDone} title={step.title} detail={step.detail}>
+          <Button
+            compact
+            variant={step === next ? 'primary' : 'secondary'}
+            label={step.label}
+            busy={'busy' in step && step.busy}
+            onPress={step.run}
+          />
+        </ChecklistStep>
       ))}
     </Card>
   );

@@ -1,7 +1,7 @@
+import type { OrderStatus } from '@homebaker/domain';
 import type { ManagedOrder } from '@homebaker/domain/contract';
 import { dotted, formatSlot, ORDER_STATUS_LABELS } from '../../helpers/format';
 import type { ScreenProps } from '../../helpers/routes';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMarketTime } from '../../hooks/useConsole';
 import { useMoney } from '../../hooks/useMoney';
 import { useNow } from '../../hooks/useNow';
@@ -11,7 +11,6 @@ import { OrderStatusBadge } from '../orders/OrderStatusBadge';
 import { Card } from '../ui/Card';
 import { Fact } from '../ui/Fact';
 import { Row, Stack } from '../ui/Layout';
-import { LinkRow } from '../ui/LinkRow';
 import { Loaded } from '../ui/Loaded';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
@@ -20,10 +19,25 @@ import { ConsoleScreen } from './ConsoleScreen';
 import { Decision, reasonField } from './Decision';
 import { OrderDispute } from './OrderDispute';
 import { OrderMoney } from './OrderMoney';
+import { OrderPeople } from './OrderPeople';
 import { OrderMessages, OrderReview } from './OrderWords';
 import { Quotation } from './Quotation';
 
-const ACTORS = { buyer: 'by the buyer', baker: 'by the baker', operator: 'by an operator', system: '' };
+const ACTORS = {
+  buyer: 'by the buyer',
+  baker: 'by the baker',
+  operator: 'by an operator',
+  system: 'automatically',
+};
+
+/** Steps that only one side can take need no name beside them. */
+const STEP_LABELS: Partial<Record<OrderStatus, string>> = {
+  pending_payment: 'Ordered',
+  placed: 'Paid',
+  baking: 'Baking began',
+  ready: 'Ready',
+  out_for_delivery: 'Out for delivery',
+};
 
 function Goods({ order }: { order: ManagedOrder }) {
   const now = useNow();
@@ -48,31 +62,6 @@ function Goods({ order }: { order: ManagedOrder }) {
   );
 }
 
-function People({ order: { buyer, baker, bakerId, kitchenName } }: { order: ManagedOrder }) {
-  const { push } = useAppNavigation();
-  const { email } = buyer;
-  return (
-    <Section title="People">
-      <Card>
-        {email ? (
-          <LinkRow
-            label={`Buyer: ${buyer.name || email}`}
-            detail={dotted(email, buyer.phone)}
-            onPress={() => push('OperatorAccounts', { q: email })}
-          />
-        ) : (
-          <Text colour="quiet">The buyer has deleted her account.</Text>
-        )}
-        <LinkRow
-          label={`Baker: ${kitchenName}`}
-          detail={dotted(baker.email, baker.phone)}
-          onPress={() => push('OperatorBaker', { id: bakerId })}
-        />
-      </Card>
-    </Section>
-  );
-}
-
 function Timeline({ order }: { order: ManagedOrder }) {
   const { stamp } = useMarketTime();
   return (
@@ -82,7 +71,7 @@ function Timeline({ order }: { order: ManagedOrder }) {
           <Stack key={index} gap="none">
             <Row spread wrap>
               <Text variant="label">
-                {status === 'pending_payment' ? 'Ordered' : `${ORDER_STATUS_LABELS[status]} ${ACTORS[actor]}`}
+                {STEP_LABELS[status] ?? `${ORDER_STATUS_LABELS[status]} ${ACTORS[actor]}`}
               </Text>
               <Text variant="small" colour="quiet">
                 {stamp(at)}
@@ -132,11 +121,7 @@ function Steps({ order }: { order: ManagedOrder }) {
 export default function OrderScreen({ route: { params } }: ScreenProps<'OperatorOrder'>) {
   const query = operatorOrdersApi.useManagedOrderQuery({ params });
   return (
-    <ConsoleScreen
-      section="OperatorOrders"
-      title={`Order ${query.data?.number ?? ''}`}
-      onRefresh={query.refetch}
-    >
+    <ConsoleScreen section="OperatorOrders" title={`Order ${query.data?.number ?? ''}`}>
       <Loaded query={query}>
         {order => (
           <>
@@ -160,7 +145,7 @@ export default function OrderScreen({ route: { params } }: ScreenProps<'Operator
               second={
                 <>
                   <OrderMoney order={order} />
-                  <People order={order} />
+                  <OrderPeople order={order} />
                   <Timeline order={order} />
                 </>
               }

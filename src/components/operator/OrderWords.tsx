@@ -1,11 +1,13 @@
 import { plural } from '@homebaker/domain';
 import type { ManagedOrder } from '@homebaker/domain/contract';
 import { dotted } from '../../helpers/format';
+import { useAction } from '../../hooks/useAction';
 import { useMarketTime } from '../../hooks/useConsole';
 import { operatorOrdersApi } from '../../stores/operatorOrdersApi';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { Row, Stack } from '../ui/Layout';
 import { Loaded } from '../ui/Loaded';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
@@ -13,11 +15,11 @@ import { Decision, reasonField } from './Decision';
 import { Quotation } from './Quotation';
 
 const EFFECTS = {
-  message: 'Neither side can read it any more. Operators still can. This cannot be undone.',
-  review: 'It leaves the baker’s page and her rating. Operators can still read it. This cannot be undone.',
+  message: 'Neither side can read it any more. Operators still can. You can show it again.',
+  review: 'It leaves the baker’s page and her rating. Operators can still read it. You can show it again.',
 };
 
-function Hide({
+function Moderation({
   what,
   item: { id, hiddenAt },
 }: {
@@ -27,8 +29,22 @@ function Hide({
   const [hideMessage] = operatorOrdersApi.useHideMessageMutation();
   const [hideReview] = operatorOrdersApi.useHideReviewMutation();
   const hide = what === 'review' ? hideReview : hideMessage;
+  const [showMessage] = operatorOrdersApi.useShowMessageMutation();
+  const [showReview] = operatorOrdersApi.useShowReviewMutation();
+  const show = useAction(() => (what === 'review' ? showReview : showMessage)({ params: { id } }).unwrap());
   return hiddenAt ? (
-    <Badge label="Hidden" tone="neutral" />
+    <Stack gap="none" align="flex-end">
+      <Row>
+        <Badge label="Hidden" tone="neutral" />
+      </Row>
+      <Button
+        variant="link"
+        label="Show again"
+        spokenLabel={`Show again: this ${what}`}
+        busy={show.busy}
+        onPress={show.run}
+      />
+    </Stack>
   ) : (
     <Decision
       variant="link"
@@ -61,7 +77,7 @@ export function OrderMessages({ orderId }: { orderId: string }) {
                   by={dotted(message.isFromBuyer ? 'The buyer' : 'The baker', stamp(message.createdAt))}
                   text={message.text}
                   photos={message.photos}
-                  aside={<Hide what="message" item={message} />}
+                  aside={<Moderation what="message" item={message} />}
                 />
               ))}
             {query.hasNextPage && (
@@ -88,7 +104,7 @@ export function OrderReview({ review }: { review: NonNullable<ManagedOrder['revi
           by={dotted('The buyer', plural(review.stars, 'star'))}
           text={review.text}
           photos={review.photos}
-          aside={<Hide what="review" item={review} />}
+          aside={<Moderation what="review" item={review} />}
         />
         <Quotation by="The baker’s reply" text={review.reply ?? ''} />
       </Card>

@@ -16,8 +16,9 @@ import { Row } from '../ui/Layout';
 import { Select } from '../ui/Select';
 import { ConsoleScreen } from './ConsoleScreen';
 import { DayField } from './DayField';
+import { PagedTable } from './PagedTable';
 import { SearchBox } from './SearchBox';
-import { PagedTable, TwoLines } from './Table';
+import { TwoLines } from './Table';
 
 const STATUSES: Option<OrderStatus | ''>[] = [
   { value: '', label: 'Any status' },
@@ -34,37 +35,42 @@ export default function OrdersScreen({ route }: ScreenProps<'OperatorOrders'>) {
   const { stamp } = useMarketTime();
   const [q, setQ] = useState(route.params?.q ?? '');
   const [status, setStatus] = useState<OrderStatus | ''>('');
-  const [days, setDays] = useState<{ from?: string; to?: string }>({});
+  const [days, setDays] = useState<{ from?: string; to?: string }>();
   const orders = operatorOrdersApi.useManagedOrdersInfiniteQuery({
     query: { q, status: status || undefined, ...days },
   });
-  const hasDays = Boolean(days.from ?? days.to);
+  const hasDays = Boolean(days?.from ?? days?.to);
   return (
-    <ConsoleScreen
-      section="OperatorOrders"
-      title="Orders"
-      isRoot={!route.params?.q}
-      onRefresh={orders.refetch}
-    >
-      <SearchBox label="Number, e-mail, phone, kitchen" initial={q} onSearch={setQ} />
-      <Row wrap gap="md" align="flex-end">
-        <Select label="Status" options={STATUSES} value={status} onChange={setStatus} />
-        <DayField label="Ordered from" day={days.from} onChange={from => setDays({ ...days, from })} />
-        <DayField label="Ordered until" day={days.to} onChange={to => setDays({ ...days, to })} />
-        {hasDays && <Button variant="link" label="Any date" onPress={() => setDays({})} />}
-      </Row>
+    <ConsoleScreen section="OperatorOrders" title="Orders" isRoot={!route.params?.q}>
+      <SearchBox label="Number, e-mail, phone, kitchen" initial={q} onSearch={setQ}>
+        <Row wrap gap="md">
+          <Select hideLabel label="Status" options={STATUSES} value={status} onChange={setStatus} />
+          <Button
+            variant="link"
+            label={days ? 'Any date' : 'Choose dates'}
+            onPress={() => setDays(days ? undefined : {})}
+          />
+        </Row>
+      </SearchBox>
+      {days && (
+        <Row wrap gap="md">
+          <DayField label="Ordered from" day={days.from} onChange={from => setDays({ ...days, from })} />
+          <DayField label="Ordered until" day={days.to} onChange={to => setDays({ ...days, to })} />
+        </Row>
+      )}
       <PagedTable
         query={orders}
         onOpen={({ id }) => navigate('OperatorOrder', { id })}
         columns={[
           {
             title: 'Order',
-            share: 1.3,
+            share: 1.4,
             render: order => <TwoLines main={order.number} detail={stamp(order.createdAt)} />,
           },
           {
             title: 'Status',
-            share: 1.5,
+            share: 1.7,
+            onPhone: 'corner',
             render: order => (
               <Row wrap gap="xs">
                 <OrderStatusBadge status={order.status} />
@@ -72,9 +78,10 @@ export default function OrdersScreen({ route }: ScreenProps<'OperatorOrders'>) {
               </Row>
             ),
           },
-          { title: 'Buyer', share: 1.8, render: order => order.buyerEmail ?? 'Account deleted' },
+          { title: 'Due', share: 1.4, render: order => stamp(order.slotStart) },
+          { title: 'Buyer', share: 2.1, render: order => order.buyerEmail ?? 'Account deleted' },
           { title: 'Kitchen', share: 1.4, render: order => order.kitchenName },
-          { title: 'Total', numeric: true, render: order => money.exact(order.totalMinor) },
+          { title: 'Total', share: 1.1, numeric: true, render: order => money.exact(order.totalMinor) },
         ]}
         empty={
           q || status || hasDays ? (

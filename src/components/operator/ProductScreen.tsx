@@ -97,6 +97,15 @@ function ProductEditor({ product, categories }: { product?: ManagedProduct; cate
               multiline
               maxCharacters={TEXT_LIMITS.note}
             />
+            <PhotoField
+              label="Photos"
+              hint="The first takes the drawing’s place on cards."
+              max={MAX_PHOTOS}
+              value={draft.photos}
+              onChange={set('photos')}
+              onBusyChange={setIsUploading}
+            />
+            {draft.photos.length > 1 && <PhotoOrder photos={draft.photos} onChange={set('photos')} />}
             <Select
               label="Category"
               options={categories.map(({ id, name }) => ({ value: id, label: name }))}
@@ -140,15 +149,6 @@ function ProductEditor({ product, categories }: { product?: ManagedProduct; cate
             <Section title="As buyers see it">
               <ProductPreview draft={draft} isByWeight={isByWeight} />
             </Section>
-            <PhotoField
-              label="Photos"
-              hint="The first takes the drawing’s place on cards."
-              max={MAX_PHOTOS}
-              value={draft.photos}
-              onChange={set('photos')}
-              onBusyChange={setIsUploading}
-            />
-            {draft.photos.length > 1 && <PhotoOrder photos={draft.photos} onChange={set('photos')} />}
             <Section title="Drawing">
               <DrawingFields value={draft.drawing} onChange={set('drawing')} />
             </Section>

@@ -1,6 +1,5 @@
 import type { QueueItem } from '@homebaker/domain/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { dotted } from '../../helpers/format';
 import { formatSpan } from '../../helpers/operatorWords';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -15,8 +14,9 @@ import { Loaded } from '../ui/Loaded';
 import { Text } from '../ui/Text';
 import { ConsoleScreen } from './ConsoleScreen';
 import { Decision, reasonField } from './Decision';
+import { QueueSubject } from './QueueSubject';
 import { RetryRefund } from './RetryRefund';
-import { Table, TwoLines } from './Table';
+import { Table } from './Table';
 
 function Open({ item: { kind, target, subject } }: { item: QueueItem }) {
   const { navigate } = useAppNavigation();
@@ -60,6 +60,7 @@ function Remedies({ item }: { item: QueueItem }) {
         <Decision
           compact
           label="Enter code"
+          spokenLabel={`Enter code for ${subject}`}
           question={`Release the payout to ${subject}`}
           effect="Paystack has sent a one-time code to your business’s phone or e-mail."
           field={{ label: 'Code from Paystack', inputMode: 'numeric', autoComplete: 'one-time-code' }}
@@ -96,7 +97,7 @@ export default function QueueScreen() {
   const now = useNow();
   const queue = operatorOrdersApi.useOperatorQueueQuery();
   return (
-    <ConsoleScreen section="OperatorQueue" title="Queue" isRoot onRefresh={queue.refetch}>
+    <ConsoleScreen section="OperatorQueue" title="Queue" isRoot>
       <Loaded query={queue}>
         {({ items, total }) =>
           total === 0 ? (
@@ -115,8 +116,8 @@ export default function QueueScreen() {
                 columns={[
                   {
                     title: 'What',
-                    share: 2.6,
-                    render: item => <TwoLines main={item.title} detail={dotted(item.subject, item.detail)} />,
+                    share: 3,
+                    render: item => <QueueSubject item={item} />,
                   },
                   {
                     title: 'Amount',

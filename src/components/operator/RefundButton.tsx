@@ -1,7 +1,7 @@
-import { isFinal, TEXT_LIMITS } from '@homebaker/domain';
+import { isFinal, readMoney, TEXT_LIMITS } from '@homebaker/domain';
 import type { ManagedOrder } from '@homebaker/domain/contract';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useMoney } from '../../hooks/useMoney';
 import { useRefundForm, type RefundChoice } from '../../hooks/useRefundForm';
 import { Button } from '../ui/Button';
@@ -42,11 +42,15 @@ export function RefundButton({ order: latest, disputeId }: { order: ManagedOrder
     { value: 'all', label: `All ${left}`, disabled: isShut },
   ];
   const refunds = choice.field.value === 'part' || choice.field.value === 'all';
+  const part = readMoney(useWatch({ control, name: 'amountMinor' }));
+  const amount = choice.field.value === 'all' ? left : part.ok && money.exact(part.value);
+  const confirm = choice.field.value === 'none' ? 'Settle without a refund' : 'Confirm';
   return (
     <>
       <Button
         variant={disputeId ? 'primary' : 'secondary'}
         label={disputeId ? 'Resolve' : 'Refund'}
+        compact={!disputeId}
         onPress={() => setSeen(latest)}
       />
       {seen && (
@@ -72,9 +76,9 @@ export function RefundButton({ order: latest, disputeId }: { order: ManagedOrder
             />
           )}
           {refunds && isFinal(order.status) && (
-            <Field label="Who bears it" hint="A baker never loses more than this order earned her.">
+            <Field label="Who pays for it" hint="A baker never loses more than this order earned her.">
               <Chips
-                label="Who bears it"
+                label="Who pays for it"
                 options={BEARERS}
                 selected={bearer.value}
                 onPress={bearer.onChange}
@@ -89,7 +93,7 @@ export function RefundButton({ order: latest, disputeId }: { order: ManagedOrder
             multiline
             maxCharacters={TEXT_LIMITS.note}
           />
-          <Button label={refunds ? 'Send refund' : 'Confirm'} busy={busy} onPress={submit} />
+          <Button label={refunds ? `Send ${amount || 'it'} back` : confirm} busy={busy} onPress={submit} />
         </Sheet>
       )}
     </>

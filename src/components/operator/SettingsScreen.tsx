@@ -7,15 +7,16 @@ import { operatorMarketApi } from '../../stores/operatorMarketApi';
 import { Button } from '../ui/Button';
 import { FormField } from '../ui/FormField';
 import { Loaded } from '../ui/Loaded';
+import { Columns } from './Columns';
 import { ConsoleScreen } from './ConsoleScreen';
 import { EditorExit } from './EditorExit';
 
 type Settings = ResponseOf<'GET /help'>;
 
-const FRAME = { section: 'OperatorSettings', title: 'Help and terms', isRoot: true, wide: false } as const;
+const FRAME = { section: 'OperatorSettings', title: 'Help and terms', isRoot: true } as const;
 const LEGAL = {
   multiline: true,
-  numberOfLines: 10,
+  numberOfLines: 16,
   maxCharacters: 20_000,
   hint: 'Plain text. Leave an empty line between paragraphs.',
 };
@@ -48,17 +49,25 @@ function SettingsEditor({ settings }: { settings: Settings }) {
         />
       }
     >
-      <FormField
-        control={control}
-        name="helpEmail"
-        label="Help e-mail"
-        inputMode="email"
-        autoCapitalize="none"
-        hint="Buyers and bakers find this under Help."
+      <Columns
+        first={
+          <FormField
+            control={control}
+            name="helpEmail"
+            label="Help e-mail"
+            inputMode="email"
+            autoCapitalize="none"
+            hint="Buyers and bakers find this under Help."
+          />
+        }
+        second={
+          <FormField control={control} name="helpPhone" label="Help phone (optional)" inputMode="tel" />
+        }
       />
-      <FormField control={control} name="helpPhone" label="Help phone (optional)" inputMode="tel" />
-      <FormField control={control} name="terms" label="Terms" {...LEGAL} />
-      <FormField control={control} name="privacy" label="Privacy" {...LEGAL} />
+      <Columns
+        first={<FormField control={control} name="terms" label="Terms" {...LEGAL} />}
+        second={<FormField control={control} name="privacy" label="Privacy" {...LEGAL} />}
+      />
       <EditorExit isDirty={isDirty} />
     </ConsoleScreen>
   );

@@ -1,12 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsAtDesk } from '../../hooks/useConsole';
-import { Button } from '../ui/Button';
 import { Row, Stack } from '../ui/Layout';
-import { Loaded, type Query } from '../ui/Loaded';
 import { Text } from '../ui/Text';
-import { makeStyles, radius, space, TOUCH_TARGET } from '../ui/theme';
+import { makeStyles, radius, space, TOUCH_TARGET, useTheme } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
+
+const CHEVRON = 18;
 
 interface Column<Item> {
   /** Empty for a column of buttons. */
@@ -15,9 +16,11 @@ interface Column<Item> {
   /** Its share of the width. */
   share?: number;
   numeric?: boolean;
+  /** On a phone: across from the first column, under the others at full width, or left out. */
+  onPhone?: 'corner' | 'below' | 'hidden';
 }
 
-interface Props<Item> {
+export interface TableProps<Item> {
   items: Item[];
   /** The first names the row. On a phone the others stand under it, each beside its title. */
   columns: Column<Item>[];
@@ -33,35 +36,64 @@ function Cell({ children, isFirst }: { children: ReactNode; isFirst?: boolean })
   );
 }
 
-function Cells<Item>({ item, columns }: { item: Item; columns: Column<Item>[] }) {
-  const styles = useStyles();
-  const isAtDesk = useIsAtDesk();
-  return columns.map(({ title, render, share = 1, numeric }, index) => {
-    const value = render(item);
-    const content = <Cell isFirst={index === 0}>{value}</Cell>;
-    if (isAtDesk) {
-      return (
-        <View key={title} style={[styles.cell, { flex: share }, numeric && styles.numeric]}>
-          {content}
-        </View>
-      );
-    }
-    return index === 0 || !title ? (
-      <View key={title}>{content}</View>
-    ) : value ? (
-      <Row key={title} spread gap="md" align="flex-start">
-        <Text variant="small" colour="quiet" style={styles.caption}>
-          {title}
-        </Text>
-        <View style={styles.value}>{content}</View>
-      </Row>
-    ) : null;
-  });
+interface CellsProps<Item> {
+  item: Item;
+  columns: Column<Item>[];
 }
 
-export function Table<Item extends { id: string }>({ items, columns, onOpen }: Props<Item>) {
+function DeskCells<Item>({ item, columns }: CellsProps<Item>) {
   const styles = useStyles();
+  return columns.map(({ title, render, share = 1, numeric }, index) => (
+    <View key={title} style={[styles.cell, { flex: share }, numeric && styles.numeric]}>
+      <Cell isFirst={index === 0}>{render(item)}</Cell>
+    </View>
+  ));
+}
+
+function PhoneCells<Item>({ item, columns: [first, ...others] }: CellsProps<Item>) {
+  const styles = useStyles();
+  const corner = others.find(column => column.onPhone === 'corner');
+  const lines = others
+    .filter(({ onPhone }) => onPhone !== 'corner' && onPhone !== 'hidden')
+    .map(column => ({ ...column, value: column.render(item) }))
+    .filter(({ value }) => value);
+  return (
+    <>
+      <Row align="flex-start">
+        <Stack grow>
+          <Cell isFirst>{first?.render(item)}</Cell>
+        </Stack>
+        {corner && (
+          <View style={styles.caption}>
+            <Cell>{corner.render(item)}</Cell>
+          </View>
+        )}
+      </Row>
+      {lines.map(({ title, onPhone, value }) =>
+        !title || onPhone === 'below' ? (
+          <View key={title} style={styles.below}>
+            <Cell>{value}</Cell>
+          </View>
+        ) : (
+          <Row key={title} spread gap="md" align="flex-start">
+            <Text variant="small" colour="quiet" style={styles.caption}>
+              {title}
+            </Text>
+            <View style={styles.value}>
+              <Cell>{value}</Cell>
+            </View>
+          </Row>
+        ),
+      )}
+    </>
+  );
+}
+
+export function Table<Item extends { id: string }>({ items, columns, onOpen }: TableProps<Item>) {
+  const styles = useStyles();
+  const theme = useTheme();
   const isAtDesk = useIsAtDesk();
+  const Cells = isAtDesk ? DeskCells : PhoneCells;
   return (
     <View style={styles.table}>
       {isAtDesk && (
@@ -73,6 +105,7 @@ export function Table<Item extends { id: string }>({ items, columns, onOpen }: P
               </Text>
             </View>
           ))}
+          {onOpen && <View style={styles.chevron} />}
         </View>
       )}
       {items.map((item, index) => {
@@ -81,6 +114,7 @@ export function Table<Item extends { id: string }>({ items, columns, onOpen }: P
         return onOpen ? (
           <Touchable key={item.id} onPress={() => onOpen(item)} style={style}>
             {cells}
+            {isAtDesk && <ChevronRight size={CHEVRON} color={theme.quiet} />}
           </Touchable>
         ) : (
           <View key={item.id} testID="row" style={style}>
@@ -89,40 +123,6 @@ export function Table<Item extends { id: string }>({ items, columns, onOpen }: P
         );
       })}
     </View>
-  );
-}
-
-interface PagedProps<Item> extends Omit<Props<Item>, 'items'> {
-  query: Query<{ pages: { items: Item[] }[] }> & {
-    currentData?: { pages: { items: Item[] }[] };
-    hasNextPage: boolean;
-    isFetchingNextPage: boolean;
-    fetchNextPage(): unknown;
-  };
-  empty: ReactElement;
-}
-
-export function PagedTable<Item extends { id: string }>({ query, empty, ...table }: PagedProps<Item>) {
-  return (
-    // Rows of the last search must not stand as the answer to one that failed.
-    <Loaded query={query.error ? { ...query, data: query.currentData } : query}>
-      {({ pages }) => {
-        const items = pages.flatMap(page => page.items);
-        return (
-          <Stack>
-            {items.length === 0 ? empty : <Table items={items} {...table} />}
-            {query.hasNextPage && (
-              <Button
-                variant="secondary"
-                label="Show more"
-                busy={query.isFetchingNextPage}
-                onPress={query.fetchNextPage}
-              />
-            )}
-          </Stack>
-        );
-      }}
-    </Loaded>
   );
 }
 
@@ -156,4 +156,6 @@ const useStyles = makeStyles(theme => ({
   numeric: { alignItems: 'flex-end' },
   caption: { flexShrink: 0, maxWidth: '45%' },
   value: { flexShrink: 1 },
+  below: { paddingTop: space.xs },
+  chevron: { width: CHEVRON },
 }));

@@ -29,7 +29,7 @@ export function TakingsChart({ days }: { days: Dashboard['days'] }) {
             key={day}
             style={[
               styles.bar,
-              takingsMinor === 0 && styles.empty,
+              takingsMinor === 0 ? styles.empty : day !== best.day && styles.lesser,
               { height: Math.max(EMPTY_BAR, (HEIGHT * takingsMinor) / (best.takingsMinor || 1)) },
             ]}
           />
@@ -50,5 +50,6 @@ export function TakingsChart({ days }: { days: Dashboard['days'] }) {
 const useStyles = makeStyles(theme => ({
   bars: { flexDirection: 'row', alignItems: 'flex-end', height: HEIGHT },
   bar: { flex: 1, marginHorizontal: 1, borderRadius: space.xs, backgroundColor: theme.accent },
+  lesser: { opacity: 0.45 },
   empty: { backgroundColor: theme.line },
 }));

@@ -8,7 +8,7 @@ declare module '../../helpers/routes' {
     OperatorQueue: undefined;
     OperatorOrders: { q?: string } | undefined;
     OperatorOrder: { id: string };
-    OperatorBakers: undefined;
+    OperatorBakers: { q?: string } | undefined;
     OperatorBaker: { id: string };
     OperatorCatalogue: undefined;
     OperatorCategories: undefined;
