@@ -1,17 +1,8 @@
 import { DAY_MS, inZone, localDate, type Instant } from '@homebaker/domain';
-import { useWindowDimensions } from 'react-native';
 import { api } from '../stores/api';
 import { operatorMarketApi } from '../stores/operatorMarketApi';
 import { useNow } from './useNow';
 import { useAppDispatch } from './useStore';
-
-const DESK_WIDTH = 960;
-
-/** Whether there is room for the sidebar and for tables. */
-export function useIsAtDesk(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale >= DESK_WIDTH;
-}
 
 /** Gives a function that fetches everything on the console again, and ends when it has arrived. */
 export function useConsoleRefresh(): () => Promise<unknown> {

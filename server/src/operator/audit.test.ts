@@ -12,6 +12,9 @@ async function unlogged(bakery, call) {
   const reply = await call();
   await sql`alter table audit_entries drop constraint shut`.execute(bakery.db);
   expect(reply.status).toBe(500);
+  expect(bakery.logs.splice(0).filter(line => line.level >= 50)).toMatchObject([
+    { err: { constraint: 'shut' } },
+  ]);
   return reply;
 }
 
@@ -67,7 +70,7 @@ test('an operator decides nothing about her own kitchen', async () => {
   const review = (await closed.buyer.post(`/orders/${closed.id}/review`, { stars: 1, text: 'Dry' })).body;
   await done.buyer.post(`/orders/${done.id}/disputes`, { topic: 'damaged', text: 'It slid', photoIds: [] });
   await bakery.advance({ days: 3 });
-  const live = await bakery.paidOrder({ baker });
+  const live = await bakery.paidOrder({ baker, slot: '2027-02-16 12:00' });
   await appointOperator(bakery.db, baker.email, bakery.ctx.clock.now());
   const [[dispute], balances] = [await bakery.rows('disputes'), await bakery.balances()];
 

@@ -10,6 +10,7 @@ import { PhotoStrip } from '../photos/PhotoStrip';
 import { PinMap } from '../places/PinMap';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { Columns } from '../ui/Columns';
 import { Fact } from '../ui/Fact';
 import { Row } from '../ui/Layout';
 import { Loaded } from '../ui/Loaded';
@@ -19,7 +20,6 @@ import { Text } from '../ui/Text';
 import { BakerDecisions, BakerStatusBadge } from './BakerDecisions';
 import { BakerBalance, BakerPayouts } from './BakerMoney';
 import { CallButton } from './CallButton';
-import { Columns } from './Columns';
 import { ConsoleScreen } from './ConsoleScreen';
 
 function Application({ baker }: { baker: ManagedBaker }) {

@@ -8,12 +8,12 @@ import { operatorMarketApi } from '../../stores/operatorMarketApi';
 import { PinMap } from '../places/PinMap';
 import { PlaceSearch } from '../places/PlaceSearch';
 import { Button } from '../ui/Button';
+import { Columns } from '../ui/Columns';
 import { EmptyState } from '../ui/EmptyState';
 import { FormField } from '../ui/FormField';
 import { Loaded } from '../ui/Loaded';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
-import { Columns } from './Columns';
 import { ConsoleScreen } from './ConsoleScreen';
 import { EditorExit } from './EditorExit';
 

@@ -2,14 +2,14 @@ import Menu from 'lucide-react-native/icons/menu';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useConsoleRefresh, useIsAtDesk } from '../../hooks/useConsole';
+import { useConsoleRefresh } from '../../hooks/useConsole';
 import { operatorMarketApi } from '../../stores/operatorMarketApi';
 import { IconButton } from '../ui/IconButton';
 import { Row, Stack } from '../ui/Layout';
 import { Screen } from '../ui/Screen';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { makeStyles, space } from '../ui/theme';
+import { makeStyles, space, useIsAtDesk } from '../ui/theme';
 import { ConsoleMenu, type ConsoleSection } from './ConsoleMenu';
 
 interface Props extends Omit<ComponentProps<typeof Screen>, 'onRefresh' | 'wide'> {

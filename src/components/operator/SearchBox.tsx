@@ -1,8 +1,8 @@
 import { TEXT_LIMITS } from '@homebaker/domain';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useIsAtDesk } from '../../hooks/useConsole';
 import { Row, Stack } from '../ui/Layout';
 import { TextField } from '../ui/TextField';
+import { useIsAtDesk } from '../ui/theme';
 
 const PAUSE_MS = 300;
 

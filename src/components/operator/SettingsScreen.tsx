@@ -5,9 +5,9 @@ import { useAction } from '../../hooks/useAction';
 import { showAlert } from '../../services/alerts';
 import { operatorMarketApi } from '../../stores/operatorMarketApi';
 import { Button } from '../ui/Button';
+import { Columns } from '../ui/Columns';
 import { FormField } from '../ui/FormField';
 import { Loaded } from '../ui/Loaded';
-import { Columns } from './Columns';
 import { ConsoleScreen } from './ConsoleScreen';
 import { EditorExit } from './EditorExit';
 

@@ -1,10 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useIsAtDesk } from '../../hooks/useConsole';
 import { Row, Stack } from '../ui/Layout';
 import { Text } from '../ui/Text';
-import { makeStyles, radius, space, TOUCH_TARGET, useTheme } from '../ui/theme';
+import { makeStyles, radius, space, TOUCH_TARGET, useIsAtDesk, useTheme } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 
 const CHEVRON = 18;
