@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { cpSync } from 'node:fs';
 import { join } from 'node:path';
-import { onPostgres } from '@homebaker/sandbox/testing';
+import { freePort, onPostgres } from '@homebaker/sandbox/testing';
 import { fetchPhoto, uploadPhoto } from '@homebaker/server/media/photos.test-kit';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import WebSocket from 'ws';
@@ -18,6 +18,17 @@ test('serve names every missing setting, and refuses a guessable secret without 
   }
   expect(run.output).toContain('SESSION_SECRET: must be random');
   expect(run.output).not.toContain('change-me');
+});
+
+test('a mistyped flag or a database that is not there gets a sentence and no stack', async () => {
+  const DATABASE_URL = `postgres://postgres@127.0.0.1:${await freePort()}/homebaker`;
+  for (const [args, words] of [
+    [['demo', '--emtpy'], "Unknown option '--emtpy'"],
+    [['create-operator', 'ada@example.com'], 'The database at DATABASE_URL cannot be reached.'],
+  ]) {
+    const run = await launch(args, { DATABASE_URL });
+    expect([await run.exited, run.output.trim()]).toEqual([1, words]);
+  }
 });
 
 describe.runIf(onPostgres)('on PostgreSQL', () => {
