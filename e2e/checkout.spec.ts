@@ -2,6 +2,9 @@ import { expectAccessible } from './support/accessibility';
 import { choice, openCheckout, payButton } from './support/checkout';
 import { button, expect, newEmail, snap, test, words, YABA } from './support/fixtures';
 
+// Far from Lagos, so that a time read from the browser's own clocks would be a day out.
+test.use({ timezoneId: 'America/Chicago' });
+
 test('a surprise gift is delivered on a far date, after the map fails and the card is declined', async ({
   openAs,
   apiAs,
@@ -19,8 +22,11 @@ test('a surprise gift is delivered on a far date, after the map fails and the ca
   await snap(page, 'checkout-pickup');
 
   await request.post('/sandbox/faults', { data: { match: 'GET /mapbox/directions', kind: 'down' } });
-  await choice(page, 'Delivery').click();
-  await choice(page, /Mum/).click();
+  await page.getByRole('switch', { name: /This is a gift/ }).click();
+  await expect(words(page, 'This gift is for pick-up in Yaba')).toBeVisible();
+  await button(page, 'Deliver it').click();
+  await button(page, 'Choose the delivery address').click();
+  await choice(page.getByRole('dialog'), /Mum/).click();
   await expect(words(page, 'We could not work out the delivery fee')).toBeVisible();
   await expect(button(page, 'Pay')).toBeDisabled();
   await snap(page, 'checkout-no-fee');
@@ -35,11 +41,11 @@ test('a surprise gift is delivered on a far date, after the map fails and the ca
   await expect(words(page, /^Delivery · .*15 /)).toBeVisible();
   await expect(payButton(page)).toBeEnabled();
   await choice(page, '00:00').click();
-  await page.getByRole('switch', { name: /This is a gift/ }).click();
   await page.getByLabel('Recipient’s name').fill('Mama Tolu');
   await page.getByLabel('Recipient’s phone').fill('0913');
   await page.getByLabel('Gift note').fill('Ẹ kú ọjọ́ ìbí 🎂');
   await page.getByRole('switch', { name: /surprise/ }).click();
+  await expect(words(page, 'Needed for a surprise')).toBeVisible();
   await payButton(page).click();
   await expect(words(page, 'Enter a full phone number')).toBeVisible();
   await expect(words(page, 'the baker can call you first')).toBeVisible();
@@ -75,6 +81,10 @@ test('a surprise gift is delivered on a far date, after the map fails and the ca
     isSurprise: true,
   });
   expect(order.slotStart).toMatch(/-14T23:00/);
+  await expect(words(page, / 15 \w+.*, 00:00–01:00/)).toBeVisible();
+  await expect(words(page, 'Mama Tolu · +2349131234567')).toBeVisible();
+  const baker = await openAs('ada@example.com', `/kitchen/orders/${id}`);
+  await expect(words(baker, / 15 \w+.*, 00:00–01:00/).first()).toBeVisible();
   await page.goto('/checkout');
   await expect(words(page, 'Your cart is empty')).toBeVisible();
 });

@@ -29,6 +29,9 @@ async function payAndCollect(page, openAs, total) {
   return baker;
 }
 
+// Far from Lagos, whose clocks every date must follow.
+test.use({ timezoneId: 'America/Chicago' });
+
 test('a three-tier wedding cake goes from the studio to a completed order', async ({ openAs, apiAs }) => {
   const page = await openAs(newEmail(), '/design');
   const drawing = page.getByRole('img', { name: /cake of/ });

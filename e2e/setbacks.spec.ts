@@ -27,11 +27,17 @@ test('a declined gift goes to the next baker with its address, time and notes', 
     allergyNote: 'No peanuts',
   };
   const declined = await paidOrder(email, { ...gift, slotStart: `${IN_THREE_DAYS}T15:00:00+01:00` });
+  const page = await openAs(email, `/orders/${declined.id}`);
+  // Another time is looked for around the order's own day, not today.
+  await button(page, 'Change the time').click();
+  await expect(page.getByRole('radio', { checked: true })).toContainText(
+    ` ${Number(IN_THREE_DAYS.slice(-2))} `,
+  );
+  await button(page.getByRole('dialog'), 'Close').click();
+
   await (
     await apiAs('ada@example.com')
   )(`POST /kitchen/orders/${declined.id}/steps`, { action: 'decline', reason: 'I am unwell' });
-
-  const page = await openAs(email, `/orders/${declined.id}`);
   const asked = page.waitForRequest('**/reorders');
   await button(page, 'Order from the next baker').click();
   expect((await asked).postDataJSON()).toMatchObject({ lat: address.lat, lng: address.lng });

@@ -24,5 +24,7 @@ export function scrubCrashReport(report: CrashReport): void {
   delete report.device.id;
   delete report.device.hostname;
   report.request = {};
+  // Bugsnag copies here whatever was thrown that is not an Error, and has no call that clears every section.
+  Object.assign(report, { _metadata: {} });
   report.breadcrumbs = report.breadcrumbs.filter(crumb => crumb.type === 'navigation');
 }

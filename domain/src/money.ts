@@ -10,11 +10,15 @@ export function scaleMinor(amountMinor: number, numerator: number, denominator: 
   return whole * numerator + Math.floor((2 * remainder * numerator + denominator) / (2 * denominator));
 }
 
+/** A stray charge may be in a currency of no market of ours, which goes by its code. */
+const symbolOf = (currency: string): string =>
+  currency in MARKETS ? MARKETS[currency as Currency].symbol : `${currency} `;
+
 /** With two decimals, as on totals and receipts. Written by hand because Hermes' Intl differs by OS. */
-export function formatMoney(amountMinor: number, currency: Currency): string {
+export function formatMoney(amountMinor: number, currency: string): string {
   const digits = String(Math.abs(amountMinor)).padStart(3, '0');
   const whole = digits.slice(0, -2).replace(/\B(?=(\d{3})+$)/g, ',');
-  return `${amountMinor < 0 ? '−' : ''}${MARKETS[currency].symbol}${whole}.${digits.slice(-2)}`;
+  return `${amountMinor < 0 ? '−' : ''}${symbolOf(currency)}${whole}.${digits.slice(-2)}`;
 }
 
 /** Drops ".00", for cards and lists. */

@@ -114,6 +114,12 @@ export function earliestSlotMs(schedule: Schedule, bookings: Bookings, window: S
   return null;
 }
 
+/** A quote's window ends when the cake is needed, which may be months away. A slot that starts then would run past it. */
+export function latestInTimeFirst(slots: Slot[], neededMs: number): Slot[] {
+  const runsPast = ({ startMs }: Slot): number => Number(startMs + HOUR_MS > neededMs);
+  return slots.sort((a, b) => runsPast(a) - runsPast(b) || b.startMs - a.startMs);
+}
+
 export function isOpenAt(kitchen: Availability, nowMs: number): boolean {
   const wallMs = wallClockOf(kitchen.timeZone)(nowMs);
   const minuteOfWeek = (Math.floor(wallMs / MINUTE_MS) + EPOCH_HOUR_OF_WEEK * 60) % (HOURS_IN_WEEK * 60);

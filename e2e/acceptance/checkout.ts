@@ -5,10 +5,15 @@ test('check 5: a slot with three orders shows as full', async ({ openAs, request
   const tomorrow = new Date(Date.now() + 86_400_000).toLocaleDateString('en-CA', {
     timeZone: 'Africa/Lagos',
   });
-  for (let count = 0; count < 3; count++) {
-    await paidOrder(newEmail(), { slotStart: `${tomorrow}T18:00:00+01:00` });
-  }
+  const book = () => paidOrder(newEmail(), { slotStart: `${tomorrow}T18:00:00+01:00` });
+  await book();
+  await book();
   const { page } = await openCheckout({ openAs, request }, newEmail());
+  await choice(page, 'Tomorrow').click();
+  await expect(choice(page, '18:00')).toBeEnabled();
+
+  await book();
+  await page.reload();
   await choice(page, 'Tomorrow').click();
   await expect(choice(page, '18:00 Full')).toBeDisabled();
   await expect(choice(page, '18:00 Full')).toContainText('Full');
@@ -25,9 +30,11 @@ test('check 10: offline at Checkout shows the retry banner and creates nothing',
   const call = await apiAs(email);
   const { page } = await openCheckout({ openAs, request }, email);
   await page.context().setOffline(true);
-  await payButton(page).click();
   await expect(words(page, /No connection/).first()).toBeVisible();
   await expect(button(page, 'Retry').first()).toBeVisible();
+  await button(page, 'Dismiss').click();
+  await payButton(page).click();
+  await expect(button(page, 'Dismiss')).toBeVisible();
 
   // Nothing was queued either: it stays unsent once the connection is back.
   const refreshed = page.waitForResponse('**/checkout/preview');

@@ -70,8 +70,14 @@ test('check 8: nearby bakers see a design with 2 photos, and accepting one quote
   expect(design.bakers.flatMap(baker => baker.quote?.status ?? [])).toEqual(['accepted', 'rejected']);
 });
 
-test('check 12: a fresh account has no orders, addresses or design requests', async ({ openAs }) => {
-  const page = await openAs(newEmail());
+test('check 12: a fresh account has no orders, addresses or design requests', async ({ page }) => {
+  await page.goto('/');
+  await page.getByLabel('E-mail').fill(newEmail());
+  await button(page, 'Send me a code').click();
+  await button(page, 'Use the demo’s code').click();
+  // An address typed here is only where she browses from.
+  await page.getByLabel('Type an address').fill('Lekki');
+  await button(page, /Lekki, Lagos, Nigeria/).click();
   await page.getByRole('tab', { name: 'Orders' }).click();
   await expect(words(page, 'Your orders will appear here')).toBeVisible();
   await page.getByRole('tab', { name: 'Account' }).click();

@@ -1,3 +1,4 @@
+import { formatTime } from '@homebaker/domain';
 import { button, expect, newEmail, snap, test, words, YABA } from '../support/fixtures';
 
 const naira = minor => `₦${(minor / 100).toLocaleString('en-US')}`;
@@ -23,7 +24,7 @@ test('check 2: at 2.5 kg every baker shows her price a kg × 2.5, soonest first'
   const slots = rows.map(row => {
     const offer = items.find(({ kitchenName }) => row.includes(kitchenName));
     expect(row.split('\n')).toContain(naira(offer.pricePerKgMinor * 2.5));
-    expect(row).toMatch(/ \d\d:00/);
+    expect(row).toContain(` ${formatTime(offer.earliestSlot, 'Africa/Lagos')}`);
     return offer.earliestSlot;
   });
   expect(slots).toEqual([...slots].sort());
@@ -45,6 +46,7 @@ test('check 4: with Quick order on, a search reaches a placed order in three tap
   await page.getByRole('searchbox').click();
   await page.keyboard.type('chocolate');
   const [{ name, quick }] = (await (await searched).json()).items;
+  expect(name).toMatch(/chocolate/i);
   const result = page.getByTestId('result').filter({ hasText: name }).first();
   await expect(result).toContainText(quick.kitchenName);
   await expect(result).toContainText(naira(quick.priceMinor));

@@ -1,4 +1,5 @@
 import { formatMoney } from '@homebaker/domain';
+import { refundsAtPaystack } from '../support/checkout';
 import { button, expect, newEmail, test, words } from '../support/fixtures';
 
 const naira = minor => formatMoney(minor, 'NGN');
@@ -7,15 +8,18 @@ test('check 6: an order that the baker leaves for 30 minutes is refunded, and th
   openAs,
   paidOrder,
   advanceClock,
+  request,
 }) => {
   const email = newEmail();
   const order = await paidOrder(email);
   const page = await openAs(email, `/orders/${order.id}`);
   await advanceClock(28);
   await expect(words(page, /^Placed$/)).toBeVisible();
+  expect(await refundsAtPaystack(request, order)).toEqual([]);
   await advanceClock(2);
   await expect(words(page, /^Refunded$/).first()).toBeVisible();
   await expect(page.getByTestId('refund')).toContainText(`Refund of ${naira(order.totalMinor)}`);
+  await expect.poll(() => refundsAtPaystack(request, order)).toEqual([order.totalMinor]);
 
   await page.goto('/');
   await button(page, /^Notifications/).click();
@@ -24,15 +28,17 @@ test('check 6: an order that the baker leaves for 30 minutes is refunded, and th
 
 test('check 7: cancelling an accepted order refunds half, and once baking there is no cancel button', async ({
   openAs,
-  apiAs,
   paidOrder,
+  request,
 }) => {
   const email = newEmail();
   const [cancelled, baked] = [await paidOrder(email), await paidOrder(email)];
-  const ada = await apiAs('ada@example.com');
-  const step = (order, action) => ada(`POST /kitchen/orders/${order.id}/steps`, { action });
-  await step(cancelled, 'accept');
-  await step(baked, 'accept');
+  const ada = await openAs('ada@example.com', `/kitchen/orders/${cancelled.id}`);
+  await button(ada, 'Accept').click();
+  await expect(button(ada, 'Start baking')).toBeVisible();
+  await ada.goto(`/kitchen/orders/${baked.id}`);
+  await button(ada, 'Accept').click();
+  await expect(button(ada, 'Start baking')).toBeVisible();
 
   const page = await openAs(email, `/orders/${cancelled.id}`);
   const half = naira(cancelled.totalMinor / 2);
@@ -40,10 +46,11 @@ test('check 7: cancelling an accepted order refunds half, and once baking there 
   await button(page, `Cancel and refund ${half}`).click();
   await expect(words(page, /^Cancelled$/).first()).toBeVisible();
   await expect(page.getByTestId('refund')).toContainText(`Refund of ${half}`);
+  await expect.poll(() => refundsAtPaystack(request, cancelled)).toEqual([cancelled.totalMinor / 2]);
 
   await page.goto(`/orders/${baked.id}`);
   await expect(button(page, 'Cancel order')).toBeVisible();
-  await step(baked, 'start_baking');
+  await button(ada, 'Start baking').click();
   await expect(words(page, 'Your cake is in the oven')).toBeVisible();
   await expect(button(page, 'Cancel order')).toBeHidden();
 });

@@ -26,7 +26,7 @@ test('check 11: a completed order takes one review, and the baker’s rating fol
   await expect(page.getByRole('radio', { name: '1 star' })).toHaveCount(0);
 
   const after = await buyer(`GET /bakers/${order.bakerId}/rating`);
-  const starSum = after.byStars.reduce((sum, row) => sum + row.stars * row.count, 0);
+  const starSum = before.byStars.reduce((sum, row) => sum + row.stars * row.count, 1);
   expect(after.ratingCount).toBe(before.ratingCount + 1);
   expect(after.ratingAvg).toBe(Math.round((10 * starSum) / after.ratingCount) / 10);
   expect(after.ratingAvg).toBeLessThan(before.ratingAvg ?? 5);

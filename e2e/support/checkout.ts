@@ -43,3 +43,12 @@ export async function openCheckout({ openAs, request }, email) {
 
 export const payButton = page => button(page, /^Pay ₦/);
 export const choice = (page, name) => page.getByRole('radio', { name, exact: typeof name === 'string' });
+
+/** What the Paystack stand-in has been asked to return of an order's payment. */
+export async function refundsAtPaystack(request, order) {
+  const reply = await request.get('/sandbox/paystack/refund', {
+    headers: { authorization: 'Bearer sk_test_sandbox' },
+  });
+  const { data } = await reply.json();
+  return data.filter(refund => refund.transaction_reference === order.paymentId).map(({ amount }) => amount);
+}

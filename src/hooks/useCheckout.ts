@@ -1,7 +1,9 @@
 import type { PaymentMethod } from '@homebaker/domain';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { isRetryable } from '../helpers/failure';
 import { showFieldErrors } from '../helpers/forms';
+import { showAlert } from '../services/alerts';
+import { api } from '../stores/api';
 import { cartEmptied } from '../stores/cart';
 import { keyRenewed, orderMade, paymentMethodChosen, savedToDevice } from '../stores/checkout';
 import { useAction } from './useAction';
@@ -33,6 +35,17 @@ export function useCheckout(quoteId: string | undefined) {
       dispatch(keyRenewed());
     }
   }, [hasKey, isOver, dispatch]);
+
+  // She hears of a lost connection when it goes, and not only once she presses Pay.
+  const isOnline = useAppSelector(state => state.api.config.online);
+  const warnOfOffline = useEffectEvent(() =>
+    showAlert({
+      tone: 'danger',
+      title: 'No connection. You need one to pay.',
+      action: { label: 'Retry', run: () => void dispatch(api.util.invalidateTags(['Slot'])) },
+    }),
+  );
+  useEffect(() => void (isOnline || isOver || warnOfOffline()), [isOnline, isOver]);
 
   // Back from the order leads to her orders, past the cart that is now empty.
   const showOrder = (id: string): void =>

@@ -9,5 +9,6 @@ export const loadCrashClient: typeof Native.loadCrashClient = async filters =>
     collectUserIp: false,
     generateAnonymousId: false,
     enabledBreadcrumbTypes: [],
+    trackInlineScripts: false,
     logger: null,
   });

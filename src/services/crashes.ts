@@ -16,7 +16,6 @@ export function startCrashReports(): void {
         scrubCrashReport(event);
         // A browser would put the page's path here.
         event.context = event.breadcrumbs.at(-1)?.message;
-        event.clearMetadata('request');
       },
       // Console and request breadcrumbs hold addresses and tokens.
       onBreadcrumb: crumb => crumb.type === 'navigation',

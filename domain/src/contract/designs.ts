@@ -91,6 +91,8 @@ const quote = z.object({
   status: z.enum(QUOTE_STATUSES),
   priceMinor: z.number(),
   earliestAt: instant,
+  /** For the buyer, while she can accept it: the last free slot in time, or null if there is none. */
+  lastSlotAt: instant.nullish(),
   allergens,
   notes: z.string(),
   revision: z.number(),

@@ -37,11 +37,18 @@ const managedOrder = orderSummary.extend({
     }),
   ),
   payments: z.array(
-    z.object({ id: z.string(), method: z.string(), status: z.enum(PAYMENT_STATUSES), paidMinor: z.number() }),
+    z.object({
+      id: z.string(),
+      method: z.string(),
+      status: z.enum(PAYMENT_STATUSES),
+      paidMinor: z.number(),
+      foreignCurrency: z.string().nullable(),
+    }),
   ),
   refunds: z.array(
     z.object({
       id: z.string(),
+      paymentId: z.string(),
       amountMinor: z.number(),
       status: z.enum(REFUND_STATUSES),
       failureReason: z.string(),

@@ -108,7 +108,15 @@ export const buyerOrder = orderDetail.extend({
   refundedMinor: z.number(),
   paymentId: z.string().nullable(),
   paidBy: z.string().nullable(),
-  refunds: z.array(z.object({ id: z.string(), amountMinor: z.number(), status: z.enum(REFUND_STATUSES) })),
+  refunds: z.array(
+    z.object({
+      id: z.string(),
+      amountMinor: z.number(),
+      /** Of a stray charge that was not in the order's currency. */
+      foreignCurrency: z.string().nullable(),
+      status: z.enum(REFUND_STATUSES),
+    }),
+  ),
 });
 export type BuyerOrder = z.output<typeof buyerOrder>;
 

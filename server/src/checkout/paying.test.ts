@@ -126,6 +126,23 @@ describe('settling', () => {
     );
   });
 
+  test.each([
+    ['GHS', 'GH₵24,000.00'],
+    ['USD', 'USD 24,000.00'],
+  ])('a charge in %s is returned, and spoken of, in that currency', async (currency, amount) => {
+    const { bakery, order, charges, noticesTo } = await awaitingPayment();
+    await charges.pay(order.reference, { currency });
+    await bakery.settle();
+    expect((await order.buyer.get(`/orders/${order.id}`)).body.refunds).toMatchObject([
+      { amountMinor: 2_400_000, foreignCurrency: currency },
+    ]);
+    const told = (await noticesTo(order.buyer)).map(notice => notice.body).join(' ');
+    expect(told).toContain(amount);
+    expect(told).not.toContain('₦');
+    const file = await (await bakery.operator()).get(`/operator/orders/${order.id}`);
+    expect(file.body.payments).toMatchObject([{ foreignCurrency: currency }]);
+  });
+
   test('a fee passed on to the buyer is not a wrong amount', async () => {
     const { bakery, order, charges, status } = await awaitingPayment();
     await charges.pay(order.reference, { amount: 2_436_000 });

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, isOpenAt, listSlots, type Schedule, type Slot } from '@homebaker/domain';
+import { DAY_MS, isOpenAt, latestInTimeFirst, listSlots, type Schedule, type Slot } from '@homebaker/domain';
 import type { ParsedRequestOf, ResultOf } from '@homebaker/domain/contract';
 import { loadDiary } from '../kitchens';
 import type { Context } from '../platform/context';
@@ -39,12 +39,6 @@ function slotsToShow(
     openDays: [...openByDay.values()].sort((a, b) => a - b),
     suggestedSlot: best && !best.full ? best.startMs : null,
   };
-}
-
-/** A quote's window ends when the cake is needed, which may be months away. A slot that starts then would run past it. */
-function latestInTimeFirst(slots: Slot[], neededMs: number): Slot[] {
-  const runsPast = ({ startMs }: Slot): number => Number(startMs + HOUR_MS > neededMs);
-  return slots.sort((a, b) => runsPast(a) - runsPast(b) || b.startMs - a.startMs);
 }
 
 const asObstacle = (error: unknown): ApiError => {

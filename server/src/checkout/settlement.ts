@@ -30,6 +30,7 @@ export async function settleCharge(ctx: Context, charge: Charge): Promise<void> 
   await ctx.db.transaction().execute(async trx => {
     const order = await lockOrder(trx, { id: attempt.orderId });
     const now = ctx.clock.now();
+    const isOurCurrency = charge.currency === order.currency;
     const payment = await trx
       .updateTable('payments')
       .set({
@@ -37,6 +38,7 @@ export async function settleCharge(ctx: Context, charge: Charge): Promise<void> 
         providerRef: charge.id,
         method: charge.channel ?? undefined,
         paidMinor: charge.amount,
+        foreignCurrency: isOurCurrency ? null : charge.currency,
         nextPollAt: null,
         updatedAt: now,
       })
@@ -47,7 +49,6 @@ export async function settleCharge(ctx: Context, charge: Charge): Promise<void> 
     if (!payment) {
       return;
     }
-    const isOurCurrency = charge.currency === order.currency;
     const places = order.status === 'pending_payment' && isOurCurrency && isWhatWeAskedFor(charge, payment);
     // A foreign charge passes through the books and cancels out; its fee would stay, in the wrong unit.
     const feesMinor = isOurCurrency ? (charge.fees ?? 0) : 0;

@@ -97,6 +97,30 @@ test('a quote must leave an open slot before the cake is needed', async () => {
   expect((await putQuote(baker, id, { earliestAt: suggestedAt })).body.status).toBe('sent');
 });
 
+test('a quote names its last free slot before she accepts it, which is the one that Checkout suggests', async () => {
+  const bakery = await openBakery();
+  const baker = await bakery.baker({ hours: everyDay({ open: '20:00', close: '22:00' }) });
+  const buyer = await bakery.buyer();
+  const { id } = await sentDesign(buyer);
+  const at = time => lagosTime(`2027-02-19 ${time}`).toISOString();
+  const quote = (await putQuote(baker, id, { earliestAt: at('20:00') })).body;
+  const lastSlot = async () => (await buyer.get(`/designs/${id}`)).body.bakers[0].quote.lastSlotAt;
+  const listing = await bakery.listing(baker);
+  const fill = time => Promise.all([1, 2, 3].map(() => bakery.paidOrder({ listing, slotStart: at(time) })));
+  expect(await lastSlot()).toBe(at('21:00'));
+
+  await fill('21:00');
+  expect(await lastSlot()).toBe(at('20:00'));
+  const [order] = await fill('20:00');
+  expect(await lastSlot()).toBeNull();
+
+  await order.buyer.post(`/orders/${order.id}/cancel`, { expectedRefundMinor: 2_400_000 });
+  expect(await lastSlot()).toBe(at('20:00'));
+  await accept(buyer, quote);
+  const preview = await buyer.post('/checkout/preview', { quoteId: quote.id, idempotencyKey: randomUUID() });
+  expect(preview.body.suggestedSlot).toBe(at('20:00'));
+});
+
 test('questions and answers stay between the buyer and one baker, and a retry writes once', async () => {
   const { ada, buyer, id, view, told } = await twoQuotes();
   const question = { text: 'Fresh or sugar flowers?', idempotencyKey: 'one' };

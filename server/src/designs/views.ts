@@ -14,6 +14,7 @@ import { photosOf } from '../media';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import { ratesOf } from './guide';
+import { lastSlotsOf } from './lastSlots';
 import { findQuote, liveOrderOf } from './queries';
 import { firstSlotMs } from './quotes';
 import type { DesignRow } from './tables';
@@ -66,7 +67,9 @@ export async function buyerView(ctx: Context, design: DesignRow): Promise<Result
     .where('designId', '=', design.id)
     .orderBy('designInvitations.position')
     .execute();
-  const quotes = await db.selectFrom('quotes').selectAll().where('designId', '=', design.id).execute();
+  const lastSlots = await lastSlotsOf(ctx, design);
+  const rows = await db.selectFrom('quotes').selectAll().where('designId', '=', design.id).execute();
+  const quotes = rows.map(quote => ({ ...quote, lastSlotAt: lastSlots.get(quote.id) }));
   const messages = await messagesOf(db, { designId: design.id });
   return {
     ...(await briefOf(ctx, design)),

@@ -74,6 +74,7 @@ create table payments (
   method text not null,
   amount_minor bigint not null,
   paid_minor bigint not null default 0,
+  foreign_currency text,
   charged_back_minor bigint not null default 0,
   is_frozen boolean not null default false,
   status text not null check (status in ('initiated', 'success', 'failed', 'refunded')),
@@ -131,5 +132,4 @@ create table reviews (
   created_at timestamptz not null,
   constraint one_review_an_order unique (order_id)
 );
-create index on reviews (baker_id, created_at);
 `;

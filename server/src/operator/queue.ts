@@ -27,15 +27,16 @@ const TITLES: Record<Item['kind'], string> = {
   books: 'Books differ from Paystack',
 };
 
-/** Read from each source's own state, so that an item leaves the moment that its cause is dealt with. */
+/** Read from each source's own state, so that an item leaves the moment that its cause is dealt with. Amounts are in our currency, or left out. */
 const QUEUE = sql`queue (id, kind, target, subject, detail, amount_minor, due_at, since) as (
   select d.id::text, d.kind, o.id::text, 'Order ' || o.number, o.kitchen_name,
     coalesce(d.amount_minor, o.total_minor), d.due_at, d.created_at
   from disputes d join orders o on o.id = d.order_id where d.status = 'open'
   union all
   select r.id::text, 'refund_' || r.status, o.id::text, 'Order ' || o.number, r.failure_reason,
-    r.amount_minor, null, r.created_at
-  from refunds r join orders o on o.id = r.order_id where r.status in ('failed', 'needs_attention')
+    case when p.foreign_currency is null then r.amount_minor end, null, r.created_at
+  from refunds r join orders o on o.id = r.order_id join payments p on p.id = r.payment_id
+  where r.status in ('failed', 'needs_attention')
   union all
   select p.id::text, 'payout_' || p.status, b.id::text, b.kitchen_name, p.problem, p.amount_minor, null, p.created_at
   from payouts p join bakers b on b.id = p.baker_id where p.status in ('needs_otp', 'needs_attention')

@@ -71,7 +71,8 @@ const selectDetails = fixedQuery((db, order: Pick<OrderRow, 'id' | 'paymentId' |
     ),
     sql<(BuyerOrder['refunds'][number] & { paymentId: string })[]>`(
       select coalesce(json_agg(refund order by created_at), '[]')
-      from (select id, status, created_at, amount_minor as "amountMinor", payment_id as "paymentId"
+      from (select id, status, created_at, amount_minor as "amountMinor", payment_id as "paymentId",
+          (select foreign_currency from payments where payments.id = payment_id) as "foreignCurrency"
         from refunds where order_id = ${order.id}) refund)`.as('refunds'),
     sql<(Chargebacks & Pick<PaymentRow, 'method'>) | null>`(
       select json_build_object('method', method, 'isFrozen', is_frozen, 'chargedBackMinor', charged_back_minor)

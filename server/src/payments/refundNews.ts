@@ -33,12 +33,14 @@ const wordsFor = (amount: string, number: string): Record<RefundStatus, [title: 
 });
 
 export async function tellOfRefund(ctx: Context, trx: Db, refund: RefundRow): Promise<void> {
-  const { buyerId, number, currency } = await trx
-    .selectFrom('orders')
-    .select(['buyerId', 'number', 'currency'])
-    .where('id', '=', refund.orderId)
+  const { buyerId, number, currency, foreignCurrency } = await trx
+    .selectFrom('payments')
+    .innerJoin('orders', 'orders.id', 'payments.orderId')
+    .select(['buyerId', 'number', 'currency', 'foreignCurrency'])
+    .where('payments.id', '=', refund.paymentId)
     .executeTakeFirstOrThrow();
-  const [title, body] = wordsFor(formatMoney(refund.amountMinor, currency), number)[refund.status];
+  const amount = formatMoney(refund.amountMinor, foreignCurrency ?? currency);
+  const [title, body] = wordsFor(amount, number)[refund.status];
   await notify(ctx, trx, {
     userId: buyerId,
     kind: 'refunds',

@@ -16,7 +16,7 @@ export async function routes(api: Api, ctx: Context): Promise<void> {
       .innerJoin('orders', 'orders.id', 'refunds.orderId')
       .innerJoin('payments', 'payments.id', 'refunds.paymentId')
       .selectAll('refunds')
-      .select(['currency', 'isFrozen'])
+      .select(['currency', 'foreignCurrency', 'isFrozen'])
       .where(eb => eb.and({ 'refunds.id': params.id, buyerId: viewer.id }))
       .executeTakeFirstOrThrow(() => notFound('refund'));
     if (refund.status !== 'needs_attention' || !refund.providerRef) {
@@ -26,7 +26,11 @@ export async function routes(api: Api, ctx: Context): Promise<void> {
       throw conflict('refund_frozen', 'Your bank is handling this payment, so we cannot refund it as well.');
     }
     const bank = await findBank(ctx, body.bankCode);
-    const account = { currency: refund.currency, accountNumber: body.accountNumber, bankId: bank.id };
+    const account = {
+      currency: refund.foreignCurrency ?? refund.currency,
+      accountNumber: body.accountNumber,
+      bankId: bank.id,
+    };
     await recordRefundNews(ctx, refund, await redirectRefund(ctx, refund.providerRef, account));
   });
 

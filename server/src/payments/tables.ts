@@ -11,6 +11,8 @@ interface PaymentTable {
   amountMinor: number;
   /** What Paystack took, which is the most that can go back. */
   paidMinor: Generated<number>;
+  /** Set when Paystack took it in a currency other than the order's. It is then that of its refund too. */
+  foreignCurrency: string | null;
   chargedBackMinor: Generated<number>;
   /** While a chargeback is open, refunds are recorded but not sent. */
   isFrozen: Generated<boolean>;

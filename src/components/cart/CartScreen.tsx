@@ -24,7 +24,8 @@ function FilledCart({ kitchen }: { kitchen: { id: string; name: string } }) {
   const { page, isUnchecked, reprice, formerRates, faultOf, kitchenFault, canCheckOut } =
     useRepricedCart(kitchen);
   const subtotalMinor = cartSubtotalMinor(cart);
-  const hasCookies = page?.shelves.some(shelf => shelf.category === 'cookies');
+  const cookies = page?.shelves.find(shelf => shelf.category === 'cookies')?.items;
+  const suggestsCookies = cookies?.every(item => !cart.lines.some(line => line.listingId === item.listingId));
   return (
     <Screen
       title="Cart"
@@ -71,8 +72,13 @@ function FilledCart({ kitchen }: { kitchen: { id: string; name: string } }) {
         <Button
           variant="secondary"
           icon={Cookie}
-          label={`Add ${hasCookies ? 'cookies' : 'more'} from the same kitchen`}
-          onPress={() => navigation.navigate('Baker', { id: kitchen.id, category: 'cookies' })}
+          label={`Add ${suggestsCookies ? 'cookies' : 'more'} from the same kitchen`}
+          onPress={() =>
+            navigation.navigate('Baker', {
+              id: kitchen.id,
+              category: suggestsCookies ? 'cookies' : undefined,
+            })
+          }
         />
       )}
       <Stack gap="xs">

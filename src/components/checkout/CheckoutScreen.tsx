@@ -1,4 +1,3 @@
-import { TEXT_LIMITS } from '@homebaker/domain';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { asFailure } from '../../helpers/failure';
@@ -9,14 +8,13 @@ import { PaymentMethods } from '../payment/PaymentMethods';
 import { PaymentWindow } from '../payment/PaymentWindow';
 import { Columns } from '../ui/Columns';
 import { EmptyState } from '../ui/EmptyState';
-import { FormField } from '../ui/FormField';
 import { Loaded, Skeleton } from '../ui/Loaded';
 import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
 import { useIsAtDesk } from '../ui/theme';
 import { BasketCard } from './BasketCard';
-import { GiftFields } from './GiftFields';
 import { HandoverSection } from './HandoverSection';
+import { NotesSection } from './NotesSection';
 import { OrderTotals } from './OrderTotals';
 import { PayBar } from './PayBar';
 import { WhenSection } from './WhenSection';
@@ -86,25 +84,7 @@ export default function CheckoutScreen({ route: { params } }: ScreenProps<'Check
                 <>
                   <HandoverSection preview={preview} choices={choices} />
                   <WhenSection preview={preview} choices={choices} />
-                  <Section title="For the baker">
-                    <GiftFields control={form.control} />
-                    <FormField
-                      control={form.control}
-                      name="buyerPhone"
-                      label="Your phone"
-                      hint="Optional. Shared once the order is accepted."
-                      inputMode="tel"
-                      autoComplete="tel"
-                    />
-                    <FormField
-                      control={form.control}
-                      name="allergyNote"
-                      label="Allergy note"
-                      hint="Optional. The baker reads it before accepting."
-                      maxCharacters={TEXT_LIMITS.note}
-                      multiline
-                    />
-                  </Section>
+                  <NotesSection control={form.control} preview={preview} choices={choices} />
                   <Section title="Payment">
                     <PaymentMethods value={checkout.paymentMethod} onChange={checkout.choosePaymentMethod} />
                   </Section>

@@ -1,11 +1,13 @@
 import { TEXT_LIMITS } from '@homebaker/domain';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import type { CheckoutForm } from '../../hooks/useCheckoutForm';
 import { Card } from '../ui/Card';
 import { FormField } from '../ui/FormField';
 import { Toggle } from '../ui/Toggle';
 
-export function GiftFields({ control }: Pick<CheckoutForm, 'control'>) {
+/** `children` show first, once it is a gift. */
+export function GiftFields({ control, children }: Pick<CheckoutForm, 'control'> & { children: ReactNode }) {
   const isGift = useController({ control, name: 'isGift' }).field;
   const isSurprise = useController({ control, name: 'isSurprise' }).field;
   return (
@@ -18,6 +20,7 @@ export function GiftFields({ control }: Pick<CheckoutForm, 'control'>) {
       />
       {isGift.value && (
         <>
+          {children}
           <FormField
             control={control}
             name="recipientName"

@@ -6,6 +6,7 @@ import { useNow } from '../../hooks/useNow';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
+import { AddressButton } from './AddressButton';
 
 const CHANGES_SHOWN = 2;
 
@@ -16,7 +17,8 @@ interface Props {
 }
 
 /** Says what pressing Pay agrees to, or what is still missing. */
-export function PayBar({ choices: { query, basket, slotStart, hasLostSlot }, priceChanges, pay }: Props) {
+export function PayBar({ choices, priceChanges, pay }: Props) {
+  const { query, basket, slotStart, hasLostSlot } = choices;
   const money = useMoney();
   const now = useNow();
   const totalMinor = query.currentData?.totalMinor ?? null;
@@ -26,9 +28,12 @@ export function PayBar({ choices: { query, basket, slotStart, hasLostSlot }, pri
     slotStart &&
     timeZone &&
     formatSlot({ slotStart, slotEnd: Date.parse(slotStart) + HOUR_MS, timeZone }, now);
-  const obstacle = query.currentData?.obstacle;
+  const lacksAddress = isDelivery && !basket.addressId;
+  const obstacle = lacksAddress ? null : query.currentData?.obstacle;
   const missing =
-    obstacle?.code === 'provider_down' ? 'Waiting for the delivery fee' : 'Choose an address for delivery';
+    obstacle?.code === 'provider_down'
+      ? 'Waiting for the delivery fee'
+      : 'It cannot be delivered to that address';
   const moreChanges = priceChanges.length > CHANGES_SHOWN ? ' Other prices have changed too.' : '';
   return (
     <>
@@ -45,12 +50,16 @@ export function PayBar({ choices: { query, basket, slotStart, hasLostSlot }, pri
       <Text variant="label" colour="quiet" centred aria-live="polite">
         {obstacle ? missing : dotted(isDelivery ? 'Delivery' : 'Pick-up', slot || 'choose a time')}
       </Text>
-      <Button
-        label={totalMinor === null ? 'Pay' : `Pay ${money.exact(totalMinor)}`}
-        busy={pay.busy || (query.isFetching && !query.currentData)}
-        disabled={totalMinor === null || !slotStart}
-        onPress={pay.run}
-      />
+      {lacksAddress ? (
+        <AddressButton onChoose={choices.setAddressId} />
+      ) : (
+        <Button
+          label={totalMinor === null ? 'Pay' : `Pay ${money.exact(totalMinor)}`}
+          busy={pay.busy || (query.isFetching && !query.currentData)}
+          disabled={totalMinor === null || !slotStart}
+          onPress={pay.run}
+        />
+      )}
     </>
   );
 }

@@ -12,10 +12,12 @@ interface Props {
   slots: { start: string; full: boolean }[];
   timeZone: string;
   value: string | undefined;
+  /** Opens on this instant's day, or the next that has slots, while none is chosen. */
+  near?: string;
   onChange(slotStart: string): void;
 }
 
-export function SlotPicker({ slots, timeZone, value, onChange }: Props) {
+export function SlotPicker({ slots, timeZone, value, near, onChange }: Props) {
   const styles = useStyles();
   const now = useNow();
   const dated = useMemo(
@@ -34,7 +36,9 @@ export function SlotPicker({ slots, timeZone, value, onChange }: Props) {
   if (chosen && shown.besideSlot !== value) {
     setShown({ date: chosen.date, besideSlot: value });
   }
-  const day = days.find(({ date }) => date === shown.date) ?? days[0];
+  const firstDate = near ? localDate(near, timeZone) : '';
+  const day =
+    days.find(({ date }) => date === shown.date) ?? days.find(({ date }) => date >= firstDate) ?? days.at(-1);
   const options = days.map(({ date, start }) => ({ value: date, label: formatDay(start, timeZone, now) }));
 
   /** The slot follows the day, so that she never pays for a time on a day other than the one she sees. */

@@ -11,11 +11,12 @@ import { SlotPicker } from './SlotPicker';
 export function WhenSection({ preview, choices }: { preview: CheckoutPreview; choices: CheckoutChoices }) {
   const { slots, openDays, timeZone, kitchenName } = preview;
   const [isChoosingDay, setIsChoosingDay] = useState(false);
+  const hasOtherDays = openDays.some(open => !slots.some(({ start }) => start === open));
   return (
     <Section
       title="When"
       aside={
-        openDays.length > 1 && (
+        hasOtherDays && (
           <Button
             variant="link"
             icon={CalendarDays}

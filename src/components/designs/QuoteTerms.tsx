@@ -1,3 +1,4 @@
+import { ALLERGENS, HOUR_MS } from '@homebaker/domain';
 import type { DesignCard, Quote } from '@homebaker/domain/contract';
 import { StyleSheet } from 'react-native';
 import { capitalise, formatWhen } from '../../helpers/format';
@@ -19,6 +20,28 @@ function Term({ label, value, lines }: { label: string; value: string; lines?: n
   );
 }
 
+const WORTH_A_WARNING_HOURS = 3;
+
+/** Accepting turns the other quotes down, so she learns of an awkward time here and not at Checkout. */
+function LastSlot({ quote: { lastSlotAt }, design }: { quote: Quote; design: DesignCard }) {
+  const now = useNow();
+  if (lastSlotAt === undefined) {
+    return null;
+  }
+  const hoursEarly = lastSlotAt
+    ? Math.floor((Date.parse(design.requiredAt) - Date.parse(lastSlotAt)) / HOUR_MS)
+    : Infinity;
+  return (
+    hoursEarly >= WORTH_A_WARNING_HOURS && (
+      <Text variant="small" colour="warning">
+        {lastSlotAt
+          ? `Last slot: ${formatWhen(lastSlotAt, design.timeZone, now)}, ${hoursEarly} hours before you need it`
+          : 'No free slot is left before your date'}
+      </Text>
+    )
+  );
+}
+
 /** With `narrow` it fits a column of the comparison, and long notes are cut short. */
 export function QuoteTerms({
   quote,
@@ -31,6 +54,7 @@ export function QuoteTerms({
 }) {
   const money = useMoney();
   const now = useNow();
+  const allergens = ALLERGENS.filter(allergen => quote.allergens.includes(allergen));
   const overMinor = design.budgetMinor === null ? null : quote.priceMinor - design.budgetMinor;
   return (
     <Stack gap="sm">
@@ -51,7 +75,8 @@ export function QuoteTerms({
         )}
       </Stack>
       <Term label="Ready from" value={formatWhen(quote.earliestAt, design.timeZone, now)} />
-      <Term label="Allergens" value={capitalise(quote.allergens.join(', ') || 'None declared')} />
+      <LastSlot quote={quote} design={design} />
+      <Term label="Allergens" value={capitalise(allergens.join(', ') || 'None declared')} />
       {quote.notes ? <Term label="Notes" value={quote.notes} lines={narrow ? 4 : undefined} /> : null}
     </Stack>
   );

@@ -1,4 +1,4 @@
-import { isFinal, PAYMENT_METHOD_LABELS, type RefundStatus } from '@homebaker/domain';
+import { formatMoney, isFinal, PAYMENT_METHOD_LABELS, type RefundStatus } from '@homebaker/domain';
 import type { ManagedOrder } from '@homebaker/domain/contract';
 import { useMoney } from '../../hooks/useMoney';
 import { Card } from '../ui/Card';
@@ -22,13 +22,14 @@ const REFUND_LABELS: Record<RefundStatus, string> = {
 
 function Refund({
   refund: { id, status, amountMinor, failureReason },
+  currency,
 }: {
+  currency: string;
   refund: ManagedOrder['refunds'][number];
 }) {
-  const money = useMoney();
   return (
     <>
-      <Fact label={REFUND_LABELS[status]} value={money.exact(-amountMinor)} />
+      <Fact label={REFUND_LABELS[status]} value={formatMoney(-amountMinor, currency)} />
       {status === 'failed' && (
         <>
           {failureReason ? <Notice tone="warning">{failureReason}</Notice> : null}
@@ -47,6 +48,8 @@ function Refund({
 
 export function OrderMoney({ order }: { order: ManagedOrder }) {
   const money = useMoney();
+  const currencyOf = (paymentId: string): string =>
+    order.payments.find(({ id }) => id === paymentId)?.foreignCurrency ?? money.currency;
   const hasEnded = isFinal(order.status);
   const isDisputed = order.disputes.some(({ status }) => status === 'open');
   return (
@@ -61,12 +64,16 @@ export function OrderMoney({ order }: { order: ManagedOrder }) {
         )}
         {order.payments.map(({ id, method, paidMinor }) => (
           <Stack key={id} gap="none">
-            <Fact strong label={`Paid: ${METHODS[method] ?? 'another way'}`} value={money.exact(paidMinor)} />
+            <Fact
+              strong
+              label={`Paid: ${METHODS[method] ?? 'another way'}`}
+              value={formatMoney(paidMinor, currencyOf(id))}
+            />
             <Text selectable variant="small" colour="quiet">{`Paystack reference ${id}`}</Text>
           </Stack>
         ))}
         {order.refunds.map(refund => (
-          <Refund key={refund.id} refund={refund} />
+          <Refund key={refund.id} refund={refund} currency={currencyOf(refund.paymentId)} />
         ))}
         <Fact strong label="Left to refund" value={money.exact(order.leftToRefundMinor)} />
         {hasEnded && <Fact label="The baker earns" value={money.exact(order.bakerEarningsMinor)} />}

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useMoney } from '../../hooks/useMoney';
 import { useNow } from '../../hooks/useNow';
+import { showAlert } from '../../services/alerts';
 import { useOrderDisputesQuery } from '../../stores/orderDisputesApi';
 import { useCancelOrderMutation } from '../../stores/ordersApi';
 import { Button } from '../ui/Button';
@@ -31,8 +32,11 @@ export function CancelOrder({ order }: { order: BuyerOrder }) {
   const [seenMinor, setSeenMinor] = useState<number>();
   const [cancelOrder] = useCancelOrderMutation();
   const cancel = useAction(
-    (expectedRefundMinor: number) =>
-      cancelOrder({ params: { id: order.id }, body: { expectedRefundMinor } }).unwrap(),
+    async (expectedRefundMinor: number) => {
+      await cancelOrder({ params: { id: order.id }, body: { expectedRefundMinor } }).unwrap();
+      // The button is at the foot of the page, far from the status that changes.
+      showAlert({ tone: 'neutral', title: `Order ${order.number} is cancelled` });
+    },
     failure => failure.kind === 'refund_changed',
   );
   const { currentData: disputes } = useOrderDisputesQuery({ params: { id: order.id } });

@@ -35,7 +35,10 @@ export function OrderDetails({ order }: { order: BuyerOrder }) {
         <OrderItemRow key={index} item={item} />
       ))}
       <Detail label={order.fulfilment === 'pickup' ? 'Collect from' : 'Deliver to'}>{placeOf(order)}</Detail>
-      <Detail label="For">{dotted(order.recipientName, order.isSurprise && 'a surprise')}</Detail>
+      <Detail label="A gift for">{dotted(order.recipientName, order.recipientPhone)}</Detail>
+      <Detail label="A surprise">
+        {order.isSurprise ? 'The baker calls you first, not the recipient.' : ''}
+      </Detail>
       <Detail label="Gift note">{order.giftNote}</Detail>
       <Detail label="Your allergy note">{order.allergyNote}</Detail>
       <Detail label="Allergens">{`${allergens && `Contains ${allergens}. `}Home kitchens may carry traces of any allergen.`}</Detail>

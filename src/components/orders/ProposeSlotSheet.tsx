@@ -12,11 +12,12 @@ import { Text } from '../ui/Text';
 
 interface Props {
   orderId: string;
+  slotStart: string;
   timeZone: string;
   onClose(): void;
 }
 
-export function ProposeSlotSheet({ orderId, timeZone, onClose }: Props) {
+export function ProposeSlotSheet({ orderId, slotStart: ownSlot, timeZone, onClose }: Props) {
   const now = useNow();
   const params = { id: orderId };
   const slots = useOrderSlotsQuery({ params });
@@ -30,11 +31,17 @@ export function ProposeSlotSheet({ orderId, timeZone, onClose }: Props) {
   });
   return (
     <Sheet title="Change the time" onClose={onClose}>
-      <Text colour="quiet">The order moves only when you both agree. The price stays the same.</Text>
+      <Text colour="quiet">{`It is booked for ${formatWhen(ownSlot, timeZone, now)}, and moves only when you both agree. The price stays the same.`}</Text>
       <Loaded query={slots}>
         {({ items }) =>
           items.length > 0 ? (
-            <SlotPicker slots={items} timeZone={timeZone} value={chosen} onChange={setPicked} />
+            <SlotPicker
+              slots={items}
+              timeZone={timeZone}
+              value={chosen}
+              near={ownSlot}
+              onChange={setPicked}
+            />
           ) : (
             <Notice>The kitchen has no other time within two weeks of this one.</Notice>
           )

@@ -69,7 +69,12 @@ export function SlotChange({ orderId }: { orderId: string }) {
         />
       )}
       {isChoosing && (
-        <ProposeSlotSheet orderId={orderId} timeZone={timeZone} onClose={() => setChoosing(false)} />
+        <ProposeSlotSheet
+          orderId={orderId}
+          slotStart={change.slotStart}
+          timeZone={timeZone}
+          onClose={() => setChoosing(false)}
+        />
       )}
     </>
   );

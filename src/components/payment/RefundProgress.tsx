@@ -1,7 +1,6 @@
-import type { RefundStatus } from '@homebaker/domain';
+import { formatMoney, type RefundStatus } from '@homebaker/domain';
 import type { BuyerOrder } from '@homebaker/domain/contract';
 import { useState } from 'react';
-import { useMoney } from '../../hooks/useMoney';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -30,14 +29,15 @@ const STAGES: Record<RefundStatus, { label: string; tone: Tone; body: string }> 
 };
 
 export function RefundProgress({ order }: { order: BuyerOrder }) {
-  const money = useMoney();
   const [askingFor, setAskingFor] = useState<string>();
   return (
     <>
-      {order.refunds.map(({ id, amountMinor, status }) => (
+      {order.refunds.map(({ id, amountMinor, foreignCurrency, status }) => (
         <Card key={id} testID="refund" highlighted={status === 'needs_attention'}>
           <Row spread wrap>
-            <Text variant="strong">Refund of {money.exact(amountMinor)}</Text>
+            <Text variant="strong">
+              Refund of {formatMoney(amountMinor, foreignCurrency ?? order.currency)}
+            </Text>
             <Badge label={STAGES[status].label} tone={STAGES[status].tone} />
           </Row>
           <Text variant="small" colour="quiet">

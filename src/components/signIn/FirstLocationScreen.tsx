@@ -11,7 +11,7 @@ export default function FirstLocationScreen() {
           <>
             <Text colour="quiet">
               Home bakers serve their own part of town. We use your location once, to show who can reach you,
-              and never track it.
+              and never track it. Sending a gift? Type the recipient’s area instead.
             </Text>
             <NamePrompt />
           </>

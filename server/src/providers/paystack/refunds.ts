@@ -1,4 +1,3 @@
-import type { Currency } from '@homebaker/domain';
 import { z } from 'zod';
 import type { Context } from '../../platform/context';
 import { callPaystack, listPaystack } from './client';
@@ -37,7 +36,7 @@ export async function listRefunds(ctx: Context, chargeId: string): Promise<Provi
 export const redirectRefund = (
   ctx: Context,
   providerRef: string,
-  account: { currency: Currency; accountNumber: string; bankId: string },
+  account: { currency: string; accountNumber: string; bankId: string },
 ): Promise<ProviderRefund> =>
   callPaystack(ctx, 'POST', `/refund/retry_with_customer_details/${providerRef}`, providerRefund, {
     refund_account_details: {

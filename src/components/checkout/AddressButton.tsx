@@ -1,0 +1,38 @@
+import type { Address } from '@homebaker/domain/contract';
+import { useState } from 'react';
+import { useAppSelector } from '../../hooks/useStore';
+import { useAddressesQuery } from '../../stores/placesApi';
+import { AddressEditor } from '../places/AddressEditor';
+import { AddressPicker } from '../places/AddressPicker';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
+
+/** Stands where Pay will be, while a delivery has no address. */
+export function AddressButton({ onChoose }: { onChoose(addressId: string): void }) {
+  const isFirst = useAddressesQuery().data?.items.length === 0;
+  const isGift = useAppSelector(state => state.checkout.notes.isGift);
+  const [open, setOpen] = useState<'editor' | 'picker'>();
+  const close = (): void => setOpen(undefined);
+
+  function choose({ id, lat }: Address): void {
+    close();
+    if (lat !== null) {
+      onChoose(id);
+    }
+  }
+  return (
+    <>
+      <Button
+        label={isFirst ? 'Add the delivery address' : 'Choose the delivery address'}
+        onPress={() => setOpen(isFirst ? 'editor' : 'picker')}
+      />
+      {/* A first address is offered the name Home, which a recipient's is not. */}
+      {open === 'editor' && <AddressEditor isFirst={!isGift} onSaved={choose} onClose={close} />}
+      {open === 'picker' && (
+        <Sheet title="Where is it going?" onClose={close}>
+          <AddressPicker value={null} onChange={choose} />
+        </Sheet>
+      )}
+    </>
+  );
+}

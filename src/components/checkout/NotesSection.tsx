@@ -1,0 +1,46 @@
+import { TEXT_LIMITS } from '@homebaker/domain';
+import type { CheckoutPreview } from '@homebaker/domain/contract';
+import { useWatch } from 'react-hook-form';
+import type { CheckoutChoices } from '../../hooks/useCheckoutChoices';
+import type { CheckoutForm } from '../../hooks/useCheckoutForm';
+import { FormField } from '../ui/FormField';
+import { Notice } from '../ui/Notice';
+import { Section } from '../ui/Section';
+import { GiftFields } from './GiftFields';
+
+interface Props extends Pick<CheckoutForm, 'control'> {
+  preview: CheckoutPreview;
+  choices: CheckoutChoices;
+}
+
+export function NotesSection({ control, preview, choices }: Props) {
+  const [isGift, isSurprise] = useWatch({ control, name: ['isGift', 'isSurprise'] });
+  const deliver = { label: 'Deliver it', run: () => choices.setFulfilment('delivery') };
+  return (
+    <Section title="For the baker">
+      <GiftFields control={control}>
+        {choices.basket.fulfilment === 'pickup' && (
+          <Notice action={preview.offersDelivery ? deliver : undefined}>
+            {`This gift is for pick-up in ${preview.pickupArea}.`}
+          </Notice>
+        )}
+      </GiftFields>
+      <FormField
+        control={control}
+        name="buyerPhone"
+        label="Your phone"
+        hint={`${isGift && isSurprise ? 'Needed for a surprise' : 'Optional'}. Shared once the order is accepted.`}
+        inputMode="tel"
+        autoComplete="tel"
+      />
+      <FormField
+        control={control}
+        name="allergyNote"
+        label="Allergy note"
+        hint="Optional. The baker reads it before accepting."
+        maxCharacters={TEXT_LIMITS.note}
+        multiline
+      />
+    </Section>
+  );
+}
