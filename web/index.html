@@ -35,6 +35,15 @@
         display: flex;
         flex-direction: column;
       }
+      /* Until the script arrives, in a typeface that needs no download. */
+      #root:empty::before {
+        content: 'Homebaker';
+        margin: auto;
+        font:
+          600 32px Georgia,
+          serif;
+        color: light-dark(#b02a4a, #ff93a8);
+      }
     </style>
   </head>
   <body>

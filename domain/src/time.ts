@@ -46,12 +46,16 @@ export function wallClockOf(timeZone: string): (ms: number) => number {
   return ms => ms - zone.utcOffset(ms) * MINUTE_MS;
 }
 
+// Lists ask this for every row, and a moment takes far longer to make.
+const onWallClock = (instant: Instant, timeZone: string): number =>
+  wallClockOf(timeZone)(new Date(instant).getTime());
+
 /** "2027-02-13" */
 export const localDate = (instant: Instant, timeZone: string): string =>
-  inZone(instant, timeZone).format('YYYY-MM-DD');
+  isoOf(onWallClock(instant, timeZone)).slice(0, 10);
 
 export const formatTime = (instant: Instant, timeZone: string): string =>
-  inZone(instant, timeZone).format('HH:mm');
+  isoOf(onWallClock(instant, timeZone)).slice(11, 16);
 
 /** "Saturday 13 Feb, 16:00", for text that is read later, such as e-mails and notifications. */
 export const formatDateTime = (instant: Instant, timeZone: string): string =>
@@ -61,10 +65,10 @@ const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'T
 
 /** "Today", "Tomorrow" or "Saturday 13 Feb". */
 export function formatDay(instant: Instant, timeZone: string, now: Instant): string {
-  const day = inZone(instant, timeZone).startOf('day');
-  const today = inZone(now, timeZone).startOf('day');
+  const dayOf = (at: Instant): number => Math.floor(onWallClock(at, timeZone) / DAY_MS);
+  const yearOf = (at: Instant): string => localDate(at, timeZone).slice(0, 4);
   return (
-    NEAR_DAYS[day.diff(today, 'days')] ??
-    day.format(day.year() === today.year() ? 'dddd D MMM' : 'D MMM YYYY')
+    NEAR_DAYS[dayOf(instant) - dayOf(now)] ??
+    inZone(instant, timeZone).format(yearOf(instant) === yearOf(now) ? 'dddd D MMM' : 'D MMM YYYY')
   );
 }

@@ -44,9 +44,15 @@ export function useServerSync(): void {
         const foreground = AppState.addEventListener('change', state =>
           dispatch(state === 'active' ? onFocus() : onFocusLost()),
         );
-        const stopWatchingNetwork = NetInfo.addEventListener(({ isConnected }) =>
-          dispatch(isConnected === false ? onOffline() : onOnline()),
-        );
+        // NetInfo also reports at once, and on any change of signal. Each `onOnline` fetches everything again.
+        let wasOffline = false;
+        const stopWatchingNetwork = NetInfo.addEventListener(({ isConnected }) => {
+          const isOffline = isConnected === false;
+          if (isOffline !== wasOffline) {
+            dispatch(isOffline ? onOffline() : onOnline());
+          }
+          wasOffline = isOffline;
+        });
         return () => {
           foreground.remove();
           stopWatchingNetwork();

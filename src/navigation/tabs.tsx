@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentType, ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OUT_OF_SIGHT, useTheme } from '../components/ui/theme';
 import type { ScreenRoute } from './screens';
@@ -12,6 +12,7 @@ export interface TabRoute<Name extends string> extends ScreenRoute<Name> {
 }
 
 const TAB_BAR_HEIGHT = 60;
+const WIDEST_TABS = 680;
 
 /** A browser would keep the buttons of a tab left behind in the keyboard's order. */
 function Scene({ children }: { children: ReactNode }) {
@@ -34,6 +35,7 @@ export function createTabs(routes: TabRoute<string>[]): ComponentType {
   return function Tabs() {
     const theme = useTheme();
     const insets = useSafeAreaInsets();
+    const margin = Math.max(insets.left, insets.right, (useWindowDimensions().width - WIDEST_TABS) / 2);
     return (
       <Navigator
         screenLayout={sceneOf}
@@ -41,7 +43,7 @@ export function createTabs(routes: TabRoute<string>[]): ComponentType {
           headerShown: false,
           tabBarInactiveTintColor: theme.quiet,
           tabBarLabelStyle: styles.label,
-          tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+          tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingHorizontal: margin },
         }}
       >
         {screens}

@@ -2,7 +2,7 @@ import type { ResponseOf } from '@homebaker/domain/contract';
 import { createSlice } from '@reduxjs/toolkit';
 import { api, query } from './api';
 
-const settingsApi = api.injectEndpoints({
+export const settingsApi = api.injectEndpoints({
   endpoints: build => ({
     settings: query(build, 'GET /settings', ['Settings']),
     help: query(build, 'GET /help', ['Settings']),

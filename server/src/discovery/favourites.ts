@@ -1,3 +1,4 @@
+import { withLockedAccount } from '../platform/accountLock';
 import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
@@ -36,11 +37,13 @@ export function favouriteRoutes(api: Api, ctx: Context, follower: MarketFollower
         `You can keep up to ${MAX_FAVOURITES} favourites. Remove one first.`,
       );
     }
-    await ctx.db
-      .insertInto('favourites')
-      .values({ userId: viewer.id, [COLUMNS[kind]]: id })
-      .onConflict(clash => clash.doNothing())
-      .execute();
+    await withLockedAccount(ctx.db, viewer.id, trx =>
+      trx
+        .insertInto('favourites')
+        .values({ userId: viewer.id, [COLUMNS[kind]]: id })
+        .onConflict(clash => clash.doNothing())
+        .execute(),
+    );
   });
 
   api.route('DELETE /favourites/:kind/:id', async ({ params: { kind, id }, viewer }) => {

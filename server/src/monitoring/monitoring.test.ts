@@ -1,7 +1,7 @@
 import { openBakery } from '@homebaker/sandbox/testing';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { buildApp } from '../app';
-import { shareRequestCounts } from '../platform/rateLimit';
+import { shareRequestCounts } from '../platform/requestCounts';
 
 const TOKEN = 'a-long-token-for-prometheus';
 

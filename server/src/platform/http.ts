@@ -1,56 +1,19 @@
 import { constants as zlib } from 'node:zlib';
 import compress from '@fastify/compress';
-import swagger from '@fastify/swagger';
 import { LIMITS } from '@homebaker/domain';
-import type { Problem } from '@homebaker/domain/contract';
 import Fastify, {
   LogController,
   type FastifyBaseLogger,
   type FastifyError,
   type FastifyInstance,
-  type FastifyReply,
 } from 'fastify';
-import {
-  hasZodFastifySchemaValidationErrors,
-  jsonSchemaTransform,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { API_PREFIX } from './api';
 import type { Context } from './context';
-import { isDatabaseAway } from './database';
-import { ApiError, busy } from './errors';
+import { sendError } from './errorReplies';
 import { addSecurityHeaders } from './headers';
-import { countRequest } from './rateLimit';
-
-const RETRY_AFTER_SECONDS: Record<number, number> = { 429: 60, 503: 5 };
-
-function refusalFor(thrown: FastifyError): [status: number, problem: Problem] | undefined {
-  const error = isDatabaseAway(thrown) ? busy() : thrown;
-  if (error instanceof ApiError) {
-    return [error.status, { code: error.code, message: error.message, fields: error.fields }];
-  }
-  if (hasZodFastifySchemaValidationErrors(error)) {
-    const faults = error.validation
-      .slice(0, 20)
-      .map(({ instancePath, message = '' }): [string, string] => [
-        instancePath.slice(1).replaceAll('/', '.'),
-        message,
-      ]);
-    return [
-      400,
-      { code: 'invalid', message: faults[0]?.[1] ?? '', fields: Object.fromEntries(faults.reverse()) },
-    ];
-  }
-  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
-    return [
-      413,
-      { code: 'too_large', message: `A request may hold at most ${LIMITS.jsonBodyBytes / 1000} kB.` },
-    ];
-  }
-  const status = error.statusCode ?? 500;
-  return status < 500 ? [status, { code: 'bad_request', message: error.message }] : undefined;
-}
+import { serveOpenApi } from './openApi';
+import { countRequest } from './requestCounts';
 
 /** Compiling every route's schemas would slow the start. */
 function builtOnFirstUse<Result>(build: () => (data: unknown) => Result): (data: unknown) => Result {
@@ -73,26 +36,6 @@ function drainOnClose(app: FastifyInstance): void {
 export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = ctx.log;
 
-  function sendError(error: FastifyError, reply: FastifyReply): void {
-    const refusal = refusalFor(error);
-    // A client that leaves before its answer is sent is no fault of ours.
-    const hasLeft = error.code === 'ERR_STREAM_PREMATURE_CLOSE' && reply.raw.destroyed;
-    if (!refusal && !hasLeft) {
-      ctx.log.error(
-        { err: error, route: reply.request.routeOptions.url, userId: reply.request.viewer?.id },
-        'request failed',
-      );
-    }
-    const [status, problem] = refusal ?? [
-      500,
-      { code: 'server_error', message: 'Something went wrong on our side. Please try again.' },
-    ];
-    if (status in RETRY_AFTER_SECONDS) {
-      reply.header('retry-after', RETRY_AFTER_SECONDS[status]);
-    }
-    void reply.code(status).type('application/json').header('cache-control', 'no-store').send(problem);
-  }
-
   const app = Fastify({
     loggerInstance,
     // Fastify's own request log holds the address and query, which name people and places.
@@ -103,7 +46,7 @@ export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
     requestTimeout: 300_000,
     forceCloseConnections: 'idle',
     routerOptions: { maxParamLength: 500 },
-    frameworkErrors: (error, _request, reply) => sendError(error, reply),
+    frameworkErrors: (error, _request, reply) => sendError(ctx, error, reply),
   });
   app.decorateRequest('viewer', null);
   app.setValidatorCompiler<z.ZodType>(route =>
@@ -116,7 +59,7 @@ export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
       return data => JSON.stringify(compiled.parse(data));
     }),
   );
-  app.setErrorHandler<FastifyError>((error, _request, reply) => sendError(error, reply));
+  app.setErrorHandler<FastifyError>((error, _request, reply) => sendError(ctx, error, reply));
 
   app.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store').header('x-server-time', ctx.clock.now().getTime());
@@ -144,21 +87,6 @@ export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
     done();
   });
 
-  await app.register(swagger, {
-    openapi: {
-      openapi: '3.1.0',
-      info: { title: 'Homebaker', version: '1' },
-      servers: [{ url: API_PREFIX }],
-      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } } },
-    },
-    hideUntagged: false,
-    transform: document =>
-      document.url.startsWith(API_PREFIX)
-        ? jsonSchemaTransform(document)
-        : { url: document.url, schema: { hide: true } },
-  });
-  app.get(`${API_PREFIX}/openapi.json`, { schema: { summary: 'This description', security: [] } }, () =>
-    app.swagger(),
-  );
+  await serveOpenApi(app);
   return app;
 }

@@ -1,11 +1,13 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
+import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { askAhead } from '../../stores/opening';
 import { createStore } from '../../stores/store';
 import { AlertHost } from '../ui/AlertHost';
+import { useIsDark } from '../ui/theme';
 import { DemoBanner } from './DemoBanner';
 import { ErrorBoundary } from './ErrorBoundary';
 import { VersionGate } from './VersionGate';
@@ -14,8 +16,16 @@ import { VersionGate } from './VersionGate';
 export function Providers({ children }: { children: ReactNode }) {
   const [{ store, restored }] = useState(createStore);
   const [ready, setReady] = useState(false);
-  const isDark = useColorScheme() === 'dark';
-  useEffect(() => void restored.then(() => setReady(true)), [restored]);
+  const isDark = useIsDark();
+  useEffect(
+    () =>
+      void restored.then(() => {
+        store.dispatch(askAhead);
+        // Drawn in slices, between which the requests leave.
+        startTransition(() => setReady(true));
+      }),
+    [store, restored],
+  );
   return (
     <GestureHandlerRootView>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />

@@ -1,6 +1,7 @@
 import type { Occasion } from '@homebaker/domain';
 import type { ResponseOf } from '@homebaker/domain/contract';
 import CakeSlice from 'lucide-react-native/icons/cake-slice';
+import { useDeferredValue } from 'react';
 import { perUnit } from '../../helpers/catalogueWords';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMoney } from '../../hooks/useMoney';
@@ -13,10 +14,14 @@ import { OrderAgain } from './OrderAgain';
 import { OutsideCities } from './OutsideCities';
 import { ProductShelf } from './ProductShelf';
 
+const SHELVES_IN_SIGHT = 2;
+
 export function HomeRows({ home, occasion }: { home: ResponseOf<'GET /home'>; occasion?: Occasion }) {
   const navigation = useAppNavigation();
   const money = useMoney();
   const soonest = useSoonest(home.timeZone);
+  // The shelves in sight are drawn first, and the rest a moment later.
+  const shelfCount = useDeferredValue(Infinity, SHELVES_IN_SIGHT);
   if (!home.timeZone) {
     return <OutsideCities />;
   }
@@ -39,7 +44,7 @@ export function HomeRows({ home, occasion }: { home: ResponseOf<'GET /home'>; oc
   return (
     <Stack gap="sm">
       {home.again.length > 0 && !occasion && <OrderAgain orders={home.again} />}
-      {home.rows.map(({ category, name, items }) => (
+      {home.rows.slice(0, shelfCount).map(({ category, name, items }) => (
         <Stack key={category} gap="xs" testID={`shelf-${category}`}>
           <Row spread>
             <Text variant="heading">{name}</Text>

@@ -3,6 +3,7 @@ import Palette from 'lucide-react-native/icons/palette';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Search from 'lucide-react-native/icons/search';
 import User from 'lucide-react-native/icons/user';
+import HomeScreen from '../../components/home/HomeScreen';
 import { afterFirstRun } from '../../components/signIn/FirstRun';
 import type { BuyerTabParams } from '../../helpers/routes';
 import { lazyScreen, pathsOf, type ScreenRoute } from '../screens';
@@ -14,7 +15,8 @@ const tabs: TabRoute<keyof BuyerTabParams>[] = [
     path: '',
     title: 'Home',
     icon: House,
-    component: lazyScreen(() => import('../../components/home/HomeScreen')),
+    // Not lazy: most visits start here, and would wait for another round of scripts.
+    component: HomeScreen,
   },
   {
     name: 'Search',
