@@ -53,6 +53,7 @@ test('a newcomer places a whole order by keyboard alone', async ({ page }) => {
   await key(page, button(page, /^Shape:/));
   const shapes = page.getByRole('dialog').getByRole('radiogroup', { name: 'Shape' });
   await expect(shapes.getByRole('radio', { checked: true })).toHaveText('Round');
+  await expect(shapes.getByRole('radio', { name: 'Round' })).toBeFocused();
   await key(page, shapes.getByRole('radio', { name: 'Square' }));
   await expect(button(page, 'Shape: Square')).toBeFocused();
   await type(page, 'Message on the cake', 'Happy 60th, Mum');
@@ -80,7 +81,7 @@ test('a list low in a sheet opens on the screen, and Escape closes only the list
   await key(page, button(page, 'Filters'));
   const picker = page.getByRole('dialog').getByRole('button', { name: /: / }).last();
   await key(page, picker);
-  const list = page.getByLabel(/ flatlist$/);
+  const list = page.getByRole('dialog').last().getByRole('radiogroup');
   await expect(list).toBeInViewport({ ratio: 1 });
   await expectAccessible(page, 'list-in-sheet');
   await page.keyboard.press('Escape');

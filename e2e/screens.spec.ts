@@ -29,6 +29,15 @@ async function show(page, { width, height, colorScheme }) {
   });
 }
 
+const shownScheme = page =>
+  page
+    .getByRole('heading')
+    .first()
+    .evaluate(heading => {
+      const [, green] = getComputedStyle(heading).color.match(/\d+/g);
+      return Number(green) > 128 ? 'dark' : 'light';
+    });
+
 const shownWords = page =>
   page.evaluate(
     () =>
@@ -39,6 +48,7 @@ async function inspect(page, name) {
   for (const view of VIEWS) {
     const label = `${name}-${view.width}-${view.colorScheme}`;
     await show(page, view);
+    expect.soft(await shownScheme(page), `colours of ${label}`).toBe(view.colorScheme);
     await page.screenshot({ path: `screenshots/screens/${label}.jpg`, caret: 'initial' });
     expect.soft(await sidewaysOverflow(page), `overflow of ${label}`).toEqual([]);
     if (view.withAxe) {

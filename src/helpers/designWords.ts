@@ -83,13 +83,6 @@ const MERITS: [string, (offer: QuotedBaker) => number][] = [
 export const bestAt = (offer: QuotedBaker, offers: QuotedBaker[]): string | undefined =>
   MERITS.find(([, score]) => offers.every(other => other === offer || score(offer) < score(other)))?.[0];
 
-export function handover({ offersDelivery, offersPickup }: AskedBaker): string {
-  if (offersDelivery && offersPickup) {
-    return 'Delivery or pick-up';
-  }
-  return offersDelivery ? 'Delivery only' : 'Pick-up only';
-}
-
 export function answerOf({ declined, quote }: AskedBaker, design: DesignCard): string {
   const isOpen = takesQuotes(design);
   const answers: Record<Quote['status'] | 'none', string> = {

@@ -74,6 +74,7 @@ export default function CheckoutScreen({ route: { params } }: ScreenProps<'Check
           );
           return (
             <Columns
+              pinned
               first={
                 <>
                   <BasketCard preview={preview} />

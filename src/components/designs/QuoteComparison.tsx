@@ -1,7 +1,8 @@
 import type { BuyerDesign } from '@homebaker/domain/contract';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { bestAt, handover, type QuotedBaker } from '../../helpers/designWords';
+import { handoverWords } from '../../helpers/catalogueWords';
+import { bestAt, type QuotedBaker } from '../../helpers/designWords';
 import { dotted, formatRating } from '../../helpers/format';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -47,7 +48,7 @@ function AcceptSheet({
   return (
     <Sheet title={offer.kitchenName} onClose={onClose}>
       <Text variant="small" colour="quiet">
-        {dotted(standingOf(offer), handover(offer))}
+        {dotted(standingOf(offer), handoverWords(offer))}
       </Text>
       <QuoteTerms quote={offer.quote} design={design} />
       <Text variant="small" colour="quiet">
@@ -75,7 +76,7 @@ export function QuoteComparison({ design, offers }: { design: BuyerDesign; offer
                   {offer.kitchenName}
                 </Text>
                 <Text variant="small" colour="quiet">
-                  {`${standingOf(offer)}\n${handover(offer)}`}
+                  {`${standingOf(offer)}\n${handoverWords(offer)}`}
                 </Text>
               </Stack>
               <View style={styles.terms}>

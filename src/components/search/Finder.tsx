@@ -99,31 +99,32 @@ export function Finder({ filters, onFilter, autoFocus = false }: Props) {
       </Stack>
       <Loaded query={search.results}>
         {items => (
-          // Not FlashList, whose recycled rows reach a keyboard or screen reader out of order.
-          <FlatList
-            // A new search starts from the top.
-            key={JSON.stringify([text, filters, sort, columns])}
-            data={items}
-            numColumns={columns}
-            style={isWide && styles.grid}
-            keyExtractor={item => item.id}
-            renderItem={({ item }) => (
-              <ResultRow
-                found={item}
-                columns={columns}
-                when={soonest(item.earliestSlot)}
-                fulfilment={item.quick && search.fulfilmentOf(item.quick)}
-                onPress={() => search.open(item)}
-              />
-            )}
-            ListEmptyComponent={search.isSearching ? null : search.timeZone ? nothing : <OutsideCities />}
-            keyboardShouldPersistTaps="handled"
-            // A browser's on-drag would drop focus at any scroll, the keyboard's included.
-            keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-            refreshing={refresh.busy}
-            onRefresh={refresh.run}
-            onEndReached={search.loadMore}
-          />
+          <Stack grow style={isWide && styles.grid}>
+            {/* Not FlashList, whose recycled rows reach a keyboard or screen reader out of order. */}
+            <FlatList
+              // A new search starts from the top.
+              key={JSON.stringify([text, filters, sort, columns])}
+              data={items}
+              numColumns={columns}
+              keyExtractor={item => item.id}
+              renderItem={({ item }) => (
+                <ResultRow
+                  found={item}
+                  columns={columns}
+                  when={soonest(item.earliestSlot)}
+                  fulfilment={item.quick && search.fulfilmentOf(item.quick)}
+                  onPress={() => search.open(item)}
+                />
+              )}
+              ListEmptyComponent={search.isSearching ? null : search.timeZone ? nothing : <OutsideCities />}
+              keyboardShouldPersistTaps="handled"
+              // A browser's on-drag would drop focus at any scroll, the keyboard's included.
+              keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+              refreshing={refresh.busy}
+              onRefresh={refresh.run}
+              onEndReached={search.loadMore}
+            />
+          </Stack>
         )}
       </Loaded>
       {isFiltering && (

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 import { Stack } from './Layout';
 import { COLUMN_GAP, useIsAtDesk, type Space } from './theme';
+
+const PINNED = Platform.select({ web: { position: 'sticky', top: 0 } as unknown as ViewStyle });
 
 interface Props {
   first: ReactNode;
@@ -10,14 +12,16 @@ interface Props {
   gap?: Space;
   /** Lines up their middles, in place of their tops. */
   centred?: boolean;
+  /** In a browser, keeps a short first column in view while the second scrolls. */
+  pinned?: boolean;
 }
 
 /** Side by side at a desk, and one under the other elsewhere. Turning a tablet keeps what is typed in them. */
-export function Columns({ first, second, gap = 'lg', centred }: Props) {
+export function Columns({ first, second, gap = 'lg', centred, pinned }: Props) {
   const isAtDesk = useIsAtDesk();
   return (
     <Stack gap={gap} style={isAtDesk && [styles.beside, centred && styles.centred]}>
-      <Stack gap={gap} grow={isAtDesk}>
+      <Stack gap={gap} grow={isAtDesk} style={isAtDesk && pinned && PINNED}>
         {first}
       </Stack>
       <Stack gap={gap} grow={isAtDesk}>

@@ -22,9 +22,8 @@ interface Props {
 export function Notice({ title, children, tone = 'neutral', icon, action, onDismiss }: Props) {
   const { ink, ground } = toneColours(useTheme(), tone);
   const Icon = icon ?? (tone === 'warning' || tone === 'danger' ? TriangleAlert : Info);
-  const button = action && <Button variant="secondary" compact label={action.label} onPress={action.run} />;
-  // Between two buttons, a phone would leave several lines of words a third of its width.
-  const isTall = Boolean(title && children && action && onDismiss);
+  // Beside two buttons, the words need the icon's room on a phone.
+  const hasIcon = !(action && onDismiss);
   return (
     <Row
       gap="md"
@@ -32,7 +31,7 @@ export function Notice({ title, children, tone = 'neutral', icon, action, onDism
       style={[styles.notice, onDismiss && styles.dismissable, { backgroundColor: ground }]}
     >
       <Row grow gap="md" align="flex-start">
-        <Icon size={18} color={ink} />
+        {hasIcon && <Icon size={18} color={ink} />}
         <Stack grow gap="none">
           {title ? (
             <Text variant="label" style={{ color: ink }}>
@@ -44,10 +43,9 @@ export function Notice({ title, children, tone = 'neutral', icon, action, onDism
               {children}
             </Text>
           ) : null}
-          {isTall && <Row style={styles.under}>{button}</Row>}
         </Stack>
       </Row>
-      {!isTall && button}
+      {action && <Button variant="secondary" compact label={action.label} onPress={action.run} />}
       {onDismiss && <IconButton icon={X} label="Dismiss" onPress={onDismiss} />}
     </Row>
   );
@@ -55,6 +53,5 @@ export function Notice({ title, children, tone = 'neutral', icon, action, onDism
 
 const styles = StyleSheet.create({
   notice: { padding: space.md, borderRadius: radius.control },
-  under: { marginTop: space.sm },
   dismissable: { gap: space.sm, paddingVertical: space.sm, paddingRight: space.xs },
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
 
@@ -16,9 +17,12 @@ export function Section({
     <Stack gap="sm">
       <Row spread>
         <Text variant="heading">{title}</Text>
-        {aside}
+        {aside ? <View style={styles.aside}>{aside}</View> : null}
       </Row>
       {children}
     </Stack>
   );
 }
+
+// A link's tall target would push its heading out of line with the others.
+const styles = StyleSheet.create({ aside: { flexShrink: 1, marginVertical: -9 } });

@@ -10,7 +10,7 @@ import { Text } from './Text';
 import { makeStyles, OUT_OF_SIGHT, radius, space, TOUCH_TARGET, useTheme } from './theme';
 import { Touchable } from './Touchable';
 
-const LIST = { minWidth: 200, maxHeight: 340 };
+const LIST = { minWidth: 200, maxHeight: 340, rowsInView: 8 };
 
 interface Props<Value> extends FieldProps {
   options: Option<Value>[];
@@ -35,6 +35,7 @@ export function Select<Value extends string | number>({
   const theme = useTheme();
   const dropdown = useRef<IDropdownRef>(null);
   const chosen = options.find(option => option.value === value);
+  const startIndex = searchable ? undefined : chosen ? options.indexOf(chosen) : 0;
   const frame = useRef<ComponentRef<typeof View>>(null);
   const coverSheet = useContext(CoverSheet);
   const window = useWindowDimensions();
@@ -60,7 +61,7 @@ export function Select<Value extends string | number>({
       <View ref={frame} collapsable={false}>
         {/* The library's own trigger has no role on the web, so it only anchors the list, under ours. */}
         <View aria-hidden style={[styles.anchor, OUT_OF_SIGHT]}>
-          <SelectChoice value={{ value, choose }}>
+          <SelectChoice value={{ value, startIndex, choose }}>
             <Dropdown
               ref={dropdown}
               // Copied, because the library writes to each option.
@@ -89,6 +90,8 @@ export function Select<Value extends string | number>({
                 role: 'radiogroup',
                 'aria-label': field.label,
                 CellRendererComponent: SelectOption,
+                contentContainerStyle: styles.options,
+                initialNumToRender: (startIndex ?? 0) + LIST.rowsInView,
               }}
             />
           </SelectChoice>
@@ -143,5 +146,7 @@ const useStyles = makeStyles(theme => ({
     backgroundColor: theme.card,
     overflow: 'hidden',
   },
+  // Room for the focus ring.
+  options: { padding: space.xs },
   search: { color: theme.text, borderColor: theme.line, borderRadius: radius.control },
 }));

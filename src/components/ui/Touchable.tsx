@@ -1,16 +1,18 @@
-import type { KeyboardEvent } from 'react';
+import type { ComponentRef, KeyboardEvent, Ref } from 'react';
 import {
   Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress?(): void;
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<ComponentRef<typeof View>>;
 }
 
 const TAKES_SPACE = ['radio', 'checkbox', 'switch', 'tab'];
