@@ -2,7 +2,7 @@ import { TAKING_QUOTES } from '@homebaker/domain';
 import { kitchenIdOf } from '../kitchens';
 import { photosOf } from '../media';
 import type { Context } from '../platform/context';
-import type { Db } from '../platform/database';
+import { isAmong, type Db } from '../platform/database';
 import type { PersonalData } from '../platform/feature';
 import { withdrawKitchen } from './followers';
 import { closeDesign } from './lifecycle';
@@ -60,8 +60,15 @@ export const personalData: PersonalData = {
       designMessages: await db
         .selectFrom('designMessages')
         .select(['designId', 'author', 'text', 'at'])
+        // With `in (select …)` on either side of the `or`, PostgreSQL reads everyone's messages.
         .where(eb =>
-          eb('designId', 'in', designIdsOf(db, userId)).or('bakerId', 'in', kitchenIdOf(db, userId)),
+          eb.or([
+            isAmong(
+              'designId',
+              designs.map(({ id }) => id),
+            ),
+            eb('bakerId', '=', kitchenIdOf(db, userId)),
+          ]),
         )
         .orderBy('id')
         .execute(),

@@ -1,7 +1,8 @@
-import { after, FINAL_STATUSES, HOUR_MS, isFinal, UNDERWAY_STATUSES } from '@homebaker/domain';
+import { after, HOUR_MS, isFinal, UNDERWAY_STATUSES } from '@homebaker/domain';
 import { kitchenStatusChanged, type KitchenStatusChange } from '../kitchens';
 import {
   historyOf,
+  isActive,
   lockOrder,
   orderChanged,
   transition,
@@ -107,7 +108,7 @@ export const followKitchenStatus: Job<KitchenStatusChange> = {
       .selectFrom('orders')
       .select('id')
       .where('bakerId', '=', bakerId)
-      .where('status', 'not in', FINAL_STATUSES)
+      .where(isActive)
       .execute();
     for (const key of open) {
       await ctx.db.transaction().execute(async trx => {

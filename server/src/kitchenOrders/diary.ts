@@ -11,6 +11,7 @@ import {
 import type { CalendarDay } from '@homebaker/domain/contract';
 import { sql } from 'kysely';
 import { loadDiary, loadKitchen, type Kitchen } from '../kitchens';
+import { isActive } from '../orders';
 import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
@@ -44,7 +45,7 @@ async function monthOf(db: Db, kitchen: Kitchen, date: string): Promise<Calendar
 export function diaryRoutes(api: Api, ctx: Context): void {
   api.route('GET /kitchen/agenda', async ({ viewer }) => {
     const live = await standingOrders(ctx.db, viewer.kitchenId)
-      .where('status', '!=', 'completed')
+      .where(isActive)
       .orderBy(sql`case when status = 'placed' then accept_by end`)
       .orderBy('slotStart')
       .orderBy('position')

@@ -7,7 +7,15 @@ import { profileRoutes } from './profile';
 import { qrRoutes } from './qr';
 
 export { kitchenStatusChanged, type KitchenStatusChange } from './events';
-export { checkTakingOrders, kitchenIdOf, loadDiary, loadKitchen, rateMinorOf, type Kitchen } from './kitchen';
+export {
+  checkTakingOrders,
+  kitchenIdOf,
+  loadDiary,
+  loadKitchen,
+  lockKitchens,
+  rateMinorOf,
+  type Kitchen,
+} from './kitchen';
 export type { BakerRow, ListingRow } from './tables';
 
 export const kitchens: Feature = {

@@ -7,7 +7,7 @@ import {
   type Schedule,
   type SlotWindow,
 } from '@homebaker/domain';
-import type { Db } from '../platform/database';
+import { isAmong, type Db } from '../platform/database';
 import { conflict, notFound } from '../platform/errors';
 import { fixedQuery } from '../platform/fixedQuery';
 import type { CityRow } from '../places';
@@ -18,13 +18,15 @@ export type Kitchen = BakerRow &
     cityIsLive: boolean;
   };
 
-const oneKitchen = (db: Db, { bakerId }: { bakerId: string }) =>
+const selectKitchens = (db: Db) =>
   db
     .selectFrom('bakers')
     .innerJoin('cities', 'cities.id', 'bakers.cityId')
     .selectAll('bakers')
-    .select(['timeZone', 'baseFeeMinor', 'perKmFeeMinor', 'commissionBasisPoints', 'isLive as cityIsLive'])
-    .where('bakers.id', '=', bakerId);
+    .select(['timeZone', 'baseFeeMinor', 'perKmFeeMinor', 'commissionBasisPoints', 'isLive as cityIsLive']);
+
+const oneKitchen = (db: Db, { bakerId }: { bakerId: string }) =>
+  selectKitchens(db).where('bakers.id', '=', bakerId);
 
 const readKitchen = fixedQuery(oneKitchen);
 const lockKitchen = fixedQuery((db, key: { bakerId: string }) =>
@@ -39,6 +41,14 @@ export async function loadKitchen(db: Db, bakerId: string, { lock = false } = {}
   }
   return kitchen;
 }
+
+/** In the order of their ids, so that two callers cannot deadlock. */
+export const lockKitchens = (trx: Db, bakerIds: string[]): Promise<Kitchen[]> =>
+  selectKitchens(trx)
+    .where(isAmong('bakers.id', bakerIds))
+    .orderBy('bakers.id')
+    .forNoKeyUpdate('bakers')
+    .execute();
 
 /** Her kitchen's id, as a query or a subquery. */
 export const kitchenIdOf = (db: Db, userId: string) =>

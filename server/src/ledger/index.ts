@@ -13,14 +13,19 @@ export interface Posting {
   lines: Partial<Record<LedgerAccount, number>>;
 }
 
-/** A kind and reference can be posted once: a second try fails its transaction. */
-export async function post(trx: Db, { lines, ...posting }: Posting): Promise<void> {
+function entriesOf({ lines, ...posting }: Posting) {
   const entries = Object.entries(lines)
     .filter(([, amountMinor]) => amountMinor !== 0)
     .map(([account, amountMinor]) => ({ ...posting, account: account as LedgerAccount, amountMinor }));
   if (entries.reduce((sum, entry) => sum + entry.amountMinor, 0) !== 0) {
     throw new Error(`The ${posting.kind} posting does not balance`);
   }
+  return entries;
+}
+
+/** A kind and reference can be posted once: a second try fails its transaction. */
+export async function post(trx: Db, ...postings: Posting[]): Promise<void> {
+  const entries = postings.flatMap(entriesOf);
   if (entries.length > 0) {
     await trx.insertInto('ledgerEntries').values(entries).execute();
   }

@@ -42,4 +42,5 @@ create table design_messages (
   foreign key (design_id, baker_id) references design_invitations,
   unique (design_id, baker_id, author, idempotency_key)
 );
+create index on design_messages (baker_id);
 `;

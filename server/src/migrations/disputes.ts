@@ -10,6 +10,8 @@ alter table orders
   add receipt_resent_at timestamptz;
 create index buyer_orders_active_first on orders
   (buyer_id, (status not in ('completed', 'cancelled', 'refunded')), position);
+create index unclosed_orders on orders (baker_id) where closed_at is null;
+create index on orders (buyer_id) where refund_waiting_minor > 0;
 create index on orders (slot_end)
   where status in ('accepted', 'baking', 'ready', 'out_for_delivery') and not is_overdue;
 

@@ -32,11 +32,12 @@ export function accountRoutes(api: Api, ctx: Context): void {
       .where('deletedAt', 'is', null)
       .$if(only === 'operators', query => query.where('isOperator', '=', true))
       .$if(only === 'blocked', query => query.where('blockedAt', 'is not', null))
-      .where(eb =>
-        phone
-          ? eb('users.phone', '=', phone)
-          : eb('email', 'ilike', containing(q)).or('users.name', 'ilike', containing(q)),
-      )
+      .where(eb => {
+        // Addresses are stored in lower case, and `like` is several times quicker than `ilike`.
+        const byEmail = eb('email', 'like', containing(q.toLowerCase()));
+        const byText = q.includes('@') ? byEmail : byEmail.or('users.name', 'ilike', containing(q));
+        return phone ? eb('users.phone', '=', phone) : byText;
+      })
       .where(pastCursor('users', ['createdAt', 'id'], '<', cursor))
       .orderBy('users.createdAt', 'desc')
       .orderBy('users.id', 'desc')

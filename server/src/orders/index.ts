@@ -4,6 +4,7 @@ import { closeFinished, declineUnanswered, remindBakers } from './deadlines';
 import { personalData } from './personalData';
 import { slotChangeRoutes } from './slotChanges';
 
+export { isActive } from './active';
 export { createOrder, type OrderDraft, type Payable } from './create';
 export { withEachLocked } from './deadlines';
 export { closeOrder, refundFromEscrow } from './money';

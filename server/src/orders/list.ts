@@ -2,12 +2,10 @@ import type { OrderSummary, ParsedRequestOf, ResultOf } from '@homebaker/domain/
 import { CompiledQuery } from 'kysely';
 import type { Context } from '../platform/context';
 import { pageOf } from '../platform/pages';
+import { IS_ACTIVE } from './active';
 import { actionsFor } from './views';
 
 type Listed = Omit<OrderSummary, 'actions'> & { leadTimeHours: number };
-
-/** Written as the index `buyer_orders_active_first` has it. */
-const IS_ACTIVE = `(status not in ('completed', 'cancelled', 'refunded'))`;
 
 // Fixed text that gives one JSON value: building the query and parsing its columns cost more than running it.
 const PAGE = `

@@ -1,16 +1,17 @@
-import { FINAL_STATUSES, plural } from '@homebaker/domain';
+import { plural } from '@homebaker/domain';
 import { sql } from 'kysely';
 import { kitchenIdOf } from '../kitchens';
 import type { Db } from '../platform/database';
 import type { PersonalData } from '../platform/feature';
+import { isActive } from './active';
 
 /** The ids of the orders that someone bought or baked, as a subquery. */
-export const ordersOfParty = (db: Db, userId: string) =>
-  db
-    .selectFrom('orders')
-    .select('id')
+export function ordersOfParty(db: Db, userId: string, condition = sql<boolean>`true`) {
+  const orders = db.selectFrom('orders').select('id').where(condition);
+  return orders
     .where('buyerId', '=', userId)
-    .unionAll(db.selectFrom('orders').select('id').where('bakerId', 'in', kitchenIdOf(db, userId)));
+    .unionAll(orders.where('bakerId', 'in', kitchenIdOf(db, userId)));
+}
 
 const itemsWith = (blanks: ReturnType<typeof sql>) =>
   sql<string>`(select jsonb_agg(item || ${blanks} order by place) from jsonb_array_elements(items) with ordinality as lines (item, place))`;
@@ -18,17 +19,12 @@ const WITHOUT_PHOTO = sql`jsonb_build_object('picture', (item -> 'picture') || '
 
 export const personalData: PersonalData = {
   async blockers(db, userId) {
-    const open = await db
-      .selectFrom('orders')
-      .select('id')
-      .where('id', 'in', ordersOfParty(db, userId))
-      .where('status', 'not in', FINAL_STATUSES)
-      .execute();
+    const open = await ordersOfParty(db, userId, isActive).execute();
     const owed = await db
       .selectFrom('orders')
       .select('number')
       .where('buyerId', '=', userId)
-      .where('refundWaitingMinor', '>', 0)
+      .where('refundWaitingMinor', '>', sql.lit(0))
       .execute();
     return [
       ...(open.length > 0 ? [`You have ${plural(open.length, 'order')} still open.`] : []),

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@homebaker/domain';
 import { CompiledQuery, sql } from 'kysely';
 import PgBoss from 'pg-boss';
 import type { Context } from './context';
@@ -30,6 +31,8 @@ export interface JobData {
 export interface Jobs {
   /** Commits with the caller's transaction. */
   enqueue<Payload>(trx: Db, job: Job<Payload>, payload: Payload, delaySeconds?: number): Promise<void>;
+  /** In one statement. */
+  enqueueEach<Payload>(trx: Db, job: Job<Payload>, payloads: Payload[]): Promise<void>;
   /** Enqueues each job that listens for the event. */
   emit<Payload>(trx: Db, event: Event<Payload>, payload: Payload): Promise<void>;
   /** Runs one job, if there is one. `early` ignores delays, for tests. */
@@ -71,6 +74,11 @@ const POLICY = {
   deadLetter: DEAD_QUEUE,
 };
 
+const policyFor = ({ limitSeconds = POLICY.expireInSeconds }: Pick<AnyJob, 'limitSeconds'>) => ({
+  ...POLICY,
+  expireInSeconds: limitSeconds,
+});
+
 export async function startJobs(
   db: Db,
   jobs: readonly AnyJob[],
@@ -87,17 +95,19 @@ export async function startJobs(
 
   const enqueue: Jobs['enqueue'] = async (trx, job, payload, delaySeconds = 0) => {
     const data: JobData = { job: job.name, payload };
-    const expireInSeconds = job.limitSeconds ?? POLICY.expireInSeconds;
-    await boss.send(WORK_QUEUE, data, {
-      ...POLICY,
-      expireInSeconds,
-      startAfter: delaySeconds,
-      db: through(trx),
-    });
+    await boss.send(WORK_QUEUE, data, { ...policyFor(job), startAfter: delaySeconds, db: through(trx) });
   };
 
   return {
     enqueue,
+    async enqueueEach(trx, job, payloads) {
+      const keepUntil = new Date(Date.now() + POLICY.retentionDays * DAY_MS);
+      const rows = payloads.map(payload => {
+        const data: JobData = { job: job.name, payload };
+        return { ...policyFor(job), name: WORK_QUEUE, data, keepUntil };
+      });
+      await boss.insert(rows, { db: through(trx) });
+    },
     async emit(trx, event, payload) {
       for (const job of jobs.filter(({ on, when }) => on === event && (when?.(payload) ?? true))) {
         await enqueue(trx, job, payload);
