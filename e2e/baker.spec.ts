@@ -81,11 +81,13 @@ test('a new baker goes from application to first payout', async ({
   await snap(page, 'listing');
   await button(page, 'Save listing').click();
   await expect(words(page, 'Chocolate fudge is saved')).toBeVisible();
+  await expect(button(page, /^Chocolate fudge Cakes/)).toHaveText([/In your listings/]);
   await page.goto('/kitchen/listings');
   await button(page, 'Change all prices').click();
   await expect(words(page, '₦22,000')).toBeVisible();
   await button(page, 'Change 1 price').click();
   await expect(words(page, '₦22,000 / kg')).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'Chocolate fudge: On sale' })).toBeChecked();
   await tab(page, 'Today').click();
 
   const buyer = await apiAs(newEmail());
@@ -103,9 +105,16 @@ test('a new baker goes from application to first payout', async ({
   });
   await request.post(created.authorizationUrl, { form: { outcome: 'pay' }, maxRedirects: 0 });
   await expect(words(page, '₦39,600')).toBeVisible();
-  for (const step of ['Accept', 'Start baking', 'Mark ready', 'Picked up']) {
+  for (const step of ['Accept', 'Start baking', 'Mark ready']) {
     await button(page, step).click();
   }
+  await expect(words(page, 'To hand over')).toBeVisible();
+  await buyer(`POST /orders/${created.orderId}/messages`, { text: 'I am outside' });
+  await button(page.getByTestId('waiting'), /^1 new message/).click();
+  await expect(page.getByRole('log')).toContainText('I am outside');
+  await page.goBack();
+  await expect(page.getByTestId('waiting')).toHaveCount(0);
+  await button(page, 'Picked up').click();
   await field(page, 'Pick-up code').fill((await buyer(`GET /orders/${created.orderId}`)).pickupCode);
   await button(page, 'Complete order').click();
   await tab(page, 'Earnings').click();
@@ -131,6 +140,8 @@ test('a baker plans her day, and can read it offline', async ({ openAs, paidOrde
   await expect(card).toContainText(/\d\d:\d\d left.*Allergy note: No peanuts/);
   await snap(page, 'today-new');
   await button(page.getByTestId(`order-${unwanted.id}`), 'Decline').click();
+  await button(page, 'Decline and refund').click();
+  await expect(words(page, 'Choose a reason')).toBeVisible();
   await page.getByRole('radio', { name: 'I am fully booked' }).click();
   await button(page, 'Decline and refund').click();
   await expect(page.getByTestId(`order-${unwanted.id}`)).toHaveCount(0);
@@ -150,7 +161,7 @@ test('a baker plans her day, and can read it offline', async ({ openAs, paidOrde
   if (!(await words(page, day.split(' ')[1]).count())) {
     await button(page, 'Next month').click();
   }
-  await page.getByRole('radio', { name: new RegExp(` ${day}: 1 of`) }).click();
+  await page.getByRole('radio', { name: new RegExp(` ${day}: 1 order`) }).click();
   await page.getByRole('switch', { name: 'Day off' }).click();
   await expect(words(page, 'You have 1 order in the time you are closing')).toBeVisible();
   await button(page, 'Keep the orders and save').click();
@@ -161,7 +172,7 @@ test('a baker plans her day, and can read it offline', async ({ openAs, paidOrde
   await page.route('**/api/v1/kitchen/**', route => route.abort());
   await page.goto(`/kitchen/bake-list?date=${date}`);
   await expect(words(page, 'No connection')).toBeVisible();
-  await expect(words(page, '2 kg in 1 cake')).toBeVisible();
+  await expect(words(page, '1 cake · Dark chocolate')).toBeVisible();
   await snap(page, 'bake-list');
   await page.evaluate(() => (window.print = () => {}));
   await button(page, 'Print').click();
@@ -170,7 +181,11 @@ test('a baker plans her day, and can read it offline', async ({ openAs, paidOrde
   await expect(button(page, 'Print')).toBeHidden();
 });
 
-test('a baker changes her details and her bank account', async ({ openAs, apiAs, request }) => {
+test('a baker changes her details and her bank account, and the app opens where she left it', async ({
+  openAs,
+  apiAs,
+  request,
+}) => {
   const page = await openAs('ada@example.com', '/kitchen');
   await button(page, 'My kitchen').click();
   await button(page, /^Address and area/).click();
@@ -194,7 +209,12 @@ test('a baker changes her details and her bank account', async ({ openAs, apiAs,
   await expect(words(page, 'Payouts are held until')).toBeVisible();
   expect((await (await apiAs('ada@example.com'))('GET /kitchen')).bankAccount.lastDigits).toBe('3210');
 
-  await page.goto('/kitchen');
+  await page.goto('/');
+  await expect(page).toHaveURL('/kitchen');
+  await page.goto('/kitchen/shop');
+  await button(page, 'Back').click();
   await button(page, 'Switch to buying').click();
+  await expect(tab(page, 'Search')).toBeVisible();
+  await page.goto('/');
   await expect(tab(page, 'Search')).toBeVisible();
 });

@@ -71,6 +71,32 @@ test('buyer and baker talk, with photos, on a network that fails', async ({ open
   expect(await sharp(await stored.body()).metadata()).toMatchObject({ width: 800, height: 1600 });
 });
 
+test('a long conversation opens at its end, and draws only what is near', async ({
+  openAs,
+  apiAs,
+  paidOrder,
+}) => {
+  const email = newEmail();
+  const order = await paidOrder(email);
+  const sides = [await apiAs(email), await apiAs(BAKER)];
+  for (let count = 1; count <= 36; count++) {
+    await sides[count % 2](`POST /orders/${order.id}/messages`, {
+      text: `Note ${count}.${'\nand so on'.repeat(12)}`,
+    });
+  }
+  const page = await openAs(email, `/messages/${order.id}`);
+  await expect(words(page, 'Note 36.')).toBeInViewport();
+  await thread(page).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -3000);
+    await expect(words(page, 'Note 1.')).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+  await expect(words(page, 'Note 22.')).toHaveCount(0);
+  await field(page).fill('Thank you');
+  await button(page, 'Send').click();
+  await expect(thread(page).getByText('Thank you')).toBeInViewport();
+});
+
 test('news drops a banner and fills the inbox, and a muted kind only fills the inbox', async ({
   openAs,
   apiAs,

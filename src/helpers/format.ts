@@ -11,6 +11,9 @@ export const dotted = (...parts: (string | false | null | undefined)[]): string 
 export const formatWhen = (instant: Instant, timeZone: string, now: Instant): string =>
   `${formatDay(instant, timeZone, now)} ${formatTime(instant, timeZone)}`;
 
+/** For a day inside a sentence: "Held until tomorrow 10:00". */
+export const midSentence = (day: string): string => day.replace(/^(To|Yes)/, start => start.toLowerCase());
+
 /** "Today, 16:00–17:00" */
 export const formatSlot = (
   slot: { slotStart: Instant; slotEnd: Instant; timeZone: string },

@@ -9,14 +9,15 @@ import { usePush } from '../hooks/usePush';
 import { useServerSync } from '../hooks/useServerSync';
 import { noteScreen, setCrashUser } from '../services/crashes';
 import { isShowing, navigationRef, openLink } from './container';
-import { linking } from './linking';
 import { ROUTES } from './routes';
+import { useLastSide } from './useLastSide';
 
 const Stack = createStackNavigator<RootParamList>();
 
 export function RootNavigator() {
   useServerSync();
   usePush(openLink, isShowing);
+  const { linking, rememberSide } = useLastSide();
   const userId = useAccount()?.id;
   useEffect(() => setCrashUser(userId), [userId]);
   const { accent, page, card, text, line } = useTheme();
@@ -25,7 +26,11 @@ export function RootNavigator() {
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
-      onStateChange={() => noteScreen(navigationRef.getCurrentRoute()?.name ?? '')}
+      onReady={rememberSide}
+      onStateChange={() => {
+        rememberSide();
+        noteScreen(navigationRef.getCurrentRoute()?.name ?? '');
+      }}
       theme={{ ...DefaultTheme, colors }}
       documentTitle={{ formatter: options => `${options?.title ?? 'Cakes'} · Homebaker` }}
     >

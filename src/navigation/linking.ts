@@ -5,9 +5,12 @@ import { serverOrigin } from '../services/origin';
 import { hasRestarted } from '../services/restart';
 import { ROUTES } from './routes';
 
+const SCHEME = 'homebaker://';
+
 export const linking: LinkingOptions<RootParamList> = {
-  prefixes: ['homebaker://', serverOrigin],
-  getInitialURL: async () => (hasRestarted() ? null : Linking.getInitialURL()),
+  prefixes: [SCHEME, serverOrigin],
+  // A launch without a link counts as the empty path, as it does on the web.
+  getInitialURL: async () => (hasRestarted() ? null : ((await Linking.getInitialURL()) ?? SCHEME)),
   config: {
     // Back from a linked screen leads to Home.
     initialRouteName: 'Buyer',

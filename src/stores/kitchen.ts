@@ -9,6 +9,8 @@ interface KitchenState {
   own?: OwnKitchen;
   agenda?: ResponseOf<'GET /kitchen/agenda'>;
   application?: KitchenValues;
+  /** Whether the app was last showing her kitchen, not the shop. */
+  isBaking?: boolean;
 }
 
 export const kitchenSlice = createSlice({
@@ -18,11 +20,15 @@ export const kitchenSlice = createSlice({
     applicationEdited(state, { payload }: PayloadAction<KitchenValues>) {
       state.application = payload;
     },
+    sideShown(state, { payload }: PayloadAction<{ isBaking: boolean }>) {
+      state.isBaking = payload.isBaking;
+    },
   },
   extraReducers: builder =>
     builder
       .addMatcher(kitchenApi.endpoints.ownKitchen.matchFulfilled, (state, { payload }) => ({
         agenda: state.agenda,
+        isBaking: state.isBaking,
         own: payload,
       }))
       .addMatcher(kitchenOrdersApi.endpoints.agenda.matchFulfilled, (state, { payload }) => {
@@ -30,4 +36,4 @@ export const kitchenSlice = createSlice({
       }),
 });
 
-export const { applicationEdited } = kitchenSlice.actions;
+export const { applicationEdited, sideShown } = kitchenSlice.actions;

@@ -2,7 +2,7 @@ import { api, mutation, pages, query } from './api';
 
 export const kitchenOrdersApi = api.injectEndpoints({
   endpoints: build => ({
-    agenda: query(build, 'GET /kitchen/agenda', ['Order']),
+    agenda: query(build, 'GET /kitchen/agenda', ['Order', 'Message', 'Design']),
     kitchenOrders: pages(build, 'GET /kitchen/orders', ['Order']),
     kitchenOrder: query(build, 'GET /kitchen/orders/:id', ['Order']),
     kitchenDay: query(build, 'GET /kitchen/days/:date', ['Order']),

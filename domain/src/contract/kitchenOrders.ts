@@ -10,18 +10,30 @@ export const kitchenOrder = orderDetail.extend({
   buyerName: z.string(),
   distanceKm: z.number().nullable(),
   earningsMinor: z.number(),
+  /** What is taken if it is completed. */
+  commissionMinor: z.number(),
   bakingOpensAt: instant,
 });
 export type KitchenOrder = z.output<typeof kitchenOrder>;
+
+const orderRef = z.object({ id: z.string(), number: z.string() });
+
+/** What waits for her besides the orders' own steps. */
+const waiting = z.object({
+  unreadMessages: z.array(orderRef.extend({ count: z.number() })),
+  unansweredDisputes: z.array(orderRef),
+  requestsToQuote: z.number(),
+});
+export type KitchenWaiting = z.output<typeof waiting>;
 
 const calendarDay = z.object({ date: z.string(), orders: z.number(), capacity: z.number() });
 export type CalendarDay = z.output<typeof calendarDay>;
 
 export const kitchenOrderRoutes = {
   'GET /kitchen/agenda': {
-    summary: `The first ${LIMITS.pageRows} live orders: unanswered ones, then the soonest`,
+    summary: `The first ${LIMITS.pageRows} live orders (unanswered ones, then the soonest), and what else waits for her`,
     access: 'baker',
-    response: z.object({ items: z.array(kitchenOrder), hasMore: z.boolean() }),
+    response: z.object({ items: z.array(kitchenOrder), hasMore: z.boolean(), waiting }),
   },
   'GET /kitchen/days/:date': {
     summary: 'The paid orders that hold a place on one day, in time order',

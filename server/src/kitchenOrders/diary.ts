@@ -16,6 +16,7 @@ import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import { kitchenViewer } from './views';
+import { waitingFor } from './waiting';
 
 /** Paid for, and not cancelled or refunded. */
 export const standingOrders = (db: Db, bakerId: string) =>
@@ -52,7 +53,8 @@ export function diaryRoutes(api: Api, ctx: Context): void {
       .limit(LIMITS.pageRows + 1)
       .execute();
     const orders = live.slice(0, LIMITS.pageRows);
-    return { items: orders.map(await kitchenViewer(ctx, orders)), hasMore: live.length > orders.length };
+    const [view, waiting] = await Promise.all([kitchenViewer(ctx, orders), waitingFor(ctx.db, viewer)]);
+    return { items: orders.map(view), hasMore: live.length > orders.length, waiting };
   });
 
   // Three places an hour keep a day under a page.

@@ -1,5 +1,6 @@
 import { openBakery } from '@homebaker/sandbox/testing';
 import { expect, test } from 'vitest';
+import { putQuote, sentDesign } from '../designs/designs.test-kit';
 import { uploadPhoto } from '../media/photos.test-kit';
 
 test('five wrong pick-up codes lock entry for 15 minutes', async () => {
@@ -34,6 +35,50 @@ test('a day is the city’s, and new orders lead the agenda', async () => {
     { id: declined.id, earningsMinor: 0 },
   ]);
   expect((await baker.get('/kitchen/days/2027-02-30')).status).toBe(400);
+});
+
+test('messages, reports and designs wait on her agenda until she deals with them', async () => {
+  const bakery = await openBakery();
+  const order = await bakery.paidOrder();
+  const { baker, buyer, id } = order;
+  const waiting = async who => (await who.get('/kitchen/agenda')).body.waiting;
+  const nothing = { unreadMessages: [], unansweredDisputes: [], requestsToQuote: 0 };
+  await bakery.steps(order, 'accept');
+  await baker.post(`/orders/${id}/messages`, { text: 'Candles?' });
+  expect(await waiting(baker)).toEqual(nothing);
+
+  await buyer.post(`/orders/${id}/messages`, { text: 'Yes' });
+  const last = (await buyer.post(`/orders/${id}/messages`, { text: 'Six' })).body;
+  const dispute = (await buyer.post(`/orders/${id}/disputes`, { text: 'Wrong date' })).body;
+  const [quoted, declined] = [await sentDesign(buyer), await sentDesign(buyer)];
+  expect(await waiting(baker)).toMatchObject({
+    unreadMessages: [{ id, count: 2 }],
+    unansweredDisputes: [{ id }],
+    requestsToQuote: 2,
+  });
+  expect(await waiting(await bakery.baker())).toEqual(nothing);
+
+  await baker.post(`/orders/${id}/messages/read`, { upToId: last.id });
+  await baker.post(`/disputes/${dispute.id}/answer`, { text: 'It is the date she chose.' });
+  await putQuote(baker, quoted.id);
+  await baker.post(`/kitchen/requests/${declined.id}/decline`);
+  expect(await waiting(baker)).toEqual(nothing);
+});
+
+test('an order that she has answered no longer counts as unread', async () => {
+  const bakery = await openBakery();
+  const accepted = await bakery.paidOrder();
+  const { baker, listing } = accepted;
+  const [declined, open] = [
+    await bakery.paidOrder({ baker, listing }),
+    await bakery.paidOrder({ baker, listing }),
+  ];
+  await bakery.steps(accepted, 'accept');
+  await bakery.steps(declined, 'decline');
+  expect((await baker.get('/notifications/unread')).body).toMatchObject({
+    count: 1,
+    latest: { link: `/kitchen/orders/${open.id}` },
+  });
 });
 
 test('the buyer sees a delay and the finished cake, from her own baker only', async () => {

@@ -43,6 +43,7 @@ export async function kitchenViewer(
     const shared = sharesContact(order, history);
     // For a surprise she calls the buyer, never the recipient.
     const phone = order.isSurprise ? order.buyerPhone : (order.recipientPhone ?? order.buyerPhone);
+    const { commissionMinor, earningsMinor } = completedSplit(order);
     return {
       ...order,
       history,
@@ -54,7 +55,8 @@ export async function kitchenViewer(
       readyPhoto: readyPhotoOf(ctx, order),
       earningsMinor: isFinal(order.status)
         ? (earned.find(({ orderId }) => orderId === order.id)?.earningsMinor ?? 0)
-        : completedSplit(order).earningsMinor,
+        : earningsMinor,
+      commissionMinor,
       bakingOpensAt: bakingOpensAt(order),
     };
   };

@@ -7,7 +7,7 @@ import { forgetOld, personalData } from './retention';
 import { routes } from './routes';
 
 export { mailUser } from './mail';
-export { notify, withdrawNotices, type Notice } from './notify';
+export { notify, settleNotices, withdrawNotices, type Notice } from './notify';
 export { mutedKindsOf } from './settings';
 
 export const notifications: Feature = {

@@ -51,3 +51,15 @@ export async function withdrawNotices(trx: Db, userId: string, link: string): Pr
   await trx.deleteFrom('notifications').where('userId', '=', userId).where('link', '=', link).execute();
   await announce(trx, [userId], ['Notification']);
 }
+
+/** Marks what a person was told about a screen as read, once she has acted on it. */
+export async function settleNotices(ctx: Context, trx: Db, userId: string, link: string): Promise<void> {
+  await trx
+    .updateTable('notifications')
+    .set({ readAt: ctx.clock.now() })
+    .where('userId', '=', userId)
+    .where('link', '=', link)
+    .where('readAt', 'is', null)
+    .returning(announcement([userId], ['Notification']).as('announced'))
+    .execute();
+}

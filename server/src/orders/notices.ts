@@ -12,7 +12,7 @@ import type { Db } from '../platform/database';
 import type { EscrowRefund } from './money';
 import { mailReceipt } from './receipt';
 import type { OrderRow } from './tables';
-import { tell, type Words } from './tell';
+import { settleBakerNotices, tell, type Words } from './tell';
 
 interface News {
   order: OrderRow;
@@ -97,6 +97,9 @@ export async function tellParties(ctx: Context, trx: Db, news: News): Promise<vo
     if (words && side !== actor) {
       await tell(ctx, trx, order, side, words);
     }
+  }
+  if (action === 'accept' || action === 'decline') {
+    await settleBakerNotices(ctx, trx, order);
   }
   if (action === 'pay') {
     await mailReceipt(ctx, trx, order);

@@ -1,6 +1,6 @@
 import type { Side } from '@homebaker/domain';
 import { sql, type RawBuilder } from 'kysely';
-import { notify, type Notice } from '../notifications';
+import { notify, settleNotices, type Notice } from '../notifications';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import { announcement } from '../platform/live';
@@ -8,6 +8,8 @@ import { bakerUserIdOf, ownerOf } from './queries';
 import type { OrderRow } from './tables';
 
 export type Words = Pick<Notice, 'title' | 'body' | 'byEmail'> & Partial<Pick<Notice, 'kind'>>;
+
+const bakerLinkTo = (order: OrderRow): string => `/kitchen/orders/${order.id}`;
 
 /** Notifies one side, with a link to their own view. A baker never hears of an order that was not paid for. */
 export async function tell(
@@ -21,8 +23,13 @@ export async function tell(
     await notify(ctx, trx, { kind: 'orders', ...words, userId: order.buyerId, link: `/orders/${order.id}` });
   } else if (order.paymentId) {
     const userId = order.bakerUserId ?? (await bakerUserIdOf(trx, order));
-    await notify(ctx, trx, { ...words, kind: 'kitchen', userId, link: `/kitchen/orders/${order.id}` });
+    await notify(ctx, trx, { ...words, kind: 'kitchen', userId, link: bakerLinkTo(order) });
   }
+}
+
+/** An order that she has answered no longer counts on her bell. */
+export async function settleBakerNotices(ctx: Context, trx: Db, order: OrderRow): Promise<void> {
+  await settleNotices(ctx, trx, await bakerUserIdOf(trx, order), bakerLinkTo(order));
 }
 
 export const orderAnnouncement = (order: OrderRow): RawBuilder<unknown> =>

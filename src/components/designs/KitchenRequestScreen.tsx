@@ -78,8 +78,7 @@ function Request({ request }: { request: KitchenRequest }) {
       )}
       {takesQuotes(request) && request.suggestedAt === null && (
         <Notice tone="warning">
-          You have no open slot in the week before this cake is needed. Check your hours, days off and lead
-          time.
+          You have no open slot in the week before this cake is needed. Check your hours, days off and notice.
         </Notice>
       )}
       {quote && (

@@ -30,7 +30,11 @@ export default function KitchenRequestsScreen() {
           <EmptyState
             icon={Palette}
             title={when === 'active' ? 'No open requests' : 'No past requests'}
-            body="When a buyer near you designs a cake, it will appear here for you to quote."
+            body={
+              when === 'active'
+                ? 'When a buyer near you designs a cake, it will appear here for you to quote.'
+                : 'Requests are kept here once they are ordered, cancelled or expired.'
+            }
           />
         }
         renderItem={request => (

@@ -1,19 +1,16 @@
-import { ALLERGENS, formatDateTime, TEXT_LIMITS } from '@homebaker/domain';
+import { formatDateTime, readPrice, TEXT_LIMITS } from '@homebaker/domain';
 import type { KitchenRequest } from '@homebaker/domain/contract';
-import { useController } from 'react-hook-form';
-import { toggled } from '../../helpers/designChoices';
-import { capitalise } from '../../helpers/format';
+import { useController, useWatch } from 'react-hook-form';
+import { keptMinor } from '../../helpers/listingWords';
+import { useKitchen } from '../../hooks/useKitchen';
 import { useMoney } from '../../hooks/useMoney';
 import { useNow } from '../../hooks/useNow';
 import type { QuoteForm } from '../../hooks/useQuoteForm';
+import { AllergenField } from '../listings/AllergenField';
 import { Button } from '../ui/Button';
-import { Chips } from '../ui/Chips';
 import { DateTimeField } from '../ui/DateTimeField';
-import { Field } from '../ui/Field';
 import { FormField } from '../ui/FormField';
 import { Sheet } from '../ui/Sheet';
-
-const ALLERGEN_OPTIONS = ALLERGENS.map(value => ({ value, label: capitalise(value) }));
 
 export function QuoteSheet({ request, form }: { request: KitchenRequest; form: QuoteForm }) {
   const { control } = form;
@@ -22,8 +19,11 @@ export function QuoteSheet({ request, form }: { request: KitchenRequest; form: Q
   const now = useNow();
   const earliestAt = useController({ control, name: 'earliestAt' });
   const { field: allergens } = useController({ control, name: 'allergens' });
+  const price = readPrice(useWatch({ control, name: 'price' }));
+  const commission = useKitchen().data?.commissionBasisPoints;
   const priceHint = [
-    'For everything but delivery, before commission.',
+    'For everything but delivery.',
+    price.ok && commission !== undefined && `You keep ${money.price(keptMinor(price.value, commission))}.`,
     usualPriceMinor !== null && `Your cakes run about ${money.price(usualPriceMinor)} at this size.`,
     budgetMinor !== null && `The budget is ${money.price(budgetMinor)}.`,
   ];
@@ -46,14 +46,7 @@ export function QuoteSheet({ request, form }: { request: KitchenRequest; form: Q
         value={earliestAt.field.value}
         onChange={earliestAt.field.onChange}
       />
-      <Field label="Allergens it will contain">
-        <Chips
-          label="Allergens"
-          options={ALLERGEN_OPTIONS}
-          selected={allergens.value}
-          onPress={allergen => allergens.onChange(toggled(allergens.value, allergen))}
-        />
-      </Field>
+      <AllergenField value={allergens.value} onChange={allergens.onChange} />
       <FormField
         control={control}
         name="notes"

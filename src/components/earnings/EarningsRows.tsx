@@ -1,9 +1,11 @@
 import { formatDay, itemTitle, type PayoutStatus } from '@homebaker/domain';
 import type { OrderEarnings, OwnPayout } from '@homebaker/domain/contract';
 import { useState } from 'react';
-import { dotted, formatWhen } from '../../helpers/format';
+import { dotted, formatWhen, midSentence } from '../../helpers/format';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMoney } from '../../hooks/useMoney';
 import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Fact } from '../ui/Fact';
 import { Row, Stack } from '../ui/Layout';
@@ -32,13 +34,12 @@ function holdOf({ closedAt, closesAt, isDisputed, timeZone }: OrderEarnings, now
   if (isDisputed) {
     return 'Held during a dispute';
   }
-  return closedAt || !closesAt
-    ? null
-    : `Held until ${formatWhen(closesAt, timeZone, now).replace(/^To/, 'to')}`;
+  return closedAt || !closesAt ? null : `Held until ${midSentence(formatWhen(closesAt, timeZone, now))}`;
 }
 
 export function OrderEarningsRow({ order, now }: { order: OrderEarnings; now: number }) {
   const money = useMoney();
+  const navigation = useAppNavigation();
   const [isOpen, setOpen] = useState(false);
   const hold = holdOf(order, now);
   const lines: [string, number][] = [
@@ -64,6 +65,11 @@ export function OrderEarningsRow({ order, now }: { order: OrderEarnings; now: nu
             ([label, minor]) => minor !== 0 && <Fact key={label} label={label} value={money.exact(minor)} />,
           )}
           <Fact strong label="You earned" value={money.exact(order.earningsMinor)} />
+          <Button
+            variant="link"
+            label="See the order"
+            onPress={() => navigation.navigate('KitchenOrder', { id: order.id })}
+          />
         </Stack>
       )}
     </Card>

@@ -23,7 +23,7 @@ import { PagedList } from '../ui/PagedList';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { OrderEarningsRow, PayoutRow } from './EarningsRows';
-import { payableLabel } from './NextPayoutCard';
+import { Owed } from './NextPayoutCard';
 import { WeeklyChart } from './WeeklyChart';
 
 const LISTS = [
@@ -31,22 +31,23 @@ const LISTS = [
   { value: 'payouts', label: 'Payouts' },
 ] as const;
 
-function Balances({ earnings, now }: { earnings: Earnings; now: number }) {
+function Balances({ earnings }: { earnings: Earnings }) {
   const money = useMoney();
   const { payableMinor, heldMinor, inTransitMinor, paidMinor, hold } = earnings;
   return (
     <Card testID="balances">
-      <Stack gap="none">
-        <Text variant="small" colour="quiet">
-          {payableLabel(earnings, now)}
-        </Text>
-        <Text variant="figure">{money.exact(payableMinor)}</Text>
-      </Stack>
+      <Owed earnings={earnings} format={money.exact} />
       {hold && <Notice tone="warning">{hold}</Notice>}
       {payableMinor < 0 && (
         <Notice>A refund came after you were paid. It comes out of your next earnings.</Notice>
       )}
       <Stack gap="xs">
+        {!earnings.nextPayoutAt && payableMinor !== 0 && (
+          <Fact
+            label={payableMinor > 0 ? 'Ready to pay out' : 'To pay back'}
+            value={money.exact(payableMinor)}
+          />
+        )}
         <Fact label="Held" value={money.exact(heldMinor)} />
         {inTransitMinor > 0 && <Fact label="On its way" value={money.exact(inTransitMinor)} />}
         <Fact label="Paid so far" value={money.exact(paidMinor)} />
@@ -65,7 +66,7 @@ function Ledger({ earnings }: { earnings: Earnings }) {
   const payouts = useOwnPayoutsInfiniteQuery({ query: {} });
   const header = (
     <Stack>
-      <Balances earnings={earnings} now={now} />
+      <Balances earnings={earnings} />
       <WeeklyChart weeks={earnings.weeks} />
       <Chips label="What to list" options={LISTS} selected={list} onPress={setList} />
     </Stack>

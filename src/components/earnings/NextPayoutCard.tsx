@@ -1,5 +1,6 @@
 import { formatDay } from '@homebaker/domain';
 import type { Earnings } from '@homebaker/domain/contract';
+import { midSentence } from '../../helpers/format';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMoney } from '../../hooks/useMoney';
 import { useNow } from '../../hooks/useNow';
@@ -9,26 +10,33 @@ import { Row, Stack } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { SmallChart } from './WeeklyChart';
 
-export const payableLabel = ({ nextPayoutAt, timeZone }: Earnings, now: number): string =>
-  nextPayoutAt
-    ? `Next payout, ${formatDay(nextPayoutAt, timeZone, now).replace(/^To/, 'to')}`
-    : 'Ready to pay out';
+/** Her next payout or, until one is due, all that she is owed. */
+export function Owed({ earnings, format }: { earnings: Earnings; format(minor: number): string }) {
+  const now = useNow();
+  const { nextPayoutAt, payableMinor, heldMinor, timeZone } = earnings;
+  return (
+    <Stack gap="none">
+      <Text variant="small" colour="quiet">
+        {nextPayoutAt
+          ? `Next payout, ${midSentence(formatDay(nextPayoutAt, timeZone, now))}`
+          : 'Earned and not yet paid'}
+      </Text>
+      <Text variant="figure">{format(payableMinor + (nextPayoutAt ? 0 : heldMinor))}</Text>
+    </Stack>
+  );
+}
 
+/** Nothing until she has earned something. */
 export function NextPayoutCard() {
   const navigation = useAppNavigation();
   const money = useMoney();
-  const now = useNow();
   const { data: earnings } = useEarningsQuery();
-  return earnings ? (
+  return earnings &&
+    (earnings.payableMinor || earnings.heldMinor || earnings.inTransitMinor || earnings.paidMinor) ? (
     <Card onPress={() => navigation.navigate('Kitchen', { screen: 'Earnings' })}>
       <Row>
-        <Stack grow gap="none">
-          <Text variant="small" colour="quiet">
-            {earnings.nextPayoutAt ? payableLabel(earnings, now) : 'Earned and not yet paid'}
-          </Text>
-          <Text variant="figure">
-            {money.price(earnings.payableMinor + (earnings.nextPayoutAt ? 0 : earnings.heldMinor))}
-          </Text>
+        <Stack grow>
+          <Owed earnings={earnings} format={money.price} />
         </Stack>
         <SmallChart weeks={earnings.weeks} />
       </Row>

@@ -2,7 +2,15 @@ import { formatDay, fromWallClock, localDate } from '@homebaker/domain';
 import type { OwnKitchen } from '@homebaker/domain/contract';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Printer from 'lucide-react-native/icons/printer';
-import { bakeHeading, bakeTotals, printedBakeList, workload } from '../../helpers/bakeList';
+import {
+  bakeHeading,
+  bakeTotals,
+  printedBakeList,
+  whoseLine,
+  workload,
+  type BakeTotal,
+} from '../../helpers/bakeList';
+import { dotted } from '../../helpers/format';
 import { formatDate, shiftDate } from '../../helpers/kitchenDates';
 import type { ScreenProps } from '../../helpers/routes';
 import { useAction } from '../../hooks/useAction';
@@ -10,19 +18,35 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useKitchenDay } from '../../hooks/useKitchen';
 import { useNow } from '../../hooks/useNow';
 import { PRINT_LABEL, printPage } from '../../services/printing';
-import { OrderStatusBadge } from '../orders/OrderStatusBadge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { Columns } from '../ui/Columns';
 import { EmptyState } from '../ui/EmptyState';
-import { Fact } from '../ui/Fact';
-import { Row } from '../ui/Layout';
+import { Row, Stack } from '../ui/Layout';
 import { Loaded } from '../ui/Loaded';
 import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { MakingNotes } from './MakingNotes';
+import { KitchenStatusBadge } from './OrderFlags';
 import { Pager } from './Pager';
 import { WithKitchen } from './WithKitchen';
+
+function Total({ name, recipe, amount, of }: BakeTotal) {
+  return (
+    <Stack accessible gap="none">
+      <Row gap="md" align="flex-start">
+        <Stack grow>
+          <Text variant="strong">{name}</Text>
+        </Stack>
+        <Text variant="strong">{amount}</Text>
+      </Row>
+      <Text variant="small" colour="quiet">
+        {dotted(of, recipe)}
+      </Text>
+    </Stack>
+  );
+}
 
 function BakeList({ kitchen, chosen }: { kitchen: OwnKitchen; chosen?: string }) {
   const navigation = useAppNavigation();
@@ -37,6 +61,7 @@ function BakeList({ kitchen, chosen }: { kitchen: OwnKitchen; chosen?: string })
   return (
     <Screen
       title="Bake list"
+      split
       onRefresh={day.refetch}
       footer={orders.length > 0 && <Button icon={Printer} label={PRINT_LABEL} onPress={print.run} />}
     >
@@ -54,33 +79,45 @@ function BakeList({ kitchen, chosen }: { kitchen: OwnKitchen; chosen?: string })
               body="Orders for this day will be totalled here."
             />
           ) : (
-            <>
-              <Section
-                title="Totals"
-                aside={
-                  <Text variant="small" colour="quiet">
-                    {workload(orders)}
-                  </Text>
-                }
-              >
-                <Card>
-                  {bakeTotals(orders).map(({ what, amount }) => (
-                    <Fact key={what} strong label={what} value={amount} />
-                  ))}
-                </Card>
-              </Section>
-              <Section title="In time order">
-                {orders.map(order => (
-                  <Card key={order.id} onPress={() => navigation.navigate('KitchenOrder', { id: order.id })}>
-                    <Row spread wrap>
-                      <Text variant="strong">{bakeHeading(order)}</Text>
-                      <OrderStatusBadge status={order.status} />
-                    </Row>
-                    <MakingNotes order={order} />
+            <Columns
+              first={
+                <Section
+                  title="Totals"
+                  aside={
+                    <Text variant="small" colour="quiet">
+                      {workload(orders)}
+                    </Text>
+                  }
+                >
+                  <Card>
+                    {bakeTotals(orders).map(total => (
+                      <Total key={dotted(total.name, total.recipe)} {...total} />
+                    ))}
                   </Card>
-                ))}
-              </Section>
-            </>
+                </Section>
+              }
+              second={
+                <Section title="In time order">
+                  {orders.map(order => (
+                    <Card
+                      key={order.id}
+                      onPress={() => navigation.navigate('KitchenOrder', { id: order.id })}
+                    >
+                      <Stack gap="none">
+                        <Row spread wrap>
+                          <Text variant="strong">{bakeHeading(order)}</Text>
+                          <KitchenStatusBadge order={order} />
+                        </Row>
+                        <Text variant="small" colour="quiet">
+                          {whoseLine(order)}
+                        </Text>
+                      </Stack>
+                      <MakingNotes order={order} />
+                    </Card>
+                  ))}
+                </Section>
+              }
+            />
           )
         }
       </Loaded>

@@ -8,6 +8,7 @@ import { useKitchenChange } from '../../hooks/useKitchenChange';
 import { useNow } from '../../hooks/useNow';
 import { useKitchenMonthQuery } from '../../stores/kitchenOrdersApi';
 import { Card } from '../ui/Card';
+import { Columns } from '../ui/Columns';
 import { Stack } from '../ui/Layout';
 import { LinkRow } from '../ui/LinkRow';
 import { Loaded } from '../ui/Loaded';
@@ -30,38 +31,67 @@ function Calendar({ kitchen }: { kitchen: OwnKitchen }) {
   const month = useKitchenMonthQuery({ params: { date: formatDate(date, 'YYYY-MM-01') } });
   const change = useKitchenChange();
   const day = month.currentData?.items.find(each => each.date === date);
+  const hasLimit = kitchen.dailyCap !== null;
   const otherDaysOff = kitchen.daysOff.filter(each => each !== date);
   return (
-    <Screen title={TITLE} onRefresh={month.refetch}>
-      <CapacityCard kitchen={kitchen} change={change} />
-      <Pager
-        unit="month"
-        title={formatDate(date, 'MMMM YYYY')}
-        onMove={by => setDate(shiftDate(date, by, 'month'))}
+    <Screen title={TITLE} split onRefresh={month.refetch}>
+      <Columns
+        first={
+          <>
+            {' '}
+            <Card>
+              <Toggle
+                label="Pause new orders"
+                hint="Orders already taken stay."
+                value={kitchen.paused}
+                disabled={change.busy}
+                onChange={paused => change.save({ paused })}
+              />
+            </Card>
+            <Pager
+              unit="month"
+              title={formatDate(date, 'MMMM YYYY')}
+              onMove={by => setDate(shiftDate(date, by, 'month'))}
+            />
+            <Loaded query={{ ...month, data: month.currentData }}>
+              {({ items }) => (
+                <MonthGrid
+                  days={items}
+                  hasLimit={hasLimit}
+                  today={today}
+                  selected={date}
+                  onSelect={setDate}
+                />
+              )}
+            </Loaded>
+          </>
+        }
+        second={
+          <>
+            <Card>
+              <Stack gap="none">
+                <Text variant="heading">{formatDate(date, 'dddd D MMMM')}</Text>
+                <Text colour="quiet">{day && describeDay(day, hasLimit)}</Text>
+              </Stack>
+              {date >= today && (
+                <Toggle
+                  label="Day off"
+                  value={kitchen.daysOff.includes(date)}
+                  disabled={change.busy}
+                  onChange={off => change.save({ daysOff: off ? [...otherDaysOff, date] : otherDaysOff })}
+                />
+              )}
+              <LinkRow
+                icon={ClipboardList}
+                label="Bake list"
+                onPress={() => navigation.navigate('BakeList', { date })}
+              />
+            </Card>
+            <CapacityCard kitchen={kitchen} change={change} />
+            <FeedCard url={kitchen.calendarUrl} />
+          </>
+        }
       />
-      <Loaded query={{ ...month, data: month.currentData }}>
-        {({ items }) => <MonthGrid days={items} today={today} selected={date} onSelect={setDate} />}
-      </Loaded>
-      <Card>
-        <Stack gap="none">
-          <Text variant="heading">{formatDate(date, 'dddd D MMMM')}</Text>
-          <Text colour="quiet">{day && describeDay(day)}</Text>
-        </Stack>
-        {date >= today && (
-          <Toggle
-            label="Day off"
-            value={kitchen.daysOff.includes(date)}
-            disabled={change.busy}
-            onChange={off => change.save({ daysOff: off ? [...otherDaysOff, date] : otherDaysOff })}
-          />
-        )}
-        <LinkRow
-          icon={ClipboardList}
-          label="Bake list"
-          onPress={() => navigation.navigate('BakeList', { date })}
-        />
-      </Card>
-      <FeedCard url={kitchen.calendarUrl} />
       <OrdersWarning change={change} />
     </Screen>
   );

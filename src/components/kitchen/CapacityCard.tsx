@@ -9,19 +9,12 @@ import { Toggle } from '../ui/Toggle';
 const FIRST_CAP = 4;
 
 export function CapacityCard({ kitchen, change }: { kitchen: OwnKitchen; change: KitchenChange }) {
-  const { paused, dailyCap } = kitchen;
+  const { dailyCap } = kitchen;
   return (
     <Card>
       <Toggle
-        label="Pause new orders"
-        hint="Buyers do not see you. Orders already taken stay."
-        value={paused}
-        disabled={change.busy}
-        onChange={on => change.save({ paused: on })}
-      />
-      <Toggle
         label="Limit orders a day"
-        hint={`With or without it, at most ${ORDERS_PER_SLOT} an hour.`}
+        hint={`No hour ever takes more than ${ORDERS_PER_SLOT}.`}
         value={dailyCap !== null}
         disabled={change.busy}
         onChange={on => change.save({ dailyCap: on ? FIRST_CAP : null })}

@@ -33,11 +33,16 @@ export function HandoverCard({ order }: { order: KitchenOrder }) {
       </Stack>
       {order.buyerName ? <Fact label="Buyer" value={order.buyerName} /> : null}
       {order.recipientName ? <Fact label="For" value={order.recipientName} /> : null}
-      {order.isSurprise && (
+      {isLive && order.isSurprise && (
         <Notice tone="accent" icon={Gift}>
           It is a surprise. Call the buyer first, never the recipient.
         </Notice>
       )}
+      {isLive && !order.isSurprise && order.recipientName ? (
+        <Text variant="small" colour="quiet">
+          Call rings the recipient, if the buyer gave a number. Message reaches the buyer.
+        </Text>
+      ) : null}
       {order.status === 'placed' && <Notice>Contact details appear once you accept.</Notice>}
       <Row wrap>
         <MessageButton orderId={order.id} />

@@ -1,9 +1,8 @@
 import { isFinal, itemTitle } from '@homebaker/domain';
 import type { KitchenOrder } from '@homebaker/domain/contract';
-import { handoverLine } from '../../helpers/bakeList';
+import { handoverLine, isUncollected, whoseLine } from '../../helpers/bakeList';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMoney } from '../../hooks/useMoney';
-import { OrderStatusBadge } from '../orders/OrderStatusBadge';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Row, Stack } from '../ui/Layout';
@@ -11,6 +10,7 @@ import { PictureTile } from '../ui/PictureTile';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { NextStep } from './NextStep';
+import { KitchenStatusBadge } from './OrderFlags';
 
 export function KitchenOrderRow({ order, now }: { order: KitchenOrder; now: number }) {
   const navigation = useAppNavigation();
@@ -20,25 +20,32 @@ export function KitchenOrderRow({ order, now }: { order: KitchenOrder; now: numb
   return (
     <Card testID={`order-${order.id}`}>
       <Touchable onPress={() => navigation.navigate('KitchenOrder', { id: order.id })}>
-        <Row gap="md">
+        <Row gap="md" align="flex-start">
           {first && <PictureTile picture={first.picture} width={64} />}
           <Stack grow gap="none">
             <Text variant="strong" numberOfLines={2}>
               {order.items.map(itemTitle).join(' + ')}
             </Text>
-            <Text variant="small" colour="quiet">
-              {handoverLine(order, now)}
+            <Text variant="small">{handoverLine(order, now)}</Text>
+            <Text variant="small" colour="quiet" numberOfLines={2}>
+              {whoseLine(order)}
             </Text>
-            {first?.message ? <Text variant="small">“{first.message}”</Text> : null}
+            {first?.message ? (
+              <Text variant="small" colour="quiet">
+                “{first.message}”
+              </Text>
+            ) : null}
           </Stack>
         </Row>
       </Touchable>
       <Row spread>
         <Row grow wrap gap="xs">
-          <OrderStatusBadge status={order.status} />
+          <KitchenStatusBadge order={order} />
           {isLive && order.allergyNote ? <Badge tone="warning" label="Allergy" /> : null}
           {isLive && order.proposedBy === 'buyer' && <Badge tone="accent" label="Asks for another time" />}
-          {isLive && Date.parse(order.slotEnd) < now && <Badge tone="danger" label="Overdue" />}
+          {isLive && Date.parse(order.slotEnd) < now && (
+            <Badge tone="danger" label={isUncollected(order, now) ? 'Not collected' : 'Overdue'} />
+          )}
         </Row>
         {isLive ? (
           <NextStep order={order} inRow />

@@ -1,16 +1,17 @@
 import { canRunLate, isFinal } from '@homebaker/domain';
 import type { KitchenOrder } from '@homebaker/domain/contract';
-import { formatSlot, formatWhen } from '../../helpers/format';
+import { isBaked, isUncollected } from '../../helpers/bakeList';
+import { formatSlot, formatWhen, midSentence } from '../../helpers/format';
 import type { ScreenProps } from '../../helpers/routes';
 import { useKitchenOrder } from '../../hooks/useKitchen';
 import { useMoney } from '../../hooks/useMoney';
 import { useNow } from '../../hooks/useNow';
 import { OrderDesign } from '../designs/OrderDesign';
 import { DisputePanel } from '../disputes/DisputePanel';
-import { OrderStatusBadge } from '../orders/OrderStatusBadge';
 import { SlotChange } from '../orders/SlotChange';
 import { Timeline } from '../orders/Timeline';
 import { Card } from '../ui/Card';
+import { Columns } from '../ui/Columns';
 import { Fact } from '../ui/Fact';
 import { Row, Stack } from '../ui/Layout';
 import { Loaded } from '../ui/Loaded';
@@ -20,10 +21,17 @@ import { Text } from '../ui/Text';
 import { HandoverCard } from './HandoverCard';
 import { MakingNotes } from './MakingNotes';
 import { NextStep, nextStepOf } from './NextStep';
-import { AnswerCountdown } from './OrderFlags';
+import { AnswerCountdown, KitchenStatusBadge } from './OrderFlags';
 import { ReadyPhoto } from './ReadyPhoto';
 import { RunningLate } from './RunningLate';
 import { TurnDown } from './TurnDown';
+
+function deductionLabel({ totalMinor, commissionMinor, earningsMinor }: KitchenOrder): string {
+  if (earningsMinor === totalMinor - commissionMinor) {
+    return 'Commission';
+  }
+  return earningsMinor === 0 ? 'Returned to the buyer' : 'Commission and refunds';
+}
 
 function MoneyCard({ order }: { order: KitchenOrder }) {
   const money = useMoney();
@@ -33,16 +41,61 @@ function MoneyCard({ order }: { order: KitchenOrder }) {
       {order.deliveryFeeMinor > 0 && (
         <Fact label="Delivery fee" value={money.exact(order.deliveryFeeMinor)} />
       )}
-      <Fact
-        label={isFinal(order.status) ? 'Commission and refunds' : 'Commission'}
-        value={money.exact(order.earningsMinor - order.totalMinor)}
-      />
+      <Fact label={deductionLabel(order)} value={money.exact(order.earningsMinor - order.totalMinor)} />
       <Fact
         strong
         label={isFinal(order.status) ? 'You earned' : 'You earn'}
         value={money.exact(order.earningsMinor)}
       />
     </Card>
+  );
+}
+
+/** What to make and when, under whatever needs her first. */
+function Job({ order, now }: { order: KitchenOrder; now: number }) {
+  return (
+    <>
+      <Stack gap="xs">
+        <Row spread>
+          <KitchenStatusBadge order={order} />
+          <AnswerCountdown order={order} />
+        </Row>
+        <Text variant="title">{formatSlot(order, now)}</Text>
+      </Stack>
+      {order.status === 'accepted' && !nextStepOf(order) && (
+        <Notice>{`You can start baking from ${midSentence(formatWhen(order.bakingOpensAt, order.timeZone, now))}. The buyer can cancel until you do.`}</Notice>
+      )}
+      {isUncollected(order, now) && (
+        <Notice tone="warning">
+          Nobody has come? Call or message the buyer, and do not cancel: that refunds everything. Our team
+          steps in two hours after the slot, and can close the order with your pay in full.
+        </Notice>
+      )}
+      <DisputePanel orderId={order.id} side="baker" />
+      {order.proposedBy === 'buyer' && <SlotChange orderId={order.id} />}
+      {/* Once it is baked, the door matters more than the recipe. */}
+      {isBaked(order) && <HandoverCard order={order} />}
+      <Card>
+        <MakingNotes order={order} />
+      </Card>
+      <OrderDesign order={order} />
+      <ReadyPhoto order={order} />
+    </>
+  );
+}
+
+function Arrangements({ order }: { order: KitchenOrder }) {
+  return (
+    <>
+      {!isBaked(order) && <HandoverCard order={order} />}
+      {order.proposedBy !== 'buyer' && <SlotChange orderId={order.id} />}
+      {canRunLate(order.status) && <RunningLate order={order} />}
+      <MoneyCard order={order} />
+      <Timeline order={order} />
+      {order.status !== 'placed' && order.actions.includes('call_off') && (
+        <TurnDown order={order} action="call_off" />
+      )}
+    </>
   );
 }
 
@@ -53,6 +106,7 @@ export default function KitchenOrderScreen({ route }: ScreenProps<'KitchenOrder'
   return (
     <Screen
       title={loaded ? `Order ${loaded.number}` : 'Order'}
+      split
       onRefresh={query.refetch}
       footer={
         loaded &&
@@ -65,34 +119,7 @@ export default function KitchenOrderScreen({ route }: ScreenProps<'KitchenOrder'
       }
     >
       <Loaded query={query}>
-        {order => (
-          <>
-            <Stack gap="xs">
-              <Row spread>
-                <OrderStatusBadge status={order.status} />
-                <AnswerCountdown order={order} />
-              </Row>
-              <Text variant="title">{formatSlot(order, now)}</Text>
-            </Stack>
-            {order.status === 'accepted' && !nextStepOf(order) && (
-              <Notice>{`Baking opens ${formatWhen(order.bakingOpensAt, order.timeZone, now)}.`}</Notice>
-            )}
-            <DisputePanel orderId={order.id} side="baker" />
-            <Card>
-              <MakingNotes order={order} />
-            </Card>
-            <OrderDesign order={order} />
-            <ReadyPhoto order={order} />
-            <HandoverCard order={order} />
-            <SlotChange orderId={order.id} />
-            {canRunLate(order.status) && <RunningLate order={order} />}
-            <MoneyCard order={order} />
-            <Timeline order={order} />
-            {order.status !== 'placed' && order.actions.includes('call_off') && (
-              <TurnDown order={order} action="call_off" />
-            )}
-          </>
-        )}
+        {order => <Columns first={<Job order={order} now={now} />} second={<Arrangements order={order} />} />}
       </Loaded>
     </Screen>
   );

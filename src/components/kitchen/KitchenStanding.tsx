@@ -1,9 +1,12 @@
+import { plural } from '@homebaker/domain';
 import type { OwnKitchen } from '@homebaker/domain/contract';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useKitchenChange } from '../../hooks/useKitchenChange';
 import { useApplyAgainMutation } from '../../stores/kitchenApi';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { Row, Stack } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
@@ -18,6 +21,7 @@ export function KitchenStanding({ kitchen }: { kitchen: OwnKitchen }) {
   const navigation = useAppNavigation();
   const [applyAgain] = useApplyAgainMutation();
   const reapply = useAction(() => applyAgain().unwrap());
+  const change = useKitchenChange();
   const addListing = (
     <Button label="Add what you bake" onPress={() => navigation.navigate('KitchenCatalogue')} />
   );
@@ -28,9 +32,20 @@ export function KitchenStanding({ kitchen }: { kitchen: OwnKitchen }) {
         <Card highlighted>
           <Text variant="heading">We have your application</Text>
           {NEXT.map((step, index) => (
-            <Text key={step}>{`${index + 1}. ${step}`}</Text>
+            <Row key={step} align="flex-start">
+              <Text variant="strong" colour="accent">
+                {index + 1}
+              </Text>
+              <Stack grow>
+                <Text>{step}</Text>
+              </Stack>
+            </Row>
           ))}
-          <Text colour="quiet">You can set your prices while you wait.</Text>
+          <Text colour="quiet">
+            {kitchen.activeListings > 0
+              ? `You have ${plural(kitchen.activeListings, 'listing')} ready, and can add more while you wait.`
+              : 'You can set your prices while you wait.'}
+          </Text>
           {addListing}
         </Card>
       );
@@ -67,6 +82,13 @@ export function KitchenStanding({ kitchen }: { kitchen: OwnKitchen }) {
             </Text>
             {addListing}
           </Card>
+        );
+      }
+      if (kitchen.paused) {
+        return (
+          <Notice tone="warning" action={{ label: 'Resume', run: () => void change.save({ paused: false }) }}>
+            Buyers cannot order from you while you are paused.
+          </Notice>
         );
       }
       return kitchen.activeListings === 0 ? (

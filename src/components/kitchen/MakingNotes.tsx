@@ -1,5 +1,5 @@
 import type { KitchenOrder } from '@homebaker/domain/contract';
-import { allergenLine } from '../../helpers/bakeList';
+import { containsWords } from '../../helpers/catalogueWords';
 import { OrderItemRow } from '../orders/OrderItemRow';
 import { Stack } from '../ui/Layout';
 import { Text } from '../ui/Text';
@@ -14,7 +14,7 @@ export function MakingNotes({ order }: { order: KitchenOrder }) {
         <Stack key={index} gap="xs">
           <OrderItemRow item={item} />
           <Text variant="small" colour="quiet">
-            {allergenLine(item)}
+            {containsWords(item.allergens, item.eggless)}
           </Text>
         </Stack>
       ))}

@@ -8,30 +8,37 @@ import { Text } from '../ui/Text';
 import { makeStyles, radius, space } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 
-export function describeDay({ orders, capacity }: CalendarDay): string {
+/** Without a daily limit, capacity is three an hour: a number that means nothing to her until it is reached. */
+export function describeDay({ orders, capacity }: CalendarDay, hasLimit: boolean): string {
   if (capacity === 0) {
     return orders > 0 ? `Closed, with ${plural(orders, 'order')} to make` : 'Closed';
   }
-  return orders >= capacity
-    ? `Full, with ${plural(orders, 'order')}`
-    : `${orders} of ${capacity} places taken`;
+  if (orders >= capacity) {
+    return `Full, with ${plural(orders, 'order')}`;
+  }
+  const taken = orders > 0 ? plural(orders, 'order') : 'No orders';
+  return hasLimit ? `${taken}, with room for ${capacity - orders}` : taken;
 }
 
-function shortLoad({ orders, capacity }: CalendarDay): string {
+function shortLoad({ orders, capacity }: CalendarDay, hasLimit: boolean): string {
   if (capacity === 0) {
-    return orders > 0 ? `Off ${orders}` : 'Off';
+    return orders > 0 ? `Off ×${orders}` : 'Off';
   }
-  return orders >= capacity ? 'Full' : orders > 0 ? `${orders}/${capacity}` : ' ';
+  if (orders >= capacity) {
+    return 'Full';
+  }
+  return orders === 0 ? ' ' : hasLimit ? `${orders}/${capacity}` : `×${orders}`;
 }
 
 interface Props {
   days: CalendarDay[];
+  hasLimit: boolean;
   today: string;
   selected: string;
   onSelect(date: string): void;
 }
 
-export function MonthGrid({ days, today, selected, onSelect }: Props) {
+export function MonthGrid({ days, hasLimit, today, selected, onSelect }: Props) {
   const styles = useStyles();
   const blanks = Number(formatDate(days[0]?.date ?? today, 'E')) - 1;
   return (
@@ -53,7 +60,7 @@ export function MonthGrid({ days, today, selected, onSelect }: Props) {
             key={day.date}
             role="radio"
             aria-checked={day.date === selected}
-            aria-label={`${formatDate(day.date, 'dddd D MMMM')}: ${describeDay(day)}`}
+            aria-label={`${formatDate(day.date, 'dddd D MMMM')}: ${describeDay(day, hasLimit)}`}
             onPress={() => onSelect(day.date)}
             style={styles.column}
           >
@@ -73,7 +80,7 @@ export function MonthGrid({ days, today, selected, onSelect }: Props) {
                 {formatDate(day.date, 'D')}
               </Text>
               <Text variant="small" colour="quiet" numberOfLines={1} style={styles.load}>
-                {shortLoad(day)}
+                {shortLoad(day, hasLimit)}
               </Text>
             </View>
           </Touchable>

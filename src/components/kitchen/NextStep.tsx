@@ -11,7 +11,7 @@ const STEPS = [
   { action: 'start_baking', label: 'Start baking' },
   { action: 'mark_ready', label: 'Mark ready' },
   { action: 'send_out', label: 'Out for delivery' },
-  { action: 'deliver', label: 'Completed' },
+  { action: 'deliver', label: 'Mark delivered' },
   { action: 'hand_over', label: 'Picked up' },
 ] as const satisfies { action: BakerStep['action']; label: string }[];
 
@@ -24,7 +24,7 @@ function PickupSheet({ order, onClose }: { order: KitchenOrder; onClose(): void 
   const complete = () => step.run({ action: 'hand_over', code });
   return (
     <Sheet title="Ask for the pick-up code" onClose={onClose}>
-      <Text colour="quiet">{`The buyer has six digits on order ${order.number}.`}</Text>
+      <Text colour="quiet">{`${order.buyerName || 'The buyer'} has six digits on order ${order.number}.`}</Text>
       <TextField
         label="Pick-up code"
         inputMode="numeric"

@@ -1,11 +1,14 @@
 import { plural } from '@homebaker/domain';
+import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import Landmark from 'lucide-react-native/icons/landmark';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Star from 'lucide-react-native/icons/star';
 import Store from 'lucide-react-native/icons/store';
+import User from 'lucide-react-native/icons/user';
 import { formatRating } from '../../helpers/format';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useKitchen } from '../../hooks/useKitchen';
@@ -65,6 +68,22 @@ export default function SettingsScreen() {
                 label="Bank account"
                 detail={bankAccount ? `${bankAccount.bankName} ••${bankAccount.lastDigits}` : 'None yet'}
                 onPress={() => navigation.navigate('KitchenBank')}
+              />
+            </Card>
+            <Card>
+              <LinkRow
+                icon={Bell}
+                label="Notification settings"
+                onPress={() => navigation.navigate('NotificationSettings')}
+              />
+              <LinkRow icon={LifeBuoy} label="Help" onPress={() => navigation.navigate('Help')} />
+              <LinkRow
+                icon={User}
+                label="My account"
+                detail="On the buying side: your profile, data and sign-out"
+                onPress={() =>
+                  navigation.reset({ routes: [{ name: 'Buyer', params: { screen: 'Account' } }] })
+                }
               />
             </Card>
           </>

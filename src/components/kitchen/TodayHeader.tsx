@@ -13,6 +13,9 @@ import { space, TOUCH_TARGET, type Tone } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 
 function standingOf(kitchen: OwnKitchen, now: number): { label: string; tone: Tone } {
+  if (kitchen.status === 'pending') {
+    return { label: 'Being checked', tone: 'warning' };
+  }
   if (kitchen.status !== 'approved' || kitchen.activeListings === 0 || !kitchen.cityIsLive) {
     return { label: 'Not open', tone: 'neutral' };
   }

@@ -1,7 +1,9 @@
+import { formatDay, localDate } from '@homebaker/domain';
 import type { KitchenOrder } from '@homebaker/domain/contract';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { splitAgenda, workload } from '../../helpers/bakeList';
+import { midSentence } from '../../helpers/format';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAgenda, useKitchen } from '../../hooks/useKitchen';
 import { useNow } from '../../hooks/useNow';
@@ -19,6 +21,7 @@ import { KitchenOrderRow } from './KitchenOrderRow';
 import { KitchenStanding } from './KitchenStanding';
 import { NewOrderCard } from './NewOrderCard';
 import { TodayHeader } from './TodayHeader';
+import { WaitingCard } from './WaitingCard';
 
 function OrderSection({ title, orders, now }: { title: string; orders: KitchenOrder[]; now: number }) {
   return orders.length === 0 ? null : (
@@ -37,6 +40,21 @@ function OrderSection({ title, orders, now }: { title: string; orders: KitchenOr
   );
 }
 
+/** Opens on the day of the next order that she has to make. */
+function BakeListLink({ next: { slotStart, timeZone }, now }: { next: KitchenOrder; now: number }) {
+  const navigation = useAppNavigation();
+  return (
+    <Card>
+      <LinkRow
+        icon={ClipboardList}
+        label="Bake list"
+        detail={`Totals and allergens for ${midSentence(formatDay(slotStart, timeZone, now))}`}
+        onPress={() => navigation.navigate('BakeList', { date: localDate(slotStart, timeZone) })}
+      />
+    </Card>
+  );
+}
+
 export default function TodayScreen() {
   const navigation = useAppNavigation();
   const now = useNow();
@@ -49,24 +67,18 @@ export default function TodayScreen() {
       {kitchen && <KitchenStanding kitchen={kitchen} />}
       <PushPrompt />
       <Loaded query={agenda}>
-        {({ items, hasMore }) => {
-          const { fresh, due, later } = splitAgenda(items, now);
+        {({ items, hasMore, waiting }) => {
+          const { fresh, baked, due, later } = splitAgenda(items, now);
+          const [next] = [...due, ...later];
           return (
             <>
               {fresh.map(order => (
                 <NewOrderCard key={order.id} order={order} now={now} />
               ))}
+              <WaitingCard {...waiting} />
+              <OrderSection title="To hand over" orders={baked} now={now} />
               <OrderSection title="To bake" orders={due} now={now} />
-              {items.length > 0 && (
-                <Card>
-                  <LinkRow
-                    icon={ClipboardList}
-                    label="Bake list"
-                    detail={due.length > 0 ? 'Totals, messages and allergens' : 'Nothing to bake today'}
-                    onPress={() => navigation.navigate('BakeList')}
-                  />
-                </Card>
-              )}
+              {next && <BakeListLink next={next} now={now} />}
               <OrderSection title="Coming up" orders={later} now={now} />
               {hasMore && <Notice>These are the soonest. The Orders tab has them all.</Notice>}
               {items.length === 0 && isOpen && (
@@ -81,7 +93,7 @@ export default function TodayScreen() {
           );
         }}
       </Loaded>
-      {isOpen && <NextPayoutCard />}
+      <NextPayoutCard />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useMoney } from '../../hooks/useMoney';
 import { useOrderStep } from '../../hooks/useOrderStep';
 import { Button } from '../ui/Button';
-import { Chips } from '../ui/Chips';
+import { Chips, type Option } from '../ui/Chips';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
@@ -14,18 +14,21 @@ const WORDS = {
   call_off: { open: 'Cancel order', title: 'Cancel this order?', confirm: 'Cancel and refund' },
 };
 
-const REASONS = [
-  'I am fully booked',
-  'I am out of ingredients',
-  'I cannot make it safe for the allergy',
-  'I am unwell',
-].map(reason => ({ value: reason, label: reason }));
+const reasonsFor = ({ allergyNote }: KitchenOrder): Option<string>[] =>
+  [
+    'I am fully booked',
+    'I am out of ingredients',
+    'I am unwell',
+    ...(allergyNote ? ['I cannot make it safe for the allergy'] : []),
+  ].map(reason => ({ value: reason, label: reason }));
 
 /** Declines a new order or cancels an accepted one. The buyer gets everything back and reads the reason. */
 export function TurnDown({ order, action }: { order: KitchenOrder; action: keyof typeof WORDS }) {
   const money = useMoney();
   const [isOpen, setOpen] = useState(false);
   const [reason, setReason] = useState('');
+  const [isBlankRefused, setBlankRefused] = useState(false);
+  const isBlank = reason.trim() === '';
   const step = useOrderStep(order, () => setOpen(false));
   const words = WORDS[action];
   return (
@@ -38,20 +41,20 @@ export function TurnDown({ order, action }: { order: KitchenOrder; action: keyof
       {isOpen && (
         <Sheet title={words.title} onClose={() => setOpen(false)}>
           <Text colour="quiet">{`The buyer gets all ${money.price(order.totalMinor)} back and reads your reason.`}</Text>
-          <Chips label="Common reasons" options={REASONS} selected={reason} onPress={setReason} />
+          <Chips label="Common reasons" options={reasonsFor(order)} selected={reason} onPress={setReason} />
           <TextField
             label="Reason"
             multiline
             maxCharacters={TEXT_LIMITS.note}
             value={reason}
-            error={step.refusal}
+            error={isBlankRefused && isBlank ? 'Choose a reason, or write your own.' : step.refusal}
             onChangeText={setReason}
           />
           <Button
             variant="danger"
             label={words.confirm}
             busy={step.busy}
-            onPress={() => step.run({ action, reason })}
+            onPress={() => (isBlank ? setBlankRefused(true) : step.run({ action, reason }))}
           />
         </Sheet>
       )}

@@ -1,7 +1,9 @@
 import Cake from 'lucide-react-native/icons/cake';
+import Check from 'lucide-react-native/icons/check';
 import { unitOf } from '../../helpers/listingWords';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useShelfQuery } from '../../stores/kitchenApi';
+import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { Row, Stack } from '../ui/Layout';
@@ -19,15 +21,14 @@ export default function CatalogueScreen() {
       <Loaded query={shelf}>
         {({ items }) => (
           <ShelfList
-            items={items.filter(item => !item.listing)}
+            items={[
+              ...items.filter(item => !item.listing),
+              ...items.filter(item => item.listing && item.isOnSale),
+            ]}
             onRefresh={shelf.refetch}
             searchLabel="Search the catalogue"
             empty={
-              <EmptyState
-                icon={Cake}
-                title="You list the whole catalogue"
-                body="New products will appear here."
-              />
+              <EmptyState icon={Cake} title="The catalogue is empty" body="New products will appear here." />
             }
             renderItem={item => (
               <Card onPress={() => navigation.navigate('KitchenListing', { id: item.id })}>
@@ -39,6 +40,7 @@ export default function CatalogueScreen() {
                       variant="small"
                       colour="quiet"
                     >{`${item.categoryName} · by the ${unitOf(item)}`}</Text>
+                    {item.listing && <Badge icon={Check} label="In your listings" />}
                   </Stack>
                 </Row>
               </Card>

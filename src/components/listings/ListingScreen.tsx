@@ -1,9 +1,8 @@
-import { ALLERGENS, KITCHEN_LIMITS, plural, readPrice } from '@homebaker/domain';
+import { KITCHEN_LIMITS, plural, readPrice } from '@homebaker/domain';
 import type { OwnKitchen, ShelfItem } from '@homebaker/domain/contract';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { capitalise } from '../../helpers/format';
 import { keptMinor, unitOf } from '../../helpers/listingWords';
 import type { ScreenProps } from '../../helpers/routes';
 import { useListingForm } from '../../hooks/useListingForm';
@@ -14,18 +13,16 @@ import { Awaiting, WithKitchen } from '../kitchen/WithKitchen';
 import { PhotoField } from '../photos/PhotoField';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Chips } from '../ui/Chips';
 import { EmptyState } from '../ui/EmptyState';
-import { Field } from '../ui/Field';
 import { FormField } from '../ui/FormField';
 import { Row, Stack } from '../ui/Layout';
 import { PictureTile } from '../ui/PictureTile';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { Toggle } from '../ui/Toggle';
+import { AllergenField } from './AllergenField';
 
 const TITLE = 'Listing';
-const ALLERGEN_OPTIONS = ALLERGENS.map(value => ({ value, label: capitalise(value) }));
 
 function Listing({ item, kitchen }: { item: ShelfItem; kitchen: OwnKitchen }) {
   const money = useMoney();
@@ -44,7 +41,7 @@ function Listing({ item, kitchen }: { item: ShelfItem; kitchen: OwnKitchen }) {
       <Row gap="md">
         <PictureTile picture={item.picture} width={88} />
         <Stack grow gap="none">
-          <Text variant="title">{item.name}</Text>
+          <Text variant="heading">{item.name}</Text>
           <Text colour="quiet">{item.categoryName}</Text>
         </Stack>
       </Row>
@@ -69,21 +66,7 @@ function Listing({ item, kitchen }: { item: ShelfItem; kitchen: OwnKitchen }) {
           </Stack>
         </Row>
       )}
-      <Field
-        label="Your recipe contains"
-        hint="Buyers rely on this. They are also told that home kitchens may carry traces."
-      >
-        <Chips
-          label="Allergens"
-          options={ALLERGEN_OPTIONS}
-          selected={allergens.value}
-          onPress={pressed =>
-            allergens.onChange(
-              ALLERGENS.filter(each => allergens.value.includes(each) !== (each === pressed)),
-            )
-          }
-        />
-      </Field>
+      <AllergenField value={allergens.value} onChange={allergens.onChange} />
       <PhotoField
         label="Your own photos"
         max={KITCHEN_LIMITS.photos}

@@ -29,6 +29,7 @@ function ListingCard({ item, commission }: { item: Listed; commission: number | 
     switchListing({ params: { id: item.id }, body: { active } }).unwrap(),
   );
   const { priceMinor, minGrams, maxGrams, active } = item.listing;
+  const state = active ? 'On sale' : 'Switched off';
   return (
     <Card testID={`listing-${item.id}`}>
       <Touchable onPress={() => navigation.navigate('KitchenListing', { id: item.id })}>
@@ -45,7 +46,8 @@ function ListingCard({ item, commission }: { item: Listed; commission: number | 
       </Touchable>
       {item.isOnSale ? (
         <Toggle
-          label={active ? 'On sale' : 'Switched off'}
+          label={state}
+          spokenLabel={`${item.name}: ${state}`}
           hint={
             item.soldBy === 'weight'
               ? `From ${formatWeight(minGrams)} to ${formatWeight(maxGrams)}`

@@ -1,6 +1,7 @@
 import { changedPriceMinor, plural, readPriceChange } from '@homebaker/domain';
 import type { RequestOf } from '@homebaker/domain/contract';
 import { useState } from 'react';
+import { FlatList } from 'react-native';
 import { isListed, unitOf, type Listed } from '../../helpers/listingWords';
 import { useAction } from '../../hooks/useAction';
 import { useGoBack } from '../../hooks/useAppNavigation';
@@ -9,12 +10,12 @@ import { showAlert } from '../../services/alerts';
 import { useChangePricesMutation, useShelfQuery } from '../../stores/kitchenApi';
 import { Awaiting } from '../kitchen/WithKitchen';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
 import { Chips } from '../ui/Chips';
 import { Row, Stack } from '../ui/Layout';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
+import { makeStyles, radius, SCROLLS_BY_KEYS, space } from '../ui/theme';
 
 const TITLE = 'Change all prices';
 const COMMON = ['+5', '+10', '+20', '-5', '-10'].map(value => ({
@@ -22,8 +23,24 @@ const COMMON = ['+5', '+10', '+20', '-5', '-10'].map(value => ({
   label: `${value.replace('-', '−')}%`,
 }));
 
-function Prices({ current }: { current: Listed[] }) {
+function PriceRow({ item, basisPoints }: { item: Listed; basisPoints: number | undefined }) {
   const money = useMoney();
+  const { priceMinor } = item.listing;
+  return (
+    <Row accessible gap="md">
+      <Stack grow gap="none">
+        <Text variant="label">{item.name}</Text>
+        <Text variant="small" colour="quiet">{`Now ${money.price(priceMinor)} / ${unitOf(item)}`}</Text>
+      </Stack>
+      {basisPoints !== undefined && (
+        <Text variant="strong">{money.price(changedPriceMinor(priceMinor, basisPoints))}</Text>
+      )}
+    </Row>
+  );
+}
+
+function Prices({ current }: { current: Listed[] }) {
+  const styles = useStyles();
   const goBack = useGoBack();
   const [changePrices] = useChangePricesMutation();
   const [typed, setTyped] = useState('+10');
@@ -47,6 +64,7 @@ function Prices({ current }: { current: Listed[] }) {
   return (
     <Screen
       title={TITLE}
+      scroll={false}
       footer={
         <Button
           label={`Change ${plural(items.length, 'price')}`}
@@ -65,24 +83,16 @@ function Prices({ current }: { current: Listed[] }) {
         error={change.ok ? undefined : change.message}
         onChangeText={setTyped}
       />
-      <Card>
-        {items.map(item => (
-          <Row key={item.id} gap="md">
-            <Stack grow gap="none">
-              <Text variant="label">{item.name}</Text>
-              <Text
-                variant="small"
-                colour="quiet"
-              >{`Now ${money.price(item.listing.priceMinor)} / ${unitOf(item)}`}</Text>
-            </Stack>
-            {change.ok && (
-              <Text variant="strong">
-                {money.price(changedPriceMinor(item.listing.priceMinor, change.value))}
-              </Text>
-            )}
-          </Row>
-        ))}
-      </Card>
+      <FlatList
+        {...SCROLLS_BY_KEYS}
+        data={items}
+        extraData={typed}
+        keyExtractor={item => item.id}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.rows}
+        style={styles.list}
+        renderItem={({ item }) => <PriceRow item={item} basisPoints={change.ok ? change.value : undefined} />}
+      />
     </Screen>
   );
 }
@@ -95,3 +105,15 @@ export default function PricesScreen() {
     <Awaiting title={TITLE} query={shelf} />
   );
 }
+
+const useStyles = makeStyles(theme => ({
+  list: {
+    flexGrow: 0,
+    marginBottom: space.md,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: theme.line,
+    backgroundColor: theme.card,
+  },
+  rows: { gap: space.md, padding: space.lg },
+}));

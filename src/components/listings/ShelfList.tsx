@@ -1,8 +1,7 @@
 import type { ShelfItem } from '@homebaker/domain/contract';
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { matchesWords } from '../../helpers/listingWords';
 import { useAction } from '../../hooks/useAction';
 import { EmptyState } from '../ui/EmptyState';
@@ -42,18 +41,15 @@ export function ShelfList<Item extends ShelfItem>({
           onChangeText={setTyped}
         />
       )}
-      <FlashList
+      {/* Not FlashList: when its rows are filtered it leaves recycled ones where a screen reader finds them. */}
+      <FlatList
         data={items.filter(item => matchesWords(item, typed))}
         keyExtractor={item => item.id}
-        renderItem={({ item }) => (
-          <View key={item.id} style={styles.item}>
-            {renderItem(item)}
-          </View>
-        )}
+        renderItem={({ item }) => renderItem(item)}
         ListEmptyComponent={
           <EmptyState icon={SearchX} title="Nothing by that name" body="Try a shorter word." />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.items}
         keyboardShouldPersistTaps="handled"
         refreshing={refresh.busy}
         onRefresh={refresh.run}
@@ -62,4 +58,4 @@ export function ShelfList<Item extends ShelfItem>({
   );
 }
 
-const styles = StyleSheet.create({ item: { paddingBottom: space.md } });
+const styles = StyleSheet.create({ items: { gap: space.md, paddingBottom: space.md } });

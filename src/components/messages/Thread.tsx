@@ -3,17 +3,18 @@ import type { Conversation, OrderMessage } from '@homebaker/domain/contract';
 import { useIsFocused } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useStore';
 import { useOrderMessagesInfiniteQuery, useReadOrderMessagesMutation } from '../../stores/messagesApi';
-import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Stack } from '../ui/Layout';
 import { Loaded } from '../ui/Loaded';
 import { Text } from '../ui/Text';
-import { space } from '../ui/theme';
+import { SCROLLS_BY_KEYS, space } from '../ui/theme';
 import { Bubble } from './Bubble';
+
+const SCREENS_KEPT = 5;
 
 const INVITATIONS = {
   buyer: 'Ask about your order, or send a photo of what you have in mind.',
@@ -42,62 +43,54 @@ export function Thread({ orderId, conversation }: { orderId: string; conversatio
   const newestFirst = query.data?.pages.flatMap(page => page.items) ?? [];
   useReadReceipt(orderId, newestFirst);
 
-  const list = useRef<ScrollView>(null);
-  const scrolledTo = useRef<string>(undefined);
-  const toEnd = (): void => list.current?.scrollToEnd({ animated: false });
-  // Only for a new message, so that loading earlier ones does not throw the reader back down.
-  function followNewest(): void {
-    if (scrolledTo.current !== newestFirst[0]?.id) {
-      scrolledTo.current = newestFirst[0]?.id;
-      toEnd();
+  const list = useRef<FlatList<OrderMessage>>(null);
+  // Only her own new message brings her down from reading earlier ones.
+  const ownNewestId = newestFirst[0]?.isMine ? newestFirst[0].id : undefined;
+  useEffect(() => {
+    if (ownNewestId) {
+      list.current?.scrollToOffset({ offset: 0, animated: false });
     }
-  }
+  }, [ownNewestId]);
 
-  const messages = [...newestFirst].reverse();
-  const days = messages.map(message => formatDay(message.createdAt, conversation.timeZone, now));
+  const dayOf = (message: OrderMessage | undefined): string | undefined =>
+    message && formatDay(message.createdAt, conversation.timeZone, now);
   return (
-    <Stack grow>
+    <Stack grow role="log" aria-label="Messages" aria-live="polite">
       <Loaded query={query}>
-        {() => (
-          <ScrollView
-            ref={list}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            onLayout={toEnd}
-            onContentSizeChange={followNewest}
-          >
-            {messages.length === 0 && (
-              <EmptyState
-                icon={MessageCircle}
-                title="No messages"
-                body={conversation.isOpen ? INVITATIONS[conversation.side] : undefined}
-              />
-            )}
-            {query.hasNextPage && (
-              <Button
-                variant="link"
-                label="Show earlier messages"
-                busy={query.isFetchingNextPage}
-                onPress={query.fetchNextPage}
-              />
-            )}
-            <Stack gap="sm" role="log" aria-label="Messages" aria-live="polite">
-              {messages.map((message, index) => (
-                <Stack key={message.id} gap="sm">
-                  {days[index] !== days[index - 1] && (
-                    <Text variant="label" colour="quiet" centred style={styles.day}>
-                      {days[index]}
+        {() =>
+          newestFirst.length === 0 ? (
+            <EmptyState
+              icon={MessageCircle}
+              title="No messages"
+              body={conversation.isOpen ? INVITATIONS[conversation.side] : undefined}
+            />
+          ) : (
+            // Upside down, it starts at the newest message and stays there when the keyboard opens.
+            <FlatList
+              {...SCROLLS_BY_KEYS}
+              ref={list}
+              inverted
+              data={newestFirst}
+              keyExtractor={message => message.id}
+              renderItem={({ item, index }) => (
+                <Stack gap="sm" style={styles.above}>
+                  {dayOf(item) !== dayOf(newestFirst[index + 1]) && (
+                    <Text variant="label" colour="quiet" centred style={styles.above}>
+                      {dayOf(item)}
                     </Text>
                   )}
-                  <Bubble message={message} conversation={conversation} />
+                  <Bubble message={item} conversation={conversation} />
                 </Stack>
-              ))}
-            </Stack>
-          </ScrollView>
-        )}
+              )}
+              windowSize={SCREENS_KEPT}
+              keyboardShouldPersistTaps="handled"
+              onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+            />
+          )
+        }
       </Loaded>
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({ day: { paddingTop: space.sm } });
+const styles = StyleSheet.create({ above: { paddingTop: space.sm } });

@@ -58,7 +58,7 @@ function CodeSheet({
   );
 }
 
-function NewAccount({ onDone }: { onDone(): void }) {
+function NewAccount({ onDone, canKeep }: { onDone(): void; canKeep: boolean }) {
   const [sendCode] = useSendBankCodeMutation();
   const [account, setAccount] = useState<PayoutAccount>();
   const bank = usePayoutAccount(async confirmed => {
@@ -80,6 +80,7 @@ function NewAccount({ onDone }: { onDone(): void }) {
         To keep your money safe, a change needs a code from your e-mail and holds payouts for 48 hours.
       </Notice>
       <BankFields bank={bank} />
+      {canKeep && <Button variant="link" label="Keep the account I have" onPress={onDone} />}
       {account && <CodeSheet account={account} onClose={() => setAccount(undefined)} onDone={onDone} />}
     </Screen>
   );
@@ -89,7 +90,7 @@ function Bank({ kitchen: { bankAccount, payoutsHeldUntil, timeZone } }: { kitche
   const now = useNow();
   const [isChanging, setChanging] = useState(false);
   return isChanging || !bankAccount ? (
-    <NewAccount onDone={() => setChanging(false)} />
+    <NewAccount onDone={() => setChanging(false)} canKeep={bankAccount !== null} />
   ) : (
     <Screen
       title={TITLE}
@@ -100,6 +101,9 @@ function Bank({ kitchen: { bankAccount, payoutsHeldUntil, timeZone } }: { kitche
         <Fact label="Account" value={`••${bankAccount.lastDigits}`} />
         <Fact label="Holder" value={bankAccount.holderName} />
       </Card>
+      <Text colour="quiet">
+        Your earnings are sent here each day, once an order’s 48-hour hold has passed.
+      </Text>
       {payoutsHeldUntil && Date.parse(payoutsHeldUntil) > now && (
         <Notice tone="warning">{`Payouts are held until ${formatDateTime(payoutsHeldUntil, timeZone)}.`}</Notice>
       )}

@@ -37,7 +37,7 @@ export function PlaceFields({ form: { control } }: PartProps) {
         >
           <Text variant="strong">{`Within ${radius.value} km`}</Text>
           <Text variant="small" colour="quiet">
-            Buyers inside this circle see you
+            Buyers this close can order
           </Text>
         </Stepper>
       </Card>

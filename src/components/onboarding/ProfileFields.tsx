@@ -22,9 +22,18 @@ export function ProfileFields({ form: { control }, onUploading }: PartProps) {
       />
       <FormField
         control={control}
+        name="phone"
+        label="Phone"
+        inputMode="tel"
+        autoComplete="tel"
+        hint="Buyers get it only after you accept their order."
+      />
+      <FormField
+        control={control}
         name="story"
         label="Your story"
         multiline
+        hint="Your story and photos show on your page. Both can wait until later."
         maxCharacters={TEXT_LIMITS.note}
         placeholder="What you love to bake, and how you started"
       />
@@ -34,14 +43,6 @@ export function ProfileFields({ form: { control }, onUploading }: PartProps) {
         value={photos.value}
         onChange={photos.onChange}
         onBusyChange={onUploading}
-      />
-      <FormField
-        control={control}
-        name="phone"
-        label="Phone"
-        inputMode="tel"
-        autoComplete="tel"
-        hint="A buyer gets it only after you accept her order."
       />
     </>
   );

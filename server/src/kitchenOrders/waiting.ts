@@ -1,0 +1,43 @@
+import { LIMITS, TAKING_QUOTES } from '@homebaker/domain';
+import type { KitchenWaiting } from '@homebaker/domain/contract';
+import type { BakerViewer } from '../platform/api';
+import type { Db } from '../platform/database';
+
+/** Each list holds the first page of orders that have not closed, soonest first. */
+export async function waitingFor(db: Db, { id, kitchenId }: BakerViewer): Promise<KitchenWaiting> {
+  const openOrders = db
+    .selectFrom('orders')
+    .select(['orders.id', 'orders.number'])
+    .where('orders.bakerId', '=', kitchenId)
+    .where('orders.closedAt', 'is', null)
+    .groupBy('orders.id')
+    .orderBy('orders.slotStart')
+    .limit(LIMITS.pageRows);
+  const [unreadMessages, unansweredDisputes, requests] = await Promise.all([
+    openOrders
+      .innerJoin('messages', 'messages.orderId', 'orders.id')
+      .select(eb => eb.fn.countAll<number>().as('count'))
+      .where('messages.recipientId', '=', id)
+      .where('messages.readAt', 'is', null)
+      .where('messages.hiddenAt', 'is', null)
+      .execute(),
+    openOrders
+      .innerJoin('disputes', 'disputes.orderId', 'orders.id')
+      .where('disputes.status', '=', 'open')
+      .where('disputes.answeredAt', 'is', null)
+      .execute(),
+    db
+      .selectFrom('designInvitations as invited')
+      .innerJoin('designs', 'designs.id', 'invited.designId')
+      .leftJoin('quotes', join =>
+        join.onRef('quotes.designId', '=', 'designs.id').on('quotes.bakerId', '=', kitchenId),
+      )
+      .select(eb => eb.fn.countAll<number>().as('count'))
+      .where('invited.bakerId', '=', kitchenId)
+      .where('invited.declined', '=', false)
+      .where('designs.status', 'in', TAKING_QUOTES)
+      .where(eb => eb('quotes.id', 'is', null).or('quotes.status', '=', 'rejected'))
+      .executeTakeFirstOrThrow(),
+  ]);
+  return { unreadMessages, unansweredDisputes, requestsToQuote: requests.count };
+}

@@ -1,0 +1,26 @@
+import { ALLERGENS, type Allergen } from '@homebaker/domain';
+import { capitalise } from '../../helpers/format';
+import { Chips } from '../ui/Chips';
+import { Field } from '../ui/Field';
+
+const USUAL_IN_BAKING: Allergen[] = ['gluten', 'eggs', 'milk', 'peanuts', 'tree nuts', 'soya', 'sesame'];
+const OPTIONS = [...new Set([...USUAL_IN_BAKING, ...ALLERGENS])].map(value => ({
+  value,
+  label: capitalise(value),
+}));
+
+export function AllergenField({ value, onChange }: { value: Allergen[]; onChange(value: Allergen[]): void }) {
+  return (
+    <Field
+      label="Your recipe contains"
+      hint="Buyers rely on this. They are also told that home kitchens may carry traces."
+    >
+      <Chips
+        label="Allergens"
+        options={OPTIONS}
+        selected={value}
+        onPress={pressed => onChange(ALLERGENS.filter(each => value.includes(each) !== (each === pressed)))}
+      />
+    </Field>
+  );
+}
