@@ -44,6 +44,7 @@ test('check 7: cancelling an accepted order refunds half, and once baking there 
   const half = naira(cancelled.totalMinor / 2);
   await button(page, 'Cancel order').click();
   await button(page, `Cancel and refund ${half}`).click();
+  await expect(words(page, `Order ${cancelled.number} is cancelled`)).toBeVisible();
   await expect(words(page, /^Cancelled$/).first()).toBeVisible();
   await expect(page.getByTestId('refund')).toContainText(`Refund of ${half}`);
   await expect.poll(() => refundsAtPaystack(request, cancelled)).toEqual([cancelled.totalMinor / 2]);

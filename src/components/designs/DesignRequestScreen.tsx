@@ -38,6 +38,7 @@ function NextStep({ design }: { design: BuyerDesign }) {
 }
 
 function Request({ design }: { design: BuyerDesign }) {
+  const navigation = useAppNavigation();
   const [asking, setAsking] = useState<'cancel' | 'reopen'>();
   const [cancel] = useCancelDesignMutation();
   const [reopen] = useReopenDesignMutation();
@@ -59,7 +60,10 @@ function Request({ design }: { design: BuyerDesign }) {
               </Notice>
             )}
             {design.status === 'expired' && (
-              <Notice>It was not ordered in time. You can send it again with a later date.</Notice>
+              <Notice action={{ label: 'Browse', run: () => navigation.popTo('Buyer', { screen: 'Home' }) }}>
+                Quotes close 24 hours before a cake is needed. Send it again with a later date, or browse the
+                catalogue for a cake that can be ready sooner.
+              </Notice>
             )}
             {offers.length > 0 && <QuoteComparison design={design} offers={offers} />}
             {chosen && (

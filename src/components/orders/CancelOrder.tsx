@@ -30,10 +30,12 @@ export function CancelOrder({ order }: { order: BuyerOrder }) {
   const now = useNow();
   // The refund that she has read. It never changes under her thumb: she is shown the new one first.
   const [seenMinor, setSeenMinor] = useState<number>();
+  const close = (): void => setSeenMinor(undefined);
   const [cancelOrder] = useCancelOrderMutation();
   const cancel = useAction(
     async (expectedRefundMinor: number) => {
       await cancelOrder({ params: { id: order.id }, body: { expectedRefundMinor } }).unwrap();
+      close();
       // The button is at the foot of the page, far from the status that changes.
       showAlert({ tone: 'neutral', title: `Order ${order.number} is cancelled` });
     },
@@ -42,7 +44,6 @@ export function CancelOrder({ order }: { order: BuyerOrder }) {
   const { currentData: disputes } = useOrderDisputesQuery({ params: { id: order.id } });
   const isHeld = disputes?.items.some(({ kind, status }) => kind === 'chargeback' && status === 'open');
   const refundMinor = order.cancelRefundMinor;
-  const close = (): void => setSeenMinor(undefined);
   if (refundMinor === null) {
     return seenMinor !== undefined && order.status === 'baking' ? (
       <Sheet title="Too late to cancel" onClose={close}>
