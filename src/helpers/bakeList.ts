@@ -7,7 +7,7 @@ export interface BakeTotal {
   name: string;
   /** "Dark chocolate · eggless" */
   recipe: string;
-  /** "4.5 kg" of "2 cakes", or "3 ×" of "box of 6" */
+  /** "4.5 kg" of "2 cakes", or "× 3" of "box of 6" */
   amount: string;
   of: string;
 }
@@ -34,7 +34,7 @@ export function bakeTotals(orders: KitchenOrder[]): BakeTotal[] {
       return {
         name: item.name,
         recipe: recipeOf(item),
-        amount: grams > 0 ? formatWeight(grams) : `${count} ×`,
+        amount: grams > 0 ? formatWeight(grams) : `× ${count}`,
         of: grams > 0 ? plural(count, 'cake') : (item.unit ?? ''),
       };
     });

@@ -38,7 +38,6 @@ function Calendar({ kitchen }: { kitchen: OwnKitchen }) {
       <Columns
         first={
           <>
-            {' '}
             <Card>
               <Toggle
                 label="Pause new orders"
