@@ -21,12 +21,14 @@ function Changes({ entry: { before, after } }: { entry: AuditEntry }) {
       .join(' → ');
   return (
     <Stack gap="none">
-      {Object.keys({ ...before, ...after }).map(name => (
-        <Text key={name} variant="small">
-          <Text variant="small" colour="quiet">{`${inWords(name)}: `}</Text>
-          {valuesOf(name)}
-        </Text>
-      ))}
+      {Object.keys({ ...before, ...after })
+        .sort()
+        .map(name => (
+          <Text key={name} variant="small">
+            <Text variant="small" colour="quiet">{`${inWords(name)}: `}</Text>
+            {valuesOf(name)}
+          </Text>
+        ))}
     </Stack>
   );
 }

@@ -75,9 +75,13 @@ export default function CatalogueScreen() {
           {
             title: 'Status',
             onPhone: 'corner',
-            render: ({ active }) => (
-              <Badge label={active ? 'Shown' : 'Hidden'} tone={active ? 'good' : 'neutral'} />
-            ),
+            render: product =>
+              product.active &&
+              !categories.some(({ name, hidden }) => hidden && name === product.categoryName) ? (
+                <Badge label="Shown" tone="good" />
+              ) : (
+                <Badge label={product.active ? 'Category hidden' : 'Hidden'} tone="neutral" />
+              ),
           },
         ]}
         empty={

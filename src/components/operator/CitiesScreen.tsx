@@ -72,7 +72,11 @@ export default function CitiesScreen() {
                     `${money.price(city.baseFeeMinor)} + ${money.price(city.perKmFeeMinor)} a km`,
                 },
                 { title: 'Commission', render: city => formatCommission(city.commissionBasisPoints) },
-                { title: 'Bakers selling', render: city => `${city.sellerCount} of ${city.bakerCount}` },
+                {
+                  title: 'Bakers selling',
+                  render: city =>
+                    city.bakerCount === 0 ? 'None yet' : `${city.sellerCount} of ${city.bakerCount}`,
+                },
                 { title: '', share: 1.3, numeric: true, render: city => <CityButtons city={city} /> },
               ]}
             />

@@ -24,6 +24,16 @@ const OUTCOMES: Record<DisputeOutcome, string> = {
   lost: 'Lost',
 };
 
+/** For the kinds that open by themselves, where nobody has said what is wrong. */
+const ADVICE: Partial<Record<Dispute['kind'], string>> = {
+  overdue:
+    'Its slot has passed, so call the baker. Cancel the order to refund it all, or, if it was ready and nobody came, complete it. This closes by itself if she finishes it.',
+  baker_suspended:
+    'She accepted this before she was suspended. Resolve it without a refund to let her finish, or cancel the order to refund it all.',
+  late_cancel:
+    'The buyer cancelled after her slot began, or while the kitchen was suspended, and got half back. Decide about the other half.',
+};
+
 function Chargeback({ dispute: { id, dueAt } }: { dispute: Dispute }) {
   const { stamp } = useMarketTime();
   const now = useNow();
@@ -72,6 +82,7 @@ export function OrderDispute({ order, dispute }: { order: ManagedOrder; dispute:
         <Text variant="heading">{DISPUTE_KIND_LABELS[kind]}</Text>
         <Badge label={outcome ? OUTCOMES[outcome] : 'Open'} tone={isOpen ? 'warning' : 'neutral'} />
       </Row>
+      {isOpen && ADVICE[kind] && <Text>{ADVICE[kind]}</Text>}
       <Fact label="Opened" value={stamp(dispute.createdAt)} />
       {amountMinor !== null && <Fact label="Claimed" value={money.exact(amountMinor)} />}
       <Quotation
@@ -81,7 +92,7 @@ export function OrderDispute({ order, dispute }: { order: ManagedOrder; dispute:
       />
       <Quotation
         by="The baker"
-        text={dispute.answer || (isOpen ? 'She has not given her side yet.' : '')}
+        text={dispute.answer || (isOpen && kind === 'report' ? 'She has not given her side yet.' : '')}
         photos={dispute.answerPhotos}
       />
       <Quotation by="Our note" text={dispute.resolution} />

@@ -75,6 +75,12 @@ export function OrderMoney({ order }: { order: ManagedOrder }) {
         {order.refunds.map(refund => (
           <Refund key={refund.id} refund={refund} currency={currencyOf(refund.paymentId)} />
         ))}
+        {order.disputes
+          .filter(({ outcome }) => outcome === 'lost')
+          .map(({ id, refundedMinor }) => (
+            <Fact key={id} label="Returned by her bank" value={money.exact(-refundedMinor)} />
+          ))}
+        {order.isFrozen && <Notice>Refunds and earnings wait until the chargeback is settled.</Notice>}
         <Fact strong label="Left to refund" value={money.exact(order.leftToRefundMinor)} />
         {hasEnded && <Fact label="The baker earns" value={money.exact(order.bakerEarningsMinor)} />}
         {hasEnded && <Fact label="Commission" value={money.exact(order.commissionMinor)} />}

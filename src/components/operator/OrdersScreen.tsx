@@ -12,7 +12,7 @@ import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import type { Option } from '../ui/Chips';
 import { EmptyState } from '../ui/EmptyState';
-import { Row } from '../ui/Layout';
+import { Row, Stack } from '../ui/Layout';
 import { Select } from '../ui/Select';
 import { ConsoleScreen } from './ConsoleScreen';
 import { DayField } from './DayField';
@@ -69,18 +69,18 @@ export default function OrdersScreen({ route }: ScreenProps<'OperatorOrders'>) {
           },
           {
             title: 'Status',
-            share: 1.7,
+            share: 1.4,
             onPhone: 'corner',
             render: order => (
-              <Row wrap gap="xs">
+              <Stack gap="xs">
                 <OrderStatusBadge status={order.status} />
                 {order.isDisputed && <Badge label="Disputed" tone="danger" />}
-              </Row>
+              </Stack>
             ),
           },
           { title: 'Due', share: 1.4, render: order => stamp(order.slotStart) },
           { title: 'Buyer', share: 2.1, render: order => order.buyerEmail ?? 'Account deleted' },
-          { title: 'Kitchen', share: 1.4, render: order => order.kitchenName },
+          { title: 'Kitchen', share: 1.7, render: order => order.kitchenName },
           { title: 'Total', share: 1.1, numeric: true, render: order => money.exact(order.totalMinor) },
         ]}
         empty={

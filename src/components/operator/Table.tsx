@@ -63,7 +63,7 @@ function PhoneCells<Item>({ item, columns: [first, ...others] }: CellsProps<Item
           <Cell isFirst>{first?.render(item)}</Cell>
         </Stack>
         {corner && (
-          <View style={styles.caption}>
+          <View style={styles.corner}>
             <Cell>{corner.render(item)}</Cell>
           </View>
         )}
@@ -155,6 +155,7 @@ const useStyles = makeStyles(theme => ({
   numeric: { alignItems: 'flex-end' },
   caption: { flexShrink: 0, maxWidth: '45%' },
   value: { flexShrink: 1 },
+  corner: { maxWidth: '52%' },
   below: { paddingTop: space.xs },
   chevron: { width: CHEVRON },
 }));
