@@ -87,7 +87,6 @@ export function Finder({ filters, onFilter, autoFocus = false }: Props) {
             <Select hideLabel label="Sort by" options={SORTS} value={sort} onChange={setSort} />
           </Row>
           <View style={isWide && styles.quick}>
-            {' '}
             <Toggle
               label="Quick order"
               hint="Soonest baker, straight to checkout"
