@@ -30,7 +30,7 @@ export const reconcileDay: Job<{ day: string }> = {
         checkedCount: found.checkedCount,
         differences,
         // A note explains the differences that its writer saw, and no new one.
-        explanation: sql`case when differences @> ${differences}::jsonb then explanation else '' end`,
+        explanation: sql`case when explanation <> '' and differences @> ${differences}::jsonb then explanation else '' end`,
       })
       .where('day', '=', day)
       .execute();
