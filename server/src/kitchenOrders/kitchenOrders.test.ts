@@ -63,6 +63,13 @@ test('messages, reports and designs wait on her agenda until she deals with them
   await putQuote(baker, quoted.id);
   await baker.post(`/kitchen/requests/${declined.id}/decline`);
   expect(await waiting(baker)).toEqual(nothing);
+
+  const operator = await bakery.operator();
+  const kitchenId = (await baker.get('/kitchen')).body.id;
+  await operator.post(`/operator/bakers/${kitchenId}/status`, { status: 'suspended', reason: 'Checks' });
+  await bakery.advance({ minutes: 1 });
+  expect((await baker.get(`/orders/${id}/disputes`)).body.items).toHaveLength(2);
+  expect(await waiting(baker)).toEqual(nothing);
 });
 
 test('an order that she has answered no longer counts as unread', async () => {

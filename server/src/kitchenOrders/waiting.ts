@@ -24,6 +24,8 @@ export async function waitingFor(db: Db, { id, kitchenId }: BakerViewer): Promis
     openOrders
       .innerJoin('disputes', 'disputes.orderId', 'orders.id')
       .where('disputes.status', '=', 'open')
+      // A suspension puts every order before the operator, with no question for her.
+      .where('disputes.kind', '!=', 'baker_suspended')
       .where('disputes.answeredAt', 'is', null)
       .execute(),
     db

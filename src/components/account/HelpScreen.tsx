@@ -1,5 +1,6 @@
 import Mail from 'lucide-react-native/icons/mail';
 import { Linking } from 'react-native';
+import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useHelpQuery } from '../../stores/settings';
 import { CallButton } from '../orders/CallButton';
@@ -21,6 +22,31 @@ const ANSWERS = {
   'I have an allergy':
     'Each baker lists her allergens and sees your allergy note before she accepts. Home kitchens may carry traces of others.',
 };
+
+const BAKER_ANSWERS = {
+  'When am I paid?':
+    'Each order is held for 48 hours after it ends, and then goes out with the daily payout.',
+  'Nobody collected an order':
+    'Do not cancel it. We are told two hours after its slot, and can close it with your pay in full.',
+  'I cannot make an order in time':
+    'Open it, and propose another time or say that you are running late. If you cancel, the buyer gets everything back.',
+  'I need a break': 'In Calendar, take a day off or pause new orders. Orders already taken stay.',
+};
+
+function Answers({ title, answers }: { title: string; answers: Record<string, string> }) {
+  return (
+    <Section title={title}>
+      <Card>
+        {Object.entries(answers).map(([question, answer]) => (
+          <Stack key={question} gap="xs">
+            <Text variant="strong">{question}</Text>
+            <Text colour="quiet">{answer}</Text>
+          </Stack>
+        ))}
+      </Card>
+    </Section>
+  );
+}
 
 function Contact({ helpEmail, helpPhone }: { helpEmail: string; helpPhone: string }) {
   const write = useAction(() =>
@@ -44,21 +70,14 @@ function Contact({ helpEmail, helpPhone }: { helpEmail: string; helpPhone: strin
 
 export default function HelpScreen() {
   const help = useHelpQuery();
+  const hasKitchen = Boolean(useAccount()?.kitchen);
   return (
     <Screen title="Help">
       <Loaded query={help}>
         {contact => (contact.helpEmail || contact.helpPhone ? <Contact {...contact} /> : null)}
       </Loaded>
-      <Section title="Common questions">
-        <Card>
-          {Object.entries(ANSWERS).map(([question, answer]) => (
-            <Stack key={question} gap="xs">
-              <Text variant="strong">{question}</Text>
-              <Text colour="quiet">{answer}</Text>
-            </Stack>
-          ))}
-        </Card>
-      </Section>
+      {hasKitchen && <Answers title="For your kitchen" answers={BAKER_ANSWERS} />}
+      <Answers title="Common questions" answers={ANSWERS} />
     </Screen>
   );
 }

@@ -50,10 +50,15 @@ function Answers({ request }: { request: KitchenRequest }) {
   const writeLabel = stands ? 'Revise quote' : 'Write a quote';
   return (
     <Row wrap>
-      <Button variant="secondary" label={stands ? 'Withdraw' : 'Decline'} onPress={() => setAsking(true)} />
+      <Button
+        variant="secondary"
+        grow={canRenew}
+        label={stands ? 'Withdraw' : 'Decline'}
+        onPress={() => setAsking(true)}
+      />
       {canRenew ? (
         <>
-          <Button variant="secondary" label="Revise" onPress={() => form.setOpen(true)} />
+          <Button variant="secondary" grow label="Revise" onPress={() => form.setOpen(true)} />
           <Button grow label="Renew quote" busy={form.busy} onPress={form.renew} />
         </>
       ) : (

@@ -1,4 +1,4 @@
-import { launch, launchAs, press, see } from './phone.test-kit';
+import { launch, launchAs, openTab, press, see } from './phone.test-kit';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
@@ -18,4 +18,19 @@ test('a baker who left the app in her kitchen comes back to it, unless a link sa
   await see('Never miss a birthday');
   await press('Back');
   await see('Taking orders');
+});
+
+test('the screens that plan her week and set her prices draw on a phone', async () => {
+  await launchAs('ada@example.com', 'kitchen');
+  await press('Taking orders');
+  await see('Limit orders a day');
+  await press('Back');
+  await press(/^Bake list/);
+  await see('In time order');
+  await press('Back');
+  await openTab('Earnings');
+  await see('Paid so far');
+  await openTab('Listings');
+  await press('Change all prices');
+  await see(/^Now ₦/);
 });
