@@ -27,9 +27,6 @@ export const splitList = (typed: string): string[] =>
     .map(part => part.trim())
     .filter(Boolean);
 
-export const toggledIn = <Item>(items: readonly Item[], item: Item): Item[] =>
-  items.includes(item) ? items.filter(other => other !== item) : [...items, item];
-
 /** Takes their version, except in the fields that were changed here since `base`. */
 export const mergeEdits = <Values extends object>(base: Values, mine: Values, theirs: Values): Values => ({
   ...theirs,

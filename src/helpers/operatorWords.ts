@@ -2,13 +2,13 @@ import {
   DAY_MS,
   formatMoney,
   HOUR_MS,
-  inZone,
   MINUTE_MS,
   plural,
   type BakerStatus,
   type Currency,
 } from '@homebaker/domain';
 import { capitalise } from './format';
+import { formatDate } from './kitchenDates';
 
 export const BAKER_STATUS_LABELS: Record<BakerStatus, string> = {
   pending: 'Awaiting approval',
@@ -18,8 +18,7 @@ export const BAKER_STATUS_LABELS: Record<BakerStatus, string> = {
 };
 
 /** "Sat 13 Feb 2027" from "2027-02-13". */
-export const formatMarketDay = (day: string, format = 'ddd D MMM YYYY'): string =>
-  inZone(`${day}T00:00:00Z`, 'UTC').format(format);
+export const formatMarketDay = (day: string, format = 'ddd D MMM YYYY'): string => formatDate(day, format);
 
 export const formatCommission = (basisPoints: number): string => `${basisPoints / 100} %`;
 

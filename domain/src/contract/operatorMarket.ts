@@ -5,8 +5,10 @@ import { isTimeZone } from '../time';
 import {
   allergens,
   byId,
+  distinct,
   drawing,
   email,
+  id,
   listOf,
   minor,
   occasion,
@@ -62,7 +64,6 @@ const managedCategory = z.object({
 export type ManagedCategory = z.output<typeof managedCategory>;
 
 const categoryId = z.string().regex(/^[\w-]{1,60}$/, 'Choose a category.');
-const distinct = <Item>(items: Item[]): Item[] => [...new Set(items)];
 
 const productInput = z.object({
   category: categoryId,
@@ -75,7 +76,7 @@ const productInput = z.object({
   unit: text(40).nullable(),
   allergens: allergens.transform(distinct),
   drawing,
-  photoIds: z.array(z.uuid()).max(8, 'A product has at most 8 photos.').transform(distinct),
+  photoIds: z.array(id).max(8, 'A product has at most 8 photos.').transform(distinct),
   active: z.boolean(),
 });
 export type ProductInput = z.output<typeof productInput>;

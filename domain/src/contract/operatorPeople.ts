@@ -4,6 +4,7 @@ import { WEEKDAYS } from '../hours';
 import { PAYOUT_STATUSES } from '../kitchens';
 import { TEXT_LIMITS } from '../limits';
 import { byId, email, instant, listOf, photo, requiredText, text } from './fields';
+import { bankAccount } from './kitchens';
 import { searchPage } from './operatorMarket';
 import { orderAddress } from './orders';
 import type { Routes } from './route';
@@ -36,14 +37,7 @@ const managedBaker = managedBakerRow.extend({
   paused: z.boolean(),
   statusReason: z.string(),
   listingCount: z.number(),
-  bankAccount: z
-    .object({
-      bankName: z.string(),
-      lastDigits: z.string(),
-      holderName: z.string(),
-      isConfirmed: z.boolean(),
-    })
-    .nullable(),
+  bankAccount: bankAccount.nullable(),
   heldMinor: z.number(),
   payableMinor: z.number(),
   /** Why nothing is sent to her now. */

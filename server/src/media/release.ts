@@ -8,16 +8,16 @@ import type { Job } from '../platform/jobs';
 const GRACE_MS = DAY_MS;
 
 const isShown = sql<boolean>`(
-  exists (select from products where photos.id::text ilike any (photo_ids))
-  or exists (select from listings where photos.id::text ilike any (photo_ids))
-  or exists (select from bakers where photos.id::text ilike any (photo_ids) and status in ('approved', 'suspended'))
-  or exists (select from reviews where photos.id::text ilike any (photo_ids) and hidden_at is null))`;
+  exists (select from products where photos.id::text = any (photo_ids))
+  or exists (select from listings where photos.id::text = any (photo_ids))
+  or exists (select from bakers where photos.id::text = any (photo_ids) and status in ('approved', 'suspended'))
+  or exists (select from reviews where photos.id::text = any (photo_ids) and hidden_at is null))`;
 
 const isKeptPrivately = sql<boolean>`(
-  exists (select from bakers where photos.id::text ilike any (photo_ids))
-  or exists (select from reviews where photos.id::text ilike any (photo_ids))
-  or exists (select from designs where photos.id::text ilike any (photo_ids))
-  or exists (select from messages where photos.id::text ilike any (photo_ids))
+  exists (select from bakers where photos.id::text = any (photo_ids))
+  or exists (select from reviews where photos.id::text = any (photo_ids))
+  or exists (select from designs where photos.id::text = any (photo_ids))
+  or exists (select from messages where photos.id::text = any (photo_ids))
   or exists (select from disputes where photos.id = any (photo_ids || answer_photo_ids))
   or exists (select from orders where photos.id = ready_photo_id))`;
 

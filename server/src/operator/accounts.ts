@@ -5,10 +5,10 @@ import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import { conflict, invalid, notFound } from '../platform/errors';
-import { pageOf } from '../platform/pages';
+import { pageOf, pastCursor } from '../platform/pages';
 import { audited } from './audit';
 import { changeKitchenStatus } from './bakerStatus';
-import { containing, pastCursor, phoneIn } from './lists';
+import { containing, phoneIn } from './lists';
 
 /** A blocked baker could not answer her orders, so her kitchen closes with her account. */
 async function shutOut(ctx: Context, trx: Db, userId: string, reason: string): Promise<void> {

@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
-import { pageOf } from '../platform/pages';
-import { containing, pastCursor } from './lists';
+import { pageOf, pastCursor } from '../platform/pages';
+import { containing } from './lists';
 
 const DELETED = 'A deleted account';
 

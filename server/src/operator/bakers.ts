@@ -6,9 +6,9 @@ import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import { conflict, notFound } from '../platform/errors';
-import { pageOf } from '../platform/pages';
+import { pageOf, pastCursor } from '../platform/pages';
 import { audited } from './audit';
-import { containing, pastCursor, phoneIn } from './lists';
+import { containing, phoneIn } from './lists';
 import { refuseOwnKitchen } from './subjects';
 
 const LATEST_PAYOUTS = 5;

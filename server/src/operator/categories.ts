@@ -7,7 +7,7 @@ import type { Db } from '../platform/database';
 import { invalid, notFound } from '../platform/errors';
 import { audited } from './audit';
 
-async function lockCategories(trx: Db): Promise<{ id: string; name: string; hidden: boolean }[]> {
+export async function lockCategories(trx: Db): Promise<{ id: string; name: string; hidden: boolean }[]> {
   await trx.selectFrom('categories').select('id').orderBy('id').forNoKeyUpdate().execute();
   // Read again under the locks, which sees a category that was added while they were awaited.
   return trx.selectFrom('categories').select(['id', 'name', 'hidden']).orderBy('position').execute();

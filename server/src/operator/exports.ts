@@ -4,9 +4,9 @@ import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
 import { csvDownload, inBatches, type CsvCell } from '../platform/csv';
 import type { Db } from '../platform/database';
+import { pastCursor } from '../platform/pages';
 import { audited } from './audit';
 import { marketZone, spanOf, within, type Span } from './days';
-import { pastCursor } from './lists';
 
 interface Book {
   columns: string[];

@@ -1,13 +1,12 @@
 import type { ResultOf } from '@homebaker/domain/contract';
-import { disputeView } from '../disputes';
+import { disputesOf, disputeView } from '../disputes';
 import { owedMinor } from '../ledger';
 import { photosOf } from '../media';
 import { actionsFor, findOrder, leftToRefundMinor, type OrderRow } from '../orders';
 import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
-import { pageOf } from '../platform/pages';
-import { pastCursor } from './lists';
+import { pageOf, pastCursor } from '../platform/pages';
 
 type OrderFile = ResultOf<'GET /operator/orders/:id'>;
 
@@ -53,12 +52,7 @@ async function moneyOf(db: Db, order: OrderRow) {
 
 async function fileOf(ctx: Context, order: OrderRow): Promise<OrderFile> {
   const { db } = ctx;
-  const disputes = await db
-    .selectFrom('disputes')
-    .selectAll()
-    .where('orderId', '=', order.id)
-    .orderBy('position', 'desc')
-    .execute();
+  const disputes = await disputesOf(db, order.id);
   const review = await db
     .selectFrom('reviews')
     .selectAll()

@@ -3,9 +3,9 @@ import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
 import type { Tables } from '../platform/database';
-import { pageOf } from '../platform/pages';
+import { pageOf, pastCursor } from '../platform/pages';
 import { addDays, marketZone } from './days';
-import { containing, pastCursor, phoneIn } from './lists';
+import { containing, phoneIn } from './lists';
 
 const MAX_MATCHES = 200;
 

@@ -5,9 +5,10 @@ import type { Api } from '../platform/api';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import { conflict, invalid, notFound } from '../platform/errors';
-import { pageOf } from '../platform/pages';
+import { pageOf, pastCursor } from '../platform/pages';
 import { audited } from './audit';
-import { containing, pastCursor } from './lists';
+import { lockCategories } from './categories';
+import { containing } from './lists';
 
 const findProduct = (db: Db, id: string, { lock = false } = {}): Promise<ProductRow> =>
   db
@@ -136,7 +137,7 @@ export function productRoutes(api: Api, ctx: Context): void {
   api.route('POST /operator/starter-catalogue', ({ viewer }) =>
     audited(ctx, viewer, async trx => {
       // Taking turns keeps a double click from loading it twice.
-      await trx.selectFrom('categories').select('id').orderBy('id').forNoKeyUpdate().execute();
+      await lockCategories(trx);
       const added = await loadStarterCatalogue(trx);
       return { added, action: 'starter_loaded', subject: 'Catalogue', after: { productsAdded: added } };
     }),

@@ -6,11 +6,10 @@ import { invalid, notFound } from '../platform/errors';
 import type { Sweep } from '../platform/feature';
 import type { Job } from '../platform/jobs';
 import { announce } from '../platform/live';
-import { pageOf } from '../platform/pages';
+import { pageOf, pastCursor } from '../platform/pages';
 import { audited, operatorIds } from './audit';
 import { addDays, marketZone, spanOf } from './days';
 import { findDifferences } from './differences';
-import { pastCursor } from './lists';
 
 /** A day is checked this long after it ends, when its last payments have settled. */
 const SETTLES_IN_MS = 3 * HOUR_MS;

@@ -1,11 +1,8 @@
-import type { Db } from '../platform/database';
+import { kitchenIdOf } from '../kitchens';
 import type { Feature, PersonalData } from '../platform/feature';
 import { routes } from './routes';
 
 export { setReviewHidden } from './writing';
-
-const kitchenOf = (db: Db, userId: string) =>
-  db.selectFrom('bakers').select('id').where('userId', '=', userId);
 
 const personalData: PersonalData = {
   download: async ({ db }, userId) => ({
@@ -17,7 +14,7 @@ const personalData: PersonalData = {
     reviewReplies: await db
       .selectFrom('reviews')
       .select(['reply', 'repliedAt'])
-      .where('bakerId', 'in', kitchenOf(db, userId))
+      .where('bakerId', 'in', kitchenIdOf(db, userId))
       .where('reply', 'is not', null)
       .execute(),
   }),
@@ -25,7 +22,7 @@ const personalData: PersonalData = {
   async erase(_ctx, trx, userId) {
     const blank = trx.updateTable('reviews').set({ text: '', photoIds: [], reply: null });
     await blank.where('buyerId', '=', userId).execute();
-    await blank.where('bakerId', 'in', kitchenOf(trx, userId)).execute();
+    await blank.where('bakerId', 'in', kitchenIdOf(trx, userId)).execute();
   },
 };
 

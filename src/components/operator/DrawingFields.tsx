@@ -8,8 +8,8 @@ import {
   type Colour,
   type Drawing,
 } from '@homebaker/domain/drawing';
+import { toggled } from '../../helpers/designChoices';
 import { capitalise } from '../../helpers/format';
-import { toggledIn } from '../../helpers/operatorForms';
 import { Chips, type Option } from '../ui/Chips';
 import { Field } from '../ui/Field';
 import { Row, Stack } from '../ui/Layout';
@@ -91,7 +91,7 @@ export function DrawingFields({ value, onChange }: { value: Drawing; onChange(dr
           label="Decorations"
           options={namedOptions(DECORATIONS, DECORATION_NAMES)}
           selected={value.decorations}
-          onPress={decoration => set('decorations')(toggledIn(value.decorations, decoration))}
+          onPress={decoration => set('decorations')(toggled(value.decorations, decoration))}
         />
       </Field>
     </Stack>

@@ -3,7 +3,7 @@ import type { ManagedCategory, ManagedProduct, Photo } from '@homebaker/domain/c
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useWatch, type PathValue } from 'react-hook-form';
-import { toggledIn } from '../../helpers/operatorForms';
+import { toggled } from '../../helpers/designChoices';
 import type { ScreenProps } from '../../helpers/routes';
 import { useProductForm, type ProductDraft } from '../../hooks/useProductForm';
 import { operatorMarketApi } from '../../stores/operatorMarketApi';
@@ -63,7 +63,7 @@ function ProductEditor({ product, categories }: { product?: ManagedProduct; cate
         label={label}
         options={namedOptions(all)}
         selected={draft[name]}
-        onPress={value => set(name)(toggledIn<string>(draft[name], value) as PathValue<ProductDraft, Name>)}
+        onPress={value => set(name)(toggled<string>(draft[name], value) as PathValue<ProductDraft, Name>)}
       />
     </Field>
   );
