@@ -26,5 +26,7 @@ export async function eraseOthersNotices(trx: Db, userId: string): Promise<void>
       where outgoing_mail.user_id = told.user_id and strpos(text, told.id::text) > 0
     )
     delete from notifications using told
-    where notifications.user_id = told.user_id and strpos(link, told.id::text) > 0`.execute(trx);
+    where notifications.user_id = told.user_id and strpos(link, told.id::text) > 0
+      -- Says nothing new, but without it PostgreSQL reads everyone's notices.
+      and notifications.user_id = any(array(select user_id from told))`.execute(trx);
 }
