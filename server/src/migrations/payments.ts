@@ -9,4 +9,5 @@ alter table refunds
   add column covered_minor bigint not null default 0 check (covered_minor >= 0),
   add column failure_reason text not null default '';
 create index on refunds (next_check_at) where next_check_at is not null;
+create index unfinished_refunds on refunds (order_id) where status <> 'processed';
 `;

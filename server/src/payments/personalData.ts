@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Db } from '../platform/database';
 import type { PersonalData } from '../platform/feature';
 
@@ -10,7 +11,7 @@ export const personalData: PersonalData = {
       .selectFrom('refunds')
       .select('id')
       .where('orderId', 'in', ordersOf(db, userId))
-      .where('status', '!=', 'processed')
+      .where('status', '!=', sql.lit('processed'))
       .limit(1)
       .execute();
     return open.map(() => 'A refund has not reached you yet.');
