@@ -6,21 +6,23 @@ import { slices, type AppState } from './slices';
 const impersonal = ({ settings, api }: AppState): Partial<AppState> => ({ settings, api });
 
 function startingPoint(state: AppState, action: UnknownAction): Partial<AppState> {
-  const { session, cart, place } = state;
+  const { session, cart, place, designDraft, messageDrafts } = state;
   if (signedOut.match(action)) {
     return impersonal(state);
   }
   if (sessionLapsed.match(action)) {
-    const setAside = session.account ? { userId: session.account.id, slices: { cart, place } } : undefined;
+    const hers = { cart, place, designDraft, messageDrafts };
+    const setAside = session.account ? { userId: session.account.id, slices: hers } : undefined;
     return { ...impersonal(state), session: { ...session, setAside } };
   }
-  // A cart that she has filled since, as a guest, is the newer one.
-  if (
-    signedIn.match(action) &&
-    session.setAside?.userId === action.payload.account.id &&
-    cart.lines.length === 0
-  ) {
-    return { ...state, ...session.setAside.slices };
+  if (signedIn.match(action) && session.setAside?.userId === action.payload.account.id) {
+    const before = { ...state, ...session.setAside.slices };
+    // What she has made since, as a guest, is the newer.
+    return {
+      ...before,
+      ...(cart.lines.length > 0 && { cart, place }),
+      designDraft: { ...before.designDraft, ...designDraft },
+    };
   }
   return state;
 }

@@ -22,7 +22,8 @@ const RECOUNTS: Record<string, Recount> = {
       from orders where payment_id is not null
       union all
       select ${quarterOf('at')}, account, 1, -amount_minor from ledger_entries
-      where account = 'commission' or (account, kind) = ('refunds_due', 'refund')
+      where account = 'commission' or (account, kind) = ('refunds_due', 'refund') and reference not in (
+        select refunds.id::text from refunds join payments on payments.id = payment_id where foreign_currency is not null)
       union all
       select ${quarterOf('at')}, 'accepted', 1, (action = 'accept')::int from order_events
       where status in ('accepted', 'declined') and action is not null

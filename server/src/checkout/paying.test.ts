@@ -139,8 +139,13 @@ describe('settling', () => {
     const told = (await noticesTo(order.buyer)).map(notice => notice.body).join(' ');
     expect(told).toContain(amount);
     expect(told).not.toContain('₦');
-    const file = await (await bakery.operator()).get(`/operator/orders/${order.id}`);
+    const operator = await bakery.operator();
+    const file = await operator.get(`/operator/orders/${order.id}`);
     expect(file.body.payments).toMatchObject([{ foreignCurrency: currency }]);
+    const today = bakery.ctx.clock.now().toISOString().slice(0, 10);
+    expect((await operator.get(`/operator/dashboard?from=${today}&to=${today}`)).body.days).toMatchObject([
+      { refundsMinor: 0 },
+    ]);
   });
 
   test('a fee passed on to the buyer is not a wrong amount', async () => {

@@ -21,13 +21,15 @@ export async function partiesOf(db: Db, orderId: string, userId: string): Promis
   if (userId !== order.buyerId && !(userId === bakerUserId && isPaid)) {
     throw notFound('order');
   }
-  const buyer = await db
+  const people = await db
     .selectFrom('users')
-    .select('name')
-    .where('id', '=', order.buyerId)
-    .executeTakeFirstOrThrow();
-  const buyerName = (sharesContact(order, await historyOf(db, [order.id])) && buyer.name) || 'Your buyer';
-  const shared = { order, isOpen: isPaid && order.closedAt === null };
+    .select(['id', 'name', 'deletedAt'])
+    .where('id', 'in', [order.buyerId, bakerUserId])
+    .execute();
+  const buyer = people.find(({ id }) => id === order.buyerId);
+  const buyerName = (sharesContact(order, await historyOf(db, [order.id])) && buyer?.name) || 'Your buyer';
+  const isOpen = isPaid && order.closedAt === null && people.every(({ deletedAt }) => deletedAt === null);
+  const shared = { order, isOpen };
   return userId === order.buyerId
     ? { ...shared, side: 'buyer', otherId: bakerUserId, ownName: buyerName, otherName: order.kitchenName }
     : { ...shared, side: 'baker', otherId: order.buyerId, ownName: order.kitchenName, otherName: buyerName };

@@ -129,3 +129,19 @@ test('messages are in the download, and go with the account from both inboxes', 
     'Palm',
   );
 });
+
+test('nobody writes to an account that has been deleted, or is being deleted', async () => {
+  const bakery = await openBakery();
+  const order = await bakery.completedOrder();
+  const [deletion, racing] = await Promise.all([
+    order.buyer.delete('/me'),
+    write(order.baker, order, { text: 'Is 4 Palm Road right?' }),
+  ]);
+  expect(deletion.status).toBe(204);
+  expect([200, 409]).toContain(racing.status);
+  expect((await stateOf(order.baker, order)).isOpen).toBe(false);
+  expect((await write(order.baker, order, { text: '4 Palm Road?' })).body.code).toBe('conversation_closed');
+  expect(JSON.stringify([await bakery.rows('messages'), await bakery.rows('notifications')])).not.toContain(
+    'Palm',
+  );
+});

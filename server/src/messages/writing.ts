@@ -21,9 +21,12 @@ export async function writeMessage(
   senderId: string,
   draft: Draft,
 ): Promise<MessageRow> {
+  // Accounts are locked before orders. If the reader is deleting hers, this waits and then finds her gone.
+  const { otherId } = await partiesOf(trx, orderId, senderId);
+  await trx.selectFrom('users').select('id').where('id', '=', otherId).forKeyShare().execute();
   // One writer at a time, so that a retry finds the first try and messages commit in their order.
   await lockOrder(trx, { id: orderId });
-  const { order, otherId, ownName, isOpen } = await partiesOf(trx, orderId, senderId);
+  const { order, ownName, isOpen } = await partiesOf(trx, orderId, senderId);
   const createdAt = ctx.clock.now();
   const sent = trx.selectFrom('messages').where('orderId', '=', orderId).where('senderId', '=', senderId);
 
@@ -37,7 +40,7 @@ export async function writeMessage(
     throw conflict(
       'conversation_closed',
       order.paymentId
-        ? 'This order is closed, so it takes no more messages.'
+        ? 'This conversation is closed, so it takes no more messages.'
         : 'You can write once the order is paid.',
     );
   }

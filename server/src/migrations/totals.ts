@@ -67,6 +67,14 @@ create trigger trade_total_changed after update of payment_id, created_at, total
 
 create function count_ledger_entry() returns trigger language plpgsql as $$
 begin
+  -- A stray charge in another currency goes back in that currency, and cannot be added to ours.
+  if new.account = 'refunds_due' then
+    perform from refunds join payments on payments.id = payment_id
+    where refunds.id = new.reference::uuid and foreign_currency is not null;
+    if found then
+      return null;
+    end if;
+  end if;
   perform add_to_trade_total(new.at, new.account, 1, -new.amount_minor);
   return null;
 end $$;

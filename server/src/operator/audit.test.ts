@@ -99,3 +99,19 @@ test('an operator decides nothing about her own kitchen', async () => {
     ['operator_added'],
   ]);
 });
+
+test('an operator cannot refund or call off what she bought', async () => {
+  const bakery = await openBakery();
+  const { id, buyer } = await bakery.paidOrder();
+  await appointOperator(bakery.db, buyer.email, bakery.ctx.clock.now());
+  const refund = { amountMinor: 100, expectedLeftMinor: 2_400_000, borneBy: 'platform', note: 'Mine' };
+  for (const [path, body] of Object.entries({
+    refunds: refund,
+    steps: { action: 'call_off', reason: 'Mine' },
+  })) {
+    expect((await buyer.post(`/operator/orders/${id}/${path}`, body)).body.message).toBe(
+      'Another operator must decide about your own order.',
+    );
+  }
+  expect(await bakery.rows('refunds')).toEqual([]);
+});

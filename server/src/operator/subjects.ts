@@ -17,8 +17,11 @@ export const aboutOrder = async (trx: Db, order: OrderRow): Promise<Subject> => 
   about: [order.buyerId, await bakerUserIdOf(trx, order)],
 });
 
-/** For a decision that its baker gains or loses by. Refuses an order of the operator's own kitchen. */
+/** For a decision that either party gains or loses by. Refuses an order that the operator baked or bought. */
 export async function aboutOthersOrder(trx: Db, operator: Viewer, order: OrderRow): Promise<Subject> {
   refuseOwnKitchen(operator, await bakerUserIdOf(trx, order));
+  if (order.buyerId === operator.id) {
+    throw forbidden('Another operator must decide about your own order.');
+  }
   return aboutOrder(trx, order);
 }

@@ -45,7 +45,10 @@ export default function ConversationScreen({ route }: ScreenProps<'Conversation'
                 <Composer key={orderId} orderId={orderId} />
               ) : (
                 <View style={styles.closed}>
-                  <Notice>You can write from payment until the order closes, two days after it ends.</Notice>
+                  <Notice>
+                    You can write from payment until the order closes, two days after it ends, or one of you
+                    leaves Homebaker.
+                  </Notice>
                 </View>
               )}
             </>

@@ -35,6 +35,8 @@ export function PagedList<Item extends { id: string }>({ query, renderItem, empt
           ListHeaderComponent={header && <View style={styles.item}>{header}</View>}
           ListEmptyComponent={empty}
           maintainVisibleContentPosition={{ disabled: true }}
+          // A row kept for reuse would still be read aloud.
+          maxItemsInRecyclePool={0}
           keyboardShouldPersistTaps="handled"
           refreshing={refresh.busy}
           onRefresh={refresh.run}

@@ -1,0 +1,29 @@
+import { BLANK_DESIGN } from '../helpers/designChoices';
+import { slicesAcrossUsers } from './changeOfUser';
+import { draftStarted } from './designDraft';
+import { draftChanged } from './messageDrafts';
+import { sessionLapsed, signedIn } from './session';
+
+const signIn = id => signedIn({ token: 'token', account: { id } });
+const design = (place, notes) =>
+  draftStarted({ place, draft: { id: notes, choices: { ...BLANK_DESIGN, notes } } });
+const lapsed = [
+  signIn('ada'),
+  design('tab', 'No nuts'),
+  draftChanged({ key: 'order', text: 'Gate 4' }),
+  sessionLapsed(),
+];
+const after = (...actions) => actions.reduce(slicesAcrossUsers, undefined);
+
+test('unsent drafts come back after a lapsed session, beside what she has begun since', () => {
+  const { designDraft, messageDrafts } = after(...lapsed);
+  expect([designDraft, messageDrafts]).toEqual([{}, {}]);
+  expect(after(...lapsed, design('copy', 'Blue'), signIn('ada'))).toMatchObject({
+    designDraft: { tab: { id: 'No nuts' }, copy: { id: 'Blue' } },
+    messageDrafts: { order: { text: 'Gate 4' } },
+  });
+});
+
+test('another user gets none of them', () => {
+  expect(JSON.stringify(after(...lapsed, signIn('bola')))).not.toMatch(/No nuts|Gate 4/);
+});
