@@ -5,8 +5,8 @@ import { draftChanged } from './messageDrafts';
 import { sessionLapsed, signedIn } from './session';
 
 const signIn = id => signedIn({ token: 'token', account: { id } });
-const design = (place, notes) =>
-  draftStarted({ place, draft: { id: notes, choices: { ...BLANK_DESIGN, notes } } });
+const design = (place, notes, step = 1) =>
+  draftStarted({ place, draft: { id: notes, step, choices: { ...BLANK_DESIGN, notes } } });
 const lapsed = [
   signIn('ada'),
   design('tab', 'No nuts'),
@@ -18,7 +18,7 @@ const after = (...actions) => actions.reduce(slicesAcrossUsers, undefined);
 test('unsent drafts come back after a lapsed session, beside what she has begun since', () => {
   const { designDraft, messageDrafts } = after(...lapsed);
   expect([designDraft, messageDrafts]).toEqual([{}, {}]);
-  expect(after(...lapsed, design('copy', 'Blue'), signIn('ada'))).toMatchObject({
+  expect(after(...lapsed, design('tab', '', 0), design('copy', 'Blue'), signIn('ada'))).toMatchObject({
     designDraft: { tab: { id: 'No nuts' }, copy: { id: 'Blue' } },
     messageDrafts: { order: { text: 'Gate 4' } },
   });

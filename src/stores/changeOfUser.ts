@@ -17,11 +17,12 @@ function startingPoint(state: AppState, action: UnknownAction): Partial<AppState
   }
   if (signedIn.match(action) && session.setAside?.userId === action.payload.account.id) {
     const before = { ...state, ...session.setAside.slices };
-    // What she has made since, as a guest, is the newer.
+    // What she has made since, as a guest, is the newer. An open studio starts a blank design by itself.
+    const begun = Object.entries(designDraft).filter(([, draft]) => draft.step > 0);
     return {
       ...before,
       ...(cart.lines.length > 0 && { cart, place }),
-      designDraft: { ...before.designDraft, ...designDraft },
+      designDraft: { ...designDraft, ...before.designDraft, ...Object.fromEntries(begun) },
     };
   }
   return state;

@@ -102,14 +102,15 @@ test('an operator decides nothing about her own kitchen', async () => {
 
 test('an operator cannot refund or call off what she bought', async () => {
   const bakery = await openBakery();
-  const { id, buyer } = await bakery.paidOrder();
+  const { id, buyer } = await bakery.completedOrder();
+  const live = await bakery.paidOrder({ buyer, slot: '2027-02-16 12:00' });
   await appointOperator(bakery.db, buyer.email, bakery.ctx.clock.now());
   const refund = { amountMinor: 100, expectedLeftMinor: 2_400_000, borneBy: 'platform', note: 'Mine' };
   for (const [path, body] of Object.entries({
-    refunds: refund,
-    steps: { action: 'call_off', reason: 'Mine' },
+    [`${id}/refunds`]: refund,
+    [`${live.id}/steps`]: { action: 'call_off', reason: 'Mine' },
   })) {
-    expect((await buyer.post(`/operator/orders/${id}/${path}`, body)).body.message).toBe(
+    expect((await buyer.post(`/operator/orders/${path}`, body)).body.message).toBe(
       'Another operator must decide about your own order.',
     );
   }
