@@ -1,15 +1,15 @@
+import { findSaved, savedKey } from './catalogue';
 import { discoveryApi } from './discoveryApi';
 import { settingsApi } from './settings';
 import type { AppState } from './slices';
 import type { AppDispatch } from './store';
 
-/** Asks for what the first screen needs, so that the answers travel while a slow phone draws it. */
+/** With no saved Home to show, asks for one at once, so that the answer travels while a slow phone draws. */
 export function askAhead(dispatch: AppDispatch, getState: () => AppState): void {
-  const { destination } = getState().place;
-  dispatch(settingsApi.util.prefetch('settings', undefined, {}));
-  if (destination) {
-    dispatch(
-      discoveryApi.util.prefetch('home', { query: { lat: destination.lat, lng: destination.lng } }, {}),
-    );
+  const { place, catalogue } = getState();
+  if (place.destination && !findSaved(catalogue.homes, savedKey('home', place.destination))) {
+    const { lat, lng } = place.destination;
+    dispatch(discoveryApi.util.prefetch('home', { query: { lat, lng } }, {}));
+    dispatch(settingsApi.util.prefetch('settings', undefined, {}));
   }
 }

@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -21,8 +21,7 @@ export function Providers({ children }: { children: ReactNode }) {
     () =>
       void restored.then(() => {
         store.dispatch(askAhead);
-        // Drawn in slices, between which the requests leave.
-        startTransition(() => setReady(true));
+        setReady(true);
       }),
     [store, restored],
   );
