@@ -11,8 +11,18 @@ type Result = ResultOf<'GET /search'>['items'][number];
 interface Hit extends Summary {
   id: string;
   product: ShownProduct;
-  candidates: Candidate[];
+  soonest: Candidate;
+  bakerCount: number;
 }
+
+/** Keeps one candidate only, since a sorted search holds a hit for every product at once. */
+const hitOf = (product: ShownProduct, candidates: Candidate[]): Hit => ({
+  id: product.id,
+  product,
+  soonest: candidates.reduce((best, next) => (bySoonestThenNearest(next, best) < 0 ? next : best)),
+  bakerCount: candidates.length,
+  ...summaryOf(candidates),
+});
 
 const ORDERS: Record<SearchSort, ((a: Hit, b: Hit) => number) | undefined> = {
   match: undefined,
@@ -60,8 +70,7 @@ function quickOfferOf(product: ShownProduct, candidate: Candidate, query: Query)
   };
 }
 
-function resultOf({ product, candidates, fromMinor, earliestSlot, bestRating }: Hit, query: Query): Result {
-  const soonest = candidates.reduce((best, next) => (bySoonestThenNearest(next, best) < 0 ? next : best));
+function resultOf({ product, soonest, bakerCount, fromMinor, earliestSlot, bestRating }: Hit, query: Query): Result {
   return {
     id: product.id,
     name: product.name,
@@ -71,7 +80,7 @@ function resultOf({ product, candidates, fromMinor, earliestSlot, bestRating }: 
     fromMinor,
     earliestSlot,
     bestRating,
-    bakerCount: candidates.length,
+    bakerCount,
     bakerId: soonest.kitchen.baker.id,
     quick: query.quick ? quickOfferOf(product, soonest, query) : undefined,
   };
@@ -95,7 +104,7 @@ export function search(catalogue: Catalogue, outlook: Outlook, query: Query): Pa
         : [];
       if (
         candidates.length > 0 &&
-        hits.push({ id: product.id, product, candidates, ...summaryOf(candidates) }) >= enough
+        hits.push(hitOf(product, candidates)) >= enough
       ) {
         break;
       }
