@@ -10,13 +10,26 @@ export interface Circle extends Point {
 const EARTH_RADIUS_KM = 6371.0088;
 const RADIANS = Math.PI / 180;
 
-/** In a straight line. */
-export function distanceKm(a: Point, b: Point): number {
-  const haversine =
-    Math.sin(((b.lat - a.lat) * RADIANS) / 2) ** 2 +
-    Math.cos(a.lat * RADIANS) * Math.cos(b.lat * RADIANS) * Math.sin(((b.lng - a.lng) * RADIANS) / 2) ** 2;
-  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
+/** A point on a globe of radius 1. Worth keeping where many distances are asked: it holds their trigonometry. */
+export interface GlobePoint {
+  x: number;
+  y: number;
+  z: number;
 }
+
+export const onGlobe = ({ lat, lng }: Point): GlobePoint => ({
+  x: Math.cos(lat * RADIANS) * Math.cos(lng * RADIANS),
+  y: Math.cos(lat * RADIANS) * Math.sin(lng * RADIANS),
+  z: Math.sin(lat * RADIANS),
+});
+
+export function kmBetween(a: GlobePoint, b: GlobePoint): number {
+  const chord = Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2 + (a.z - b.z) ** 2);
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, chord / 2));
+}
+
+/** In a straight line. */
+export const distanceKm = (a: Point, b: Point): number => kmBetween(onGlobe(a), onGlobe(b));
 
 export const covers = (circle: Circle, point: Point): boolean => distanceKm(circle, point) <= circle.radiusKm;
 

@@ -1,4 +1,12 @@
-import { cityAt, distanceKm, isTakingOrders, type Point, type Rankable } from '@homebaker/domain';
+import {
+  cityAt,
+  isTakingOrders,
+  kmBetween,
+  onGlobe,
+  type GlobePoint,
+  type Point,
+  type Rankable,
+} from '@homebaker/domain';
 import { rateMinorOf } from '../../kitchens';
 import type { CityRow } from '../../places';
 import type { Catalogue } from './catalogue';
@@ -21,7 +29,7 @@ export interface Outlook {
 }
 
 /** A listing with a copy of all that a search asks of it, since following pointers would be most of a search. */
-interface Seller extends Point {
+interface Seller extends GlobePoint {
   kitchen: Kitchen;
   listing: Listing;
   radiusKm: number;
@@ -34,11 +42,12 @@ interface Seller extends Point {
 type SellersByProduct = Map<string, Seller[]>;
 
 function shelve(byProduct: SellersByProduct, kitchen: Kitchen): void {
-  const { lat, lng, radiusKm, ratingAvg } = kitchen.baker;
+  const { radiusKm, ratingAvg } = kitchen.baker;
+  const { x, y, z } = onGlobe(kitchen.baker);
   for (const listing of isTakingOrders(kitchen.baker) ? kitchen.listings : []) {
     const sellers = byProduct.get(listing.productId) ?? [];
     const rateMinor = rateMinorOf(listing);
-    sellers.push({ lat, lng, kitchen, listing, radiusKm, ratingAvg, rateMinor, slotPeriod: 0, slotMs: null });
+    sellers.push({ x, y, z, kitchen, listing, radiusKm, ratingAvg, rateMinor, slotPeriod: 0, slotMs: null });
     byProduct.set(listing.productId, sellers);
   }
 }
@@ -93,8 +102,8 @@ export class Market {
     return byProduct;
   }
 
-  seenFrom({ lat, lng }: Point, now: Date, exceptBakerId?: string | null): Outlook {
-    const place = { lat, lng };
+  seenFrom(place: Point, now: Date, exceptBakerId?: string | null): Outlook {
+    const buyer = onGlobe(place);
     const nowMs = now.getTime();
     const period = periodAt(nowMs);
     const city = cityAt(this.cities, place);
@@ -107,7 +116,7 @@ export class Market {
         const candidates: Candidate[] = [];
         for (const seller of byProduct?.get(productId) ?? []) {
           const { kitchen, listing, ratingAvg, rateMinor } = seller;
-          const km = distanceKm(seller, place);
+          const km = kmBetween(seller, buyer);
           if (km > seller.radiusKm || kitchen === excepted) {
             continue;
           }
