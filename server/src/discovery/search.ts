@@ -70,7 +70,10 @@ function quickOfferOf(product: ShownProduct, candidate: Candidate, query: Query)
   };
 }
 
-function resultOf({ product, soonest, bakerCount, fromMinor, earliestSlot, bestRating }: Hit, query: Query): Result {
+function resultOf(
+  { product, soonest, bakerCount, fromMinor, earliestSlot, bestRating }: Hit,
+  query: Query,
+): Result {
   return {
     id: product.id,
     name: product.name,
@@ -102,10 +105,7 @@ export function search(catalogue: Catalogue, outlook: Outlook, query: Query): Pa
       const candidates = fitsProduct(query, product)
         ? outlook.candidatesFor(product.id).filter(candidate => fitsBaker(product, candidate))
         : [];
-      if (
-        candidates.length > 0 &&
-        hits.push(hitOf(product, candidates)) >= enough
-      ) {
+      if (candidates.length > 0 && hits.push(hitOf(product, candidates)) >= enough) {
         break;
       }
     }
