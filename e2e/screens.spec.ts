@@ -90,7 +90,7 @@ plain('every route of the app is in the list of screens', () => {
     .join('\n');
   const routes = [...source.matchAll(/(?:name: |page\(\s*)'(\w+)'/g)].map(([, name]) => name);
   // Each route loads one screen or holds tabs, so a route declared in some new way shows here.
-  expect(routes).toHaveLength(source.match(/\bimport\(|createTabs\(/g).length);
+  expect(routes).toHaveLength(source.match(/\bimport\(|\bimport \w+Screen from|createTabs\(/g).length);
   const listed = Object.values(SCREENS).flatMap(screens =>
     Object.keys(screens).map(key => key.split('-')[0]),
   );

@@ -1,13 +1,25 @@
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
+import { createServer } from 'node:net';
 
-/** Held together while they are chosen, so that no two are the same. */
-export async function freePorts(count: number): Promise<number[]> {
-  const probes = Array.from({ length: count }, () => createServer().listen(0, '127.0.0.1'));
-  await Promise.all(probes.map(probe => once(probe, 'listening')));
-  const ports = probes.map(probe => (probe.address() as AddressInfo).port);
-  await Promise.all(probes.map(probe => once(probe.close(), 'close')));
-  return ports;
+// Below those that the system hands out, one of which could go to another socket before our server starts.
+const FIRST_PORT = 20_000;
+const PORTS = 12_000;
+
+let turn = randomInt(PORTS);
+
+/** Never the same one twice running, so several can be chosen before any is used. */
+export async function freePort(): Promise<number> {
+  const port = FIRST_PORT + (turn++ % PORTS);
+  const probe = createServer().listen(port, '127.0.0.1');
+  try {
+    await once(probe, 'listening');
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') {
+      throw error;
+    }
+    return freePort();
+  }
+  await once(probe.close(), 'close');
+  return port;
 }
-
-export const freePort = async (): Promise<number> => (await freePorts(1))[0] as number;

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { freePorts } from '@homebaker/sandbox/freePort';
+import { freePort } from '@homebaker/sandbox/freePort';
 import { AwsClient } from 'aws4fetch';
 import { expect, onTestFinished, vi } from 'vitest';
 
@@ -19,7 +19,7 @@ export async function startBucket() {
   const credentials = [{ accessKey: KEYS.accessKeyId, secretKey: KEYS.secretAccessKey }];
   const identities = [{ name: 'test', credentials, actions: ['Admin', 'Read', 'Write', 'List'] }];
   writeFileSync(join(folder, 's3.json'), JSON.stringify({ identities }));
-  const ports = await freePorts(PORT_FLAGS.length);
+  const ports = await Promise.all(PORT_FLAGS.map(freePort));
   const flags = {
     ...Object.fromEntries(PORT_FLAGS.map((flag, index) => [flag, ports[index]])),
     dir: folder,
